@@ -1,0 +1,84 @@
+"""Finished shifts on the past nights, with a lap of the checkpoints every two hours."""
+
+import random
+from dataclasses import dataclass
+from datetime import date, timedelta
+
+from dev.demo_data.sites import DemoFirm
+from night_patrol.checkpoints.models import Checkpoint
+from night_patrol.core.context import Transaction
+from night_patrol.scans.models import PatrolScan
+from night_patrol.shifts.models import Shift, ShiftStatus
+from night_patrol.sites.models import Site
+from night_patrol.summary.nights import compute_night_window, get_current_night
+from night_patrol.users.models import User
+
+NIGHT_COUNT = 4
+LAP_COUNT = 5
+LAP_INTERVAL = timedelta(hours=2)
+GUARD_BY_SITE = {"Harbour Yard": "amara", "Mill Court": "jas"}
+
+
+@dataclass
+class DemoShift:
+    shift: Shift
+    scans: list[PatrolScan]
+
+
+async def seed_past_nights(transaction: Transaction, firm: DemoFirm) -> list[DemoShift]:
+    """Return the shifts, each site's newest first."""
+    generator = random.Random(1)
+    demo_shifts = []
+    for site_name, guard_name in GUARD_BY_SITE.items():
+        site = firm.sites[site_name]
+        for age_days in range(1, NIGHT_COUNT + 1):
+            night = get_current_night(transaction.now, site.timezone) - timedelta(days=age_days)
+            shift = build_shift(site, firm.users[guard_name], night, generator)
+            transaction.session.add(shift)
+            await transaction.session.flush()
+            # The last checkpoint was missed all of last night.
+            checkpoints = firm.checkpoints[site_name][: -1 if age_days == 1 else None]
+            scans = build_scans(shift, checkpoints, generator)
+            transaction.session.add_all(scans)
+            demo_shifts.append(DemoShift(shift, scans))
+    return demo_shifts
+
+
+def build_shift(site: Site, guard: User, night: date, generator: random.Random) -> Shift:
+    started_at = compute_night_window(night, site.timezone).start + timedelta(hours=2)
+    ended_at = started_at + LAP_COUNT * LAP_INTERVAL + timedelta(minutes=generator.randint(1, 6))
+    return Shift(
+        guard_id=guard.id,
+        site_id=site.id,
+        status=ShiftStatus.ENDED,
+        started_at=started_at,
+        received_at=started_at,
+        ended_at=ended_at,
+        end_received_at=ended_at,
+    )
+
+
+def build_scans(
+    shift: Shift, checkpoints: list[Checkpoint], generator: random.Random
+) -> list[PatrolScan]:
+    scans = []
+    for lap_index in range(LAP_COUNT):
+        scanned_at = shift.started_at + lap_index * LAP_INTERVAL
+        for checkpoint in checkpoints:
+            scanned_at += timedelta(minutes=generator.randint(4, 9))
+            if generator.random() < 0.04:
+                continue
+            scans.append(
+                PatrolScan(
+                    guard_id=shift.guard_id,
+                    shift_id=shift.id,
+                    site_id=shift.site_id,
+                    checkpoint_id=checkpoint.id,
+                    scanned_at=scanned_at,
+                    received_at=scanned_at,
+                    lat=checkpoint.lat,
+                    lng=checkpoint.lng,
+                    accuracy_m=generator.randint(5, 15),
+                )
+            )
+    return scans

@@ -1,0 +1,20 @@
+from dataclasses import replace
+from datetime import timedelta
+
+from sqlalchemy import select
+
+from dev.demo_data.nights import seed_past_nights
+from dev.demo_data.sites import seed_firm
+from night_patrol.core.context import AppContext
+from night_patrol.users.models import User
+
+FIRM_AGE = timedelta(days=30)
+
+
+async def seed_demo_data(context: AppContext) -> None:
+    """Fill a database that has no user. Any other is left as it is."""
+    async with context.begin_transaction() as transaction:
+        if await transaction.session.scalar(select(select(User).exists())):
+            return
+        firm = await seed_firm(replace(transaction, now=transaction.now - FIRM_AGE))
+        await seed_past_nights(transaction, firm)

@@ -1,0 +1,63 @@
+import enum
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import datetime
+from functools import partial
+from typing import Annotated, Any, ClassVar
+from uuid import UUID, uuid4
+
+import asyncpg
+from sqlalchemy import DateTime, Double, Enum, MetaData, Text
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4, sort_order=-1)]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "pk": "pk_%(table_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        datetime: DateTime(timezone=True),
+        float: Double,
+        str: Text,
+        # Text with a CHECK constraint, which a migration can change inside its transaction.
+        enum.StrEnum: Enum(
+            enum.StrEnum,
+            native_enum=False,
+            create_constraint=True,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+def create_engine(database_url: str) -> AsyncEngine:
+    # asyncpg parses database_url itself, so libpq parameters such as sslmode work.
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        async_creator=partial(asyncpg.connect, database_url, timeout=CONNECT_TIMEOUT_SECONDS),
+        hide_parameters=True,
+        pool_size=10,
+        max_overflow=5,
+    )
+
+
+@asynccontextmanager
+async def open_connection(database_url: str) -> AsyncIterator[AsyncConnection]:
+    """One connection in one transaction, for a command that runs outside the application."""
+    engine = create_engine(database_url)
+    try:
+        async with engine.begin() as connection:
+            yield connection
+    finally:
+        await engine.dispose()

@@ -1,0 +1,63 @@
+from collections.abc import Iterable
+from dataclasses import dataclass
+from uuid import UUID
+
+from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
+
+from night_patrol.core.context import Transaction
+from night_patrol.core.notifications import publish_notification
+from night_patrol.mail.models import OutboxMail
+from night_patrol.users.models import User
+
+MAIL_QUEUED_TOPIC = "mail_queued"
+
+templates = Environment(
+    loader=PackageLoader("night_patrol.mail"),
+    autoescape=select_autoescape(["html"]),
+    undefined=StrictUndefined,
+    trim_blocks=True,
+    lstrip_blocks=True,
+)
+
+
+@dataclass(frozen=True)
+class MailContent:
+    subject: str
+    text_body: str
+    html_body: str
+
+
+def render_mail(template_name: str, subject: str, **values: object) -> MailContent:
+    """Render `<template_name>.txt` and `<template_name>.html` with `values`."""
+    return MailContent(
+        subject=" ".join(subject.split()),
+        text_body=templates.get_template(f"{template_name}.txt").render(values),
+        html_body=templates.get_template(f"{template_name}.html").render(values),
+    )
+
+
+async def enqueue_mail(
+    transaction: Transaction,
+    recipients: Iterable[User],
+    content: MailContent,
+    *,
+    related_user_id: UUID,
+    is_urgent: bool = False,
+) -> list[OutboxMail]:
+    """Queue one mail per recipient. They are sent only if `transaction` commits."""
+    mails = [
+        OutboxMail(
+            recipient_id=recipient.id,
+            related_user_id=related_user_id,
+            recipient_email=recipient.email,
+            subject=content.subject,
+            text_body=content.text_body,
+            html_body=content.html_body,
+            is_urgent=is_urgent,
+            next_attempt_at=transaction.now,
+        )
+        for recipient in recipients
+    ]
+    transaction.session.add_all(mails)
+    await publish_notification(transaction.session, [MAIL_QUEUED_TOPIC])
+    return mails

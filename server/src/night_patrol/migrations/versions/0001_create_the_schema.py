@@ -1,0 +1,347 @@
+"""Create the schema"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "sites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(length=80), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sites")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.String(length=254), nullable=True),
+        sa.Column("name", sa.String(length=80), nullable=False),
+        sa.Column("phone", sa.String(length=30), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "guard",
+                "admin",
+                "secretary",
+                name="role",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("invited_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("email = lower(email)", name=op.f("ck_users_email_lower_case")),
+        sa.ForeignKeyConstraint(
+            ["invited_by_id"], ["users.id"], name=op.f("fk_users_invited_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(op.f("ix_users_invited_by_id"), "users", ["invited_by_id"], unique=False)
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+        sa.UniqueConstraint("refresh_token_hash", name=op.f("uq_auth_sessions_refresh_token_hash")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "checkpoints",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(length=60), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("instructions", sa.String(length=300), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("secret", sa.Text(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(lat IS NULL) = (lng IS NULL)", name=op.f("ck_checkpoints_whole_position")
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_checkpoints_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checkpoints")),
+    )
+    op.create_index(op.f("ix_checkpoints_site_id"), "checkpoints", ["site_id"], unique=False)
+    op.create_table(
+        "outbox_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("related_user_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_email", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text_body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("is_urgent", sa.Boolean(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "queued",
+                "sent",
+                "failed",
+                name="mailstate",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_outbox_mails_recipient_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["related_user_id"], ["users.id"], name=op.f("fk_outbox_mails_related_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_mails")),
+    )
+    op.create_index(
+        op.f("ix_outbox_mails_is_urgent_next_attempt_at"),
+        "outbox_mails",
+        ["is_urgent", "next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'queued'"),
+    )
+    op.create_table(
+        "shifts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "ended",
+                "auto_ended",
+                name="shiftstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("end_received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("offline", sa.Boolean(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'active') = (ended_at IS NULL)", name=op.f("ck_shifts_end_matches_status")
+        ),
+        sa.CheckConstraint("ended_at >= started_at", name=op.f("ck_shifts_end_follows_start")),
+        sa.ForeignKeyConstraint(["guard_id"], ["users.id"], name=op.f("fk_shifts_guard_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_shifts_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shifts")),
+    )
+    op.create_index(
+        op.f("ix_shifts_guard_id"),
+        "shifts",
+        ["guard_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_shifts_guard_id_started_at"), "shifts", ["guard_id", "started_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_shifts_site_id"),
+        "shifts",
+        ["site_id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_shifts_site_id_started_at"), "shifts", ["site_id", "started_at"], unique=False
+    )
+    op.create_table(
+        "site_memberships",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["site_id"], ["sites.id"], name=op.f("fk_site_memberships_site_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_site_memberships_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_site_memberships")),
+    )
+    op.create_index(
+        op.f("ix_site_memberships_site_id_user_id"),
+        "site_memberships",
+        ["site_id", "user_id"],
+        unique=True,
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_site_memberships_user_id"), "site_memberships", ["user_id"], unique=False
+    )
+    op.create_table(
+        "verification_codes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "invitation",
+                "password_reset",
+                name="codepurpose",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_verification_codes_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", "purpose", name=op.f("pk_verification_codes")),
+    )
+    op.create_table(
+        "checkpoint_active_periods",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("checkpoint_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["checkpoint_id"],
+            ["checkpoints.id"],
+            name=op.f("fk_checkpoint_active_periods_checkpoint_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checkpoint_active_periods")),
+    )
+    op.create_index(
+        op.f("ix_checkpoint_active_periods_checkpoint_id"),
+        "checkpoint_active_periods",
+        ["checkpoint_id"],
+        unique=False,
+    )
+    op.create_table(
+        "patrol_scans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("checkpoint_id", sa.Uuid(), nullable=False),
+        sa.Column("scanned_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("flags", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("offline", sa.Boolean(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["checkpoint_id"], ["checkpoints.id"], name=op.f("fk_patrol_scans_checkpoint_id")
+        ),
+        sa.ForeignKeyConstraint(["guard_id"], ["users.id"], name=op.f("fk_patrol_scans_guard_id")),
+        sa.ForeignKeyConstraint(["shift_id"], ["shifts.id"], name=op.f("fk_patrol_scans_shift_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_patrol_scans_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_patrol_scans")),
+    )
+    op.create_index(
+        op.f("ix_patrol_scans_guard_id_checkpoint_id_scanned_at"),
+        "patrol_scans",
+        ["guard_id", "checkpoint_id", "scanned_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_patrol_scans_shift_id"), "patrol_scans", ["shift_id"], unique=False)
+    op.create_index(
+        op.f("ix_patrol_scans_site_id_scanned_at"),
+        "patrol_scans",
+        ["site_id", "scanned_at"],
+        unique=False,
+    )
+    op.create_table(
+        "replaced_checkpoint_secrets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("checkpoint_id", sa.Uuid(), nullable=False),
+        sa.Column("secret", sa.Text(), nullable=False),
+        sa.Column("replaced_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["checkpoint_id"],
+            ["checkpoints.id"],
+            name=op.f("fk_replaced_checkpoint_secrets_checkpoint_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_replaced_checkpoint_secrets")),
+    )
+    op.create_index(
+        op.f("ix_replaced_checkpoint_secrets_checkpoint_id"),
+        "replaced_checkpoint_secrets",
+        ["checkpoint_id"],
+        unique=False,
+    )
+
+
+def downgrade() -> None:
+    op.drop_index(
+        op.f("ix_replaced_checkpoint_secrets_checkpoint_id"),
+        table_name="replaced_checkpoint_secrets",
+    )
+    op.drop_table("replaced_checkpoint_secrets")
+    op.drop_index(op.f("ix_patrol_scans_site_id_scanned_at"), table_name="patrol_scans")
+    op.drop_index(op.f("ix_patrol_scans_shift_id"), table_name="patrol_scans")
+    op.drop_index(
+        op.f("ix_patrol_scans_guard_id_checkpoint_id_scanned_at"), table_name="patrol_scans"
+    )
+    op.drop_table("patrol_scans")
+    op.drop_index(
+        op.f("ix_checkpoint_active_periods_checkpoint_id"), table_name="checkpoint_active_periods"
+    )
+    op.drop_table("checkpoint_active_periods")
+    op.drop_table("verification_codes")
+    op.drop_index(op.f("ix_site_memberships_user_id"), table_name="site_memberships")
+    op.drop_index(
+        op.f("ix_site_memberships_site_id_user_id"),
+        table_name="site_memberships",
+        postgresql_where=sa.text("ended_at IS NULL"),
+    )
+    op.drop_table("site_memberships")
+    op.drop_index(op.f("ix_shifts_site_id_started_at"), table_name="shifts")
+    op.drop_index(
+        op.f("ix_shifts_site_id"),
+        table_name="shifts",
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_index(op.f("ix_shifts_guard_id_started_at"), table_name="shifts")
+    op.drop_index(
+        op.f("ix_shifts_guard_id"),
+        table_name="shifts",
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.drop_table("shifts")
+    op.drop_index(
+        op.f("ix_outbox_mails_is_urgent_next_attempt_at"),
+        table_name="outbox_mails",
+        postgresql_where=sa.text("state = 'queued'"),
+    )
+    op.drop_table("outbox_mails")
+    op.drop_index(op.f("ix_checkpoints_site_id"), table_name="checkpoints")
+    op.drop_table("checkpoints")
+    op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")
+    op.drop_index(op.f("ix_users_invited_by_id"), table_name="users")
+    op.drop_table("users")
+    op.drop_table("sites")

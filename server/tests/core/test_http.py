@@ -1,0 +1,20 @@
+async def test_health_answers_204(client):
+    assert (await client.get("/health")).status_code == 204
+
+
+async def test_unknown_path_has_the_error_shape(client):
+    assert (await client.get("/missing")).json()["errorCode"] == "not_found"
+
+
+async def test_body_past_the_limit_is_refused_with_the_limit(client):
+    response = await client.post("/auth/login", json={"email": "x" * 1024 * 1024})
+
+    assert (response.status_code, response.json()["message"]) == (413, "body exceeds 1048576 bytes")
+
+
+async def test_invalid_json_is_refused(client):
+    headers = {"Content-Type": "application/json"}
+
+    response = await client.post("/auth/login", content="{", headers=headers)
+
+    assert response.status_code == 422
