@@ -1,0 +1,18 @@
+module.exports = {
+  importOrder: [
+    '<TYPES>',
+    '<TYPES>^@/',
+    '<TYPES>^[.]',
+    '',
+    '<BUILTIN_MODULES>',
+    '<THIRD_PARTY_MODULES>',
+    '',
+    '^@/',
+    '',
+    '^[.]',
+  ],
+  importOrderTypeScriptVersion: '5.0.0',
+  plugins: ['@ianvs/prettier-plugin-sort-imports'],
+  printWidth: 100,
+  singleQuote: true,
+};
