@@ -1,0 +1,44 @@
+import type { LocationAdapter, PositionFix } from '@/adapters/location';
+
+const FIX_INTERVAL_MS = 10_000;
+
+export class FakeLocation implements LocationAdapter {
+  /** False is a basement: the watch runs and reports nothing. */
+  hasSignal = true;
+  isEnabled = true;
+  private onFix: ((fix: PositionFix) => void) | undefined;
+  private position = { accuracyM: 8, isMocked: false, lat: 51.5062, lng: 0.0201 };
+
+  get isWatching(): boolean {
+    return this.onFix !== undefined;
+  }
+
+  async checkEnabled(): Promise<boolean> {
+    return this.isEnabled;
+  }
+
+  watchPosition(onFix: (fix: PositionFix) => void): () => void {
+    this.onFix = onFix;
+    const timer = setInterval(() => this.emitFix(), FIX_INTERVAL_MS);
+    void Promise.resolve().then(() => this.emitFix());
+    return () => {
+      clearInterval(timer);
+      this.onFix = undefined;
+    };
+  }
+
+  setPosition(position: Partial<Omit<PositionFix, 'timestamp'>>): void {
+    this.position = { ...this.position, ...position };
+    this.emitFix();
+  }
+
+  moveNorth(meters: number): void {
+    this.setPosition({ lat: this.position.lat + meters / 111_195 });
+  }
+
+  emitFix(): void {
+    if (this.isEnabled && this.hasSignal) {
+      this.onFix?.({ ...this.position, timestamp: Date.now() });
+    }
+  }
+}

@@ -1,0 +1,3 @@
+export interface CrashReportsAdapter {
+  reportError(error: unknown): void;
+}

@@ -1,0 +1,39 @@
+import type { DeviceAdapter } from '@/adapters/device';
+
+import NetInfo from '@react-native-community/netinfo';
+import { Linking } from 'react-native';
+import { getBatteryLevel, getVersion } from 'react-native-device-info';
+import { trigger } from 'react-native-haptic-feedback';
+import { getTimeZone } from 'react-native-localize';
+
+const HAPTIC_TYPES = {
+  error: 'notificationError',
+  impact: 'impactHeavy',
+  success: 'notificationSuccess',
+  warning: 'notificationWarning',
+} as const;
+
+export function createNativeDevice(): DeviceAdapter {
+  // Only the connection state is used. The default reachability probe would call Google.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return {
+    appVersion: getVersion(),
+    async callPhoneNumber(phoneNumber) {
+      // "+44 (0)20 ..." is a common way to write a number; the 0 must not be dialed.
+      const digits = phoneNumber.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/[^\d+]/g, '');
+      await Linking.openURL(`tel:${digits}`);
+    },
+    async getBatteryLevel() {
+      const level = await getBatteryLevel();
+      return level < 0 ? null : level;
+    },
+    getTimezone: getTimeZone,
+    subscribeToNetwork: (listener) =>
+      NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+    vibrate: (pattern) =>
+      trigger(HAPTIC_TYPES[pattern], {
+        enableVibrateFallback: true,
+        ignoreAndroidSystemSettings: true,
+      }),
+  };
+}

@@ -1,0 +1,86 @@
+import type { Permission } from 'react-native-permissions';
+import type { PermissionName, PermissionsAdapter } from '@/adapters/permissions';
+
+import notifee from '@notifee/react-native';
+import { Platform } from 'react-native';
+import {
+  check,
+  checkLocationAccuracy,
+  checkNotifications,
+  openSettings,
+  PERMISSIONS,
+  request,
+  requestMultiple,
+  requestNotifications,
+} from 'react-native-permissions';
+
+const { ANDROID, IOS } = PERMISSIONS;
+
+interface PermissionHandler {
+  checkGranted(): Promise<boolean>;
+  showPrompt?(): Promise<unknown>;
+}
+
+function createHandler(permission: Permission): PermissionHandler {
+  return {
+    checkGranted: async () => (await check(permission)) === 'granted',
+    showPrompt: () => request(permission),
+  };
+}
+
+const notificationsHandler: PermissionHandler = {
+  checkGranted: async () => (await checkNotifications()).status === 'granted',
+  showPrompt: () => requestNotifications(['alert', 'sound']),
+};
+
+const ANDROID_HANDLERS: Record<PermissionName, PermissionHandler> = {
+  backgroundLocation: createHandler(ANDROID.ACCESS_BACKGROUND_LOCATION),
+  batteryExemption: { checkGranted: async () => !(await notifee.isBatteryOptimizationEnabled()) },
+  camera: createHandler(ANDROID.CAMERA),
+  location: {
+    ...createHandler(ANDROID.ACCESS_COARSE_LOCATION),
+    // Android 12 ignores a request for fine location that does not include coarse.
+    showPrompt: () =>
+      requestMultiple([ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION]),
+  },
+  microphone: createHandler(ANDROID.RECORD_AUDIO),
+  notifications: notificationsHandler,
+  preciseLocation: createHandler(ANDROID.ACCESS_FINE_LOCATION),
+};
+
+const IOS_HANDLERS: Record<PermissionName, PermissionHandler> = {
+  backgroundLocation: createHandler(IOS.LOCATION_ALWAYS),
+  // iOS has no such setting.
+  batteryExemption: { checkGranted: async () => true },
+  camera: createHandler(IOS.CAMERA),
+  location: createHandler(IOS.LOCATION_WHEN_IN_USE),
+  microphone: createHandler(IOS.MICROPHONE),
+  notifications: notificationsHandler,
+  preciseLocation: {
+    // checkLocationAccuracy rejects until location is granted.
+    checkGranted: () =>
+      checkLocationAccuracy().then(
+        (accuracy) => accuracy === 'full',
+        () => false,
+      ),
+  },
+};
+
+function getHandler(name: PermissionName): PermissionHandler {
+  return (Platform.OS === 'android' ? ANDROID_HANDLERS : IOS_HANDLERS)[name];
+}
+
+export const nativePermissions: PermissionsAdapter = {
+  checkGranted: (name) => getHandler(name).checkGranted(),
+  openSettings: (name) =>
+    name === 'batteryExemption'
+      ? notifee.openBatteryOptimizationSettings()
+      : openSettings(name === 'notifications' ? 'notifications' : 'application'),
+  async requestPermission(name) {
+    const handler = getHandler(name);
+    if (!(await handler.checkGranted())) {
+      await handler.showPrompt?.();
+    }
+    return handler.checkGranted();
+  },
+};

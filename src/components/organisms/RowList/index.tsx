@@ -1,0 +1,102 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '@/assets/theme';
+import { Separator } from '@/components/atoms/Separator';
+import { PullToRefresh } from '@/components/molecules/PullToRefresh';
+import { QueryFallback } from '@/components/molecules/QueryFallback';
+import { SavedDataNotice } from '@/components/molecules/SavedDataNotice';
+import { useScrollBottomPadding } from '@/components/templates/scrollBottomPadding';
+
+interface ListQuery {
+  dataUpdatedAt: number;
+  error: Error | null;
+  fetchNextPage?: () => unknown;
+  hasNextPage?: boolean;
+  isFetching: boolean;
+  isRefetchError: boolean;
+  refetch: () => Promise<unknown>;
+}
+
+interface Props<Item> {
+  emptyState: ReactElement;
+  footer?: ReactNode;
+  getKey: (item: Item) => string;
+  header?: ReactNode;
+  /** Undefined until the query has data. */
+  items: readonly Item[] | undefined;
+  /** Gives the list its loading, error and saved-data states, pull to refresh and paging. */
+  query?: ListQuery;
+  renderRow: (item: Item, index: number) => ReactElement;
+}
+
+/** A screen's scrolling list, drawn as one card. Only the visible rows are mounted. */
+export function RowList<Item>({
+  emptyState,
+  footer,
+  getKey,
+  header,
+  items,
+  query,
+  renderRow,
+}: Props<Item>): ReactElement {
+  const bottomPadding = useScrollBottomPadding();
+  const fullHeader = (
+    <>
+      {query && <SavedDataNotice query={query} />}
+      {header}
+    </>
+  );
+
+  function loadNextPage(): void {
+    if (query?.hasNextPage && !query.isFetching) {
+      query.fetchNextPage?.();
+    }
+  }
+
+  // One list for every state, so that a field in `header` keeps its focus as results change.
+  return (
+    <FlashList
+      contentContainerStyle={{ paddingBottom: bottomPadding, paddingHorizontal: spacing.gutter }}
+      data={items}
+      keyboardShouldPersistTaps="handled"
+      keyExtractor={getKey}
+      ListEmptyComponent={items || !query ? emptyState : <QueryFallback query={query} />}
+      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      ListHeaderComponent={
+        <View
+          style={[styles.header, Boolean(header || query?.isRefetchError) && styles.filledHeader]}
+        >
+          {fullHeader}
+        </View>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={loadNextPage}
+      refreshControl={query && <PullToRefresh onRefresh={query.refetch} />}
+      renderItem={({ index, item }) => (
+        <View
+          style={[
+            styles.row,
+            index === 0 && styles.firstRow,
+            index + 1 === items?.length && styles.lastRow,
+          ]}
+        >
+          {index > 0 && <Separator />}
+          {renderRow(item, index)}
+        </View>
+      )}
+      tabIndex={0}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  filledHeader: { paddingBottom: spacing.medium },
+  firstRow: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  footer: { gap: spacing.medium, paddingTop: spacing.medium },
+  header: { gap: spacing.medium },
+  lastRow: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  row: { backgroundColor: colors.surface, paddingHorizontal: spacing.large },
+});

@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, sizes, spacing, tintColor } from '@/assets/theme';
+import { AppText } from '@/components/atoms/AppText';
+
+interface Props {
+  children: ReactNode;
+  isVisible: boolean;
+  onClose: () => void;
+  subtitle?: string;
+  title: string;
+}
+
+/** A bottom sheet. iOS presents one modal at a time, so do not open one as another closes. */
+export function Sheet({ children, isVisible, onClose, subtitle, title }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      animationType="fade"
+      aria-label={title}
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      statusBarTranslucent
+      transparent
+      visible={isVisible}
+    >
+      <GestureHandlerRootView style={styles.backdrop}>
+        <KeyboardAvoidingView behavior="padding" style={styles.container}>
+          <Pressable
+            aria-label="Close"
+            onPress={onClose}
+            role="button"
+            style={[styles.dismissArea, { minHeight: insets.top + sizes.touchTarget }]}
+          />
+          <View style={styles.sheet}>
+            <ScrollView
+              bounces={false}
+              contentContainerStyle={[
+                styles.content,
+                { paddingBottom: insets.bottom + spacing.gutter },
+              ]}
+              keyboardShouldPersistTaps="handled"
+            >
+              <View style={styles.titles}>
+                <AppText role="heading" variant="subtitle">
+                  {title}
+                </AppText>
+                {subtitle !== undefined && <AppText color="textSecondary">{subtitle}</AppText>}
+              </View>
+              {children}
+            </ScrollView>
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: tintColor('black', 0.65), flex: 1 },
+  container: { flex: 1 },
+  content: { gap: spacing.medium, paddingHorizontal: spacing.gutter, paddingTop: spacing.section },
+  dismissArea: { flex: 1 },
+  sheet: {
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    flexShrink: 1,
+    overflow: 'hidden',
+  },
+  titles: { gap: spacing.tiny, marginBottom: spacing.tiny },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { useNavigation } from '@react-navigation/native';
+import ArrowLeftIcon from 'lucide-react-native/icons/arrow-left';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, spacing } from '@/assets/theme';
+import { AppText } from '@/components/atoms/AppText';
+import { IconButton } from '@/components/atoms/IconButton';
+import { ScreenFrame } from '@/components/templates/ScreenFrame';
+import { BottomOverlapContext } from '@/components/templates/scrollBottomPadding';
+
+interface Props {
+  /** At the right of the title. */
+  accessory?: ReactNode;
+  /** A ScrollBody or a RowList. */
+  children: ReactNode;
+  /** The main action, fixed within reach of the thumb. */
+  footer?: ReactNode;
+  title: string;
+}
+
+/** A pushed screen: Back, a title, a scrolling body and a footer. */
+export function StackScreen({ accessory, children, footer, title }: Props): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <ScreenFrame>
+      <View style={styles.header}>
+        <IconButton icon={ArrowLeftIcon} label="Back" onPress={() => navigation.goBack()} />
+        <AppText numberOfLines={2} role="heading" style={styles.title} variant="heading">
+          {title}
+        </AppText>
+        {accessory}
+      </View>
+      <BottomOverlapContext value={footer ? 0 : insets.bottom}>{children}</BottomOverlapContext>
+      {Boolean(footer) && (
+        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.large) }]}>
+          {footer}
+        </View>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    borderTopColor: colors.border,
+    borderTopWidth: 1,
+    gap: spacing.small,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.medium,
+  },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.tiny,
+    paddingHorizontal: spacing.small,
+    paddingVertical: spacing.small,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,23 @@
+/** No reply, a timeout, or a reply from something other than the API, such as a Wi-Fi login page. */
+export const UNREACHABLE = 'unreachable';
+
+/** Every failed request rejects with this. It holds no token or request body. */
+export class ApiError extends Error {
+  constructor(
+    readonly errorCode: string,
+    message: string,
+    readonly status?: number,
+  ) {
+    super(message);
+  }
+}
+
+export function getErrorCode(error: unknown): string | undefined {
+  return error instanceof ApiError ? error.errorCode : undefined;
+}
+
+/** Whether the server refused the request itself, so that repeating it cannot succeed. */
+export function checkRefused(error: unknown): error is ApiError {
+  const status = error instanceof ApiError ? (error.status ?? 0) : 0;
+  return status >= 400 && status < 500 && status !== 401;
+}

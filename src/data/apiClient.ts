@@ -1,0 +1,74 @@
+import type { AxiosAdapter, AxiosInstance, AxiosResponse } from 'axios';
+import type { TransportAdapter } from '@/adapters/transport';
+import type { Schemas } from './types';
+
+import { create } from 'axios';
+
+import { ApiError, UNREACHABLE } from './ApiError';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
+export const SERVER_TIME_HEADER = 'x-server-time';
+
+export interface TokenSource {
+  /** Null while the account is signed out. */
+  getAccessToken(): null | string;
+  /** Replaces `rejectedToken`. Rejects when the session has ended or the server is unreachable. */
+  refreshAccessToken(rejectedToken: string): Promise<void>;
+}
+
+interface ClientOptions {
+  onServerTime?: (timestamp: number) => void;
+  tokens?: TokenSource;
+}
+
+/** Sends the bearer token; after a 401, refreshes it and repeats the request once. */
+function addAuthentication(sendRequest: AxiosAdapter, tokens: TokenSource): AxiosAdapter {
+  return async (config) => {
+    async function sendWithToken(): Promise<[AxiosResponse, string]> {
+      const accessToken = tokens.getAccessToken();
+      if (!accessToken) {
+        throw new ApiError('unauthenticated', 'The account is signed out', 401);
+      }
+      config.headers.set('Authorization', `Bearer ${accessToken}`);
+      return [await sendRequest(config), accessToken];
+    }
+
+    const [response, accessToken] = await sendWithToken();
+    if (response.status !== 401) {
+      return response;
+    }
+    await tokens.refreshAccessToken(accessToken);
+    const [secondResponse] = await sendWithToken();
+    return secondResponse;
+  };
+}
+
+export function createApiClient(
+  transport: TransportAdapter,
+  { onServerTime, tokens }: ClientOptions = {},
+): AxiosInstance {
+  const client = create({
+    adapter: tokens ? addAuthentication(transport.sendRequest, tokens) : transport.sendRequest,
+    baseURL: transport.apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    validateStatus: null,
+  });
+
+  function handleResponse(response: AxiosResponse<Schemas['ErrorResponse']>): AxiosResponse {
+    const { data, headers, status } = response;
+    const serverTime = Number(headers[SERVER_TIME_HEADER]);
+    if (!serverTime) {
+      throw new ApiError(UNREACHABLE, `Reply ${status} has no ${SERVER_TIME_HEADER} header`);
+    }
+    onServerTime?.(serverTime);
+    if (status >= 400) {
+      throw new ApiError(data.errorCode, data.message, status);
+    }
+    return response;
+  }
+
+  client.interceptors.response.use(handleResponse, (error: Error) => {
+    throw error instanceof ApiError ? error : new ApiError(UNREACHABLE, error.message);
+  });
+  return client;
+}

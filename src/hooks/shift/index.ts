@@ -1,0 +1,30 @@
+import type { Site } from '@/data/sites';
+import type { GuardShift } from '@/store/shift';
+import type { PatrolProgress } from '@/utils/patrolProgress';
+
+import { useMemo } from 'react';
+
+import { useAccountState } from '@/hooks/account/contexts';
+import { useCheckpointsQuery } from '@/hooks/checkpoints';
+import { useSitesQuery } from '@/hooks/sites';
+import { selectActiveShift } from '@/store/shift';
+import { computePatrolProgress } from '@/utils/patrolProgress';
+
+export function useActiveShift(): GuardShift | null {
+  return useAccountState(selectActiveShift);
+}
+
+/** The active shift's site; off shift, the site that the guard picked, or else their first. */
+export function useGuardSite(): Site | undefined {
+  const sites = useSitesQuery().data ?? [];
+  const activeSiteId = useAccountState((state) => selectActiveShift(state)?.siteId);
+  const selectedSiteId = useAccountState((state) => state.shift.selectedSiteId);
+  const site = sites.find(({ id }) => id === (activeSiteId ?? selectedSiteId));
+  return activeSiteId ? site : (site ?? sites[0]);
+}
+
+export function usePatrolProgress(siteId: string, shift: GuardShift | null): PatrolProgress {
+  const checkpoints = useCheckpointsQuery(siteId).data;
+  const scans = shift?.scans;
+  return useMemo(() => computePatrolProgress(checkpoints ?? [], scans ?? []), [checkpoints, scans]);
+}

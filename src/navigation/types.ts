@@ -1,0 +1,45 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Checkpoint } from '@/data/checkpoints';
+import type { Profile } from '@/data/profile';
+import type { Site } from '@/data/sites';
+import type { Invitation } from '@/data/users';
+
+export type TabRoutes = {
+  Dashboard: undefined;
+  Home: undefined;
+  Manage: undefined;
+  Patrol: undefined;
+  Profile: undefined;
+};
+
+/** A form takes the record that it edits, as the form's initial values. */
+export type StackRoutes = {
+  CheckpointCode: { checkpointId: string; siteId: string };
+  CheckpointForm: { checkpoint?: Checkpoint; siteId: string };
+  EnterCode: undefined;
+  InvitationCode: { invitation: Invitation };
+  InviteUser: { siteId?: string };
+  ProfileForm: { profile: Profile };
+  Scan: undefined;
+  SignIn: undefined;
+  Site: { siteId: string };
+  SiteForm: { site?: Site };
+  SiteMemberPicker: { siteId: string };
+  StartShift: { siteId: string };
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Name
+>;
+
+// Types useNavigation() everywhere.
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's documented form
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import type { Checkpoint } from '@/data/checkpoints';
+
+import { useNavigation } from '@react-navigation/native';
+import PencilIcon from 'lucide-react-native/icons/pencil';
+import RefreshCwIcon from 'lucide-react-native/icons/refresh-cw';
+import Trash2Icon from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+
+import { IconTile } from '@/components/atoms/IconTile';
+import { ListRow } from '@/components/molecules/ListRow';
+import { RowGroup } from '@/components/molecules/RowGroup';
+import { showSuccessToast } from '@/components/molecules/toast';
+import { ConfirmSheet } from '@/components/organisms/ConfirmSheet';
+import { useDeleteCheckpoint, useReplaceCheckpointCode } from '@/hooks/checkpoints';
+
+interface Props {
+  checkpoint: Checkpoint;
+}
+
+export function CheckpointActions({ checkpoint }: Props): ReactElement {
+  const navigation = useNavigation();
+  const replacement = useReplaceCheckpointCode();
+  const deletion = useDeleteCheckpoint();
+  const [openSheet, setOpenSheet] = useState<'delete' | 'replace' | null>(null);
+
+  function handleReplaced(): void {
+    setOpenSheet(null);
+    showSuccessToast('Code replaced. Print the new label.');
+  }
+
+  async function deleteAndLeave(): Promise<void> {
+    // The refetch unmounts this component, which would cancel a callback given to `mutate`.
+    const isDeleted = await deletion.mutateAsync(checkpoint.id).then(
+      () => true,
+      () => false,
+    );
+    if (isDeleted) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon={PencilIcon} />}
+          onPress={() =>
+            navigation.navigate('CheckpointForm', { checkpoint, siteId: checkpoint.siteId })
+          }
+          subtitle="Name, instructions, order and position"
+          title="Edit checkpoint"
+        />
+        <ListRow
+          leading={<IconTile icon={RefreshCwIcon} tone="warning" />}
+          onPress={() => setOpenSheet('replace')}
+          subtitle="If the label was copied or taken"
+          title="Replace code"
+        />
+        <ListRow
+          leading={<IconTile icon={Trash2Icon} tone="dangerText" />}
+          onPress={() => setOpenSheet('delete')}
+          title="Delete checkpoint"
+          titleColor="dangerText"
+        />
+      </RowGroup>
+      <ConfirmSheet
+        confirmLabel="Replace"
+        error={replacement.error}
+        isBusy={replacement.isPending}
+        isVisible={openSheet === 'replace'}
+        message="The label on site stops working at once. Print the new one and put it up."
+        onCancel={() => setOpenSheet(null)}
+        onConfirm={() => replacement.mutate(checkpoint.id, { onSuccess: handleReplaced })}
+        title="Replace this code?"
+      />
+      <ConfirmSheet
+        confirmLabel="Delete"
+        error={deletion.error}
+        isBusy={deletion.isPending}
+        isDestructive
+        isVisible={openSheet === 'delete'}
+        message="Its code stops working. Past nights keep their scans."
+        onCancel={() => setOpenSheet(null)}
+        onConfirm={deleteAndLeave}
+        title={`Delete ${checkpoint.name}?`}
+      />
+    </>
+  );
+}

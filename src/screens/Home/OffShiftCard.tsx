@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import type { Site } from '@/data/sites';
+import type { GuardShift } from '@/store/shift';
+import type { PatrolProgress } from '@/utils/patrolProgress';
+
+import { useNavigation } from '@react-navigation/native';
+import Building2Icon from 'lucide-react-native/icons/building-2';
+import HistoryIcon from 'lucide-react-native/icons/history';
+import PlayIcon from 'lucide-react-native/icons/play';
+import RouteIcon from 'lucide-react-native/icons/route';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/assets/theme';
+import { AppText } from '@/components/atoms/AppText';
+import { Button } from '@/components/atoms/Button';
+import { IconTile } from '@/components/atoms/IconTile';
+import { Pill } from '@/components/atoms/Pill';
+import { Surface } from '@/components/atoms/Surface';
+import { ListRow } from '@/components/molecules/ListRow';
+import { OptionSheet } from '@/components/organisms/OptionSheet';
+import { useAccount, useAccountState } from '@/hooks/account/contexts';
+import { usePatrolProgress } from '@/hooks/shift';
+import { useSitesQuery } from '@/hooks/sites';
+import { selectSite } from '@/store/shift';
+import { formatCount } from '@/utils/textFormats';
+import { formatTime, formatWeekdayTime } from '@/utils/timeFormats';
+
+function describeLastShift(shift: GuardShift, site: Site, progress: PatrolProgress): string {
+  const start = formatWeekdayTime(shift.startedAt, site.timezone);
+  const end = formatTime(shift.endedAt ?? shift.startedAt, site.timezone);
+  return `${start} to ${end}, ${progress.scannedCount}/${progress.stops.length} done`;
+}
+
+interface Props {
+  site: Site;
+}
+
+export function OffShiftCard({ site }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { store } = useAccount();
+  const sites = useSitesQuery().data ?? [];
+  const lastShift = useAccountState(({ shift }) =>
+    shift.latestShift?.siteId === site.id ? shift.latestShift : null,
+  );
+  const progress = usePatrolProgress(site.id, lastShift);
+  const [isPickingSite, setIsPickingSite] = useState(false);
+
+  return (
+    <Surface style={styles.card}>
+      <View style={styles.header}>
+        <AppText variant="heading">Off shift</AppText>
+        <Pill label="Location not shared" />
+      </View>
+      <View>
+        {sites.length > 1 && (
+          <ListRow
+            leading={<IconTile icon={Building2Icon} />}
+            onPress={() => setIsPickingSite(true)}
+            subtitle={`You work at ${sites.length} sites`}
+            title="Change site"
+          />
+        )}
+        <ListRow
+          leading={<IconTile icon={RouteIcon} />}
+          subtitle={progress.stops[0] && `Starting at ${progress.stops[0].checkpoint.name}`}
+          title={formatCount(progress.stops.length, 'checkpoint')}
+        />
+        {lastShift && (
+          <ListRow
+            leading={<IconTile icon={HistoryIcon} />}
+            subtitle={describeLastShift(lastShift, site, progress)}
+            title="Last shift"
+          />
+        )}
+      </View>
+      <Button
+        icon={PlayIcon}
+        label="Start shift"
+        onPress={() => navigation.navigate('StartShift', { siteId: site.id })}
+      />
+      <OptionSheet
+        isVisible={isPickingSite}
+        onChange={(siteId) => store.dispatch(selectSite(siteId))}
+        onClose={() => setIsPickingSite(false)}
+        options={sites.map(({ id, name }) => ({ label: name, value: id }))}
+        title="Where are you tonight?"
+        value={site.id}
+      />
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.tiny },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.small,
+    justifyContent: 'space-between',
+  },
+});

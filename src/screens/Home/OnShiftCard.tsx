@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import type { GuardShift } from '@/store/shift';
+
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '@/assets/theme';
+import { AppText } from '@/components/atoms/AppText';
+import { Button } from '@/components/atoms/Button';
+import { CompletionRing } from '@/components/atoms/CompletionRing';
+import { Surface } from '@/components/atoms/Surface';
+import { ConfirmSheet } from '@/components/organisms/ConfirmSheet';
+import { useAccount } from '@/hooks/account/contexts';
+import { useCurrentTime } from '@/hooks/account/useCurrentTime';
+import { usePatrolProgress } from '@/hooks/shift';
+import { formatDuration, formatTime } from '@/utils/timeFormats';
+
+interface Props {
+  shift: GuardShift;
+  timezone: string | undefined;
+}
+
+export function OnShiftCard({ shift, timezone }: Props): ReactElement {
+  const { shifts } = useAccount();
+  const now = useCurrentTime(15_000);
+  const { lastStop, nextStop, scannedCount, stops } = usePatrolProgress(shift.siteId, shift);
+  const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
+  const finishedText = stops.length > 0 ? 'All checked' : 'No checkpoints';
+
+  return (
+    <Surface style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.dot} />
+        <AppText color="success" style={styles.duration} variant="bodyStrong">
+          On shift, {formatDuration(now - Date.parse(shift.startedAt))}
+        </AppText>
+        <Button
+          label="End shift"
+          onPress={() => setIsConfirmingEnd(true)}
+          style={styles.endButton}
+          variant="link"
+        />
+      </View>
+      <View style={styles.progress}>
+        <CompletionRing caption="checked" count={scannedCount} total={stops.length} />
+        <View style={styles.facts}>
+          <AppText color="textSecondary" variant="overline">
+            Next
+          </AppText>
+          <AppText numberOfLines={2} variant="heading">
+            {nextStop?.checkpoint.name ?? finishedText}
+          </AppText>
+          <AppText color="textSecondary" style={styles.secondLabel} variant="overline">
+            Last scan
+          </AppText>
+          <AppText>
+            {lastStop?.lastScan
+              ? `${lastStop.checkpoint.name}, ${formatTime(lastStop.lastScan.scannedAt, timezone)}`
+              : 'None yet'}
+          </AppText>
+        </View>
+      </View>
+      <ConfirmSheet
+        cancelLabel="Stay on shift"
+        confirmLabel="End shift now"
+        isVisible={isConfirmingEnd}
+        message={`You have checked ${scannedCount} of ${stops.length}. Your location stops being shared.`}
+        onCancel={() => setIsConfirmingEnd(false)}
+        onConfirm={() => shifts.endShift()}
+        title="End your shift?"
+      />
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.tiny, paddingTop: spacing.tiny },
+  dot: { backgroundColor: colors.success, borderRadius: radii.round, height: 8, width: 8 },
+  duration: { flex: 1 },
+  endButton: { marginRight: -spacing.medium },
+  facts: { flex: 1, gap: 2 },
+  header: { alignItems: 'center', flexDirection: 'row', gap: spacing.small },
+  progress: { alignItems: 'center', flexDirection: 'row', gap: spacing.large },
+  secondLabel: { marginTop: spacing.small },
+});

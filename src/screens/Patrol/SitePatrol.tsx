@@ -1,0 +1,87 @@
+import type { ReactElement } from 'react';
+import type { Site } from '@/data/sites';
+
+import { useNavigation } from '@react-navigation/native';
+import PlayIcon from 'lucide-react-native/icons/play';
+import RouteIcon from 'lucide-react-native/icons/route';
+import ScanQrCodeIcon from 'lucide-react-native/icons/scan-qr-code';
+
+import { Button } from '@/components/atoms/Button';
+import { CompletionBar } from '@/components/atoms/CompletionBar';
+import { Pill } from '@/components/atoms/Pill';
+import { StateMessage } from '@/components/molecules/StateMessage';
+import { RowList } from '@/components/organisms/RowList';
+import { TabScreen } from '@/components/templates/TabScreen';
+import { useCheckpointsQuery } from '@/hooks/checkpoints';
+import { useActiveShift, usePatrolProgress } from '@/hooks/shift';
+
+import { PatrolStopRow } from './PatrolStopRow';
+
+interface Props {
+  site: Site;
+}
+
+export function SitePatrol({ site }: Props): ReactElement {
+  const navigation = useNavigation();
+  const shift = useActiveShift();
+  const checkpointsQuery = useCheckpointsQuery(site.id);
+  const { nextStop, scannedCount, stops } = usePatrolProgress(site.id, shift);
+
+  return (
+    <TabScreen
+      accessory={
+        shift ? (
+          <Pill
+            label={`${scannedCount}/${stops.length} checked`}
+            tone={nextStop ? 'accentText' : 'success'}
+          />
+        ) : (
+          <Pill label="Off shift" />
+        )
+      }
+      footer={
+        shift ? (
+          <Button
+            icon={ScanQrCodeIcon}
+            label="Scan checkpoint"
+            onPress={() => navigation.navigate('Scan')}
+          />
+        ) : (
+          <Button
+            icon={PlayIcon}
+            label="Start shift"
+            onPress={() => navigation.navigate('StartShift', { siteId: site.id })}
+          />
+        )
+      }
+      overline={site.name}
+      title="Patrol"
+    >
+      <RowList
+        emptyState={
+          <StateMessage
+            icon={RouteIcon}
+            message="Your admin has not added any to this site. They will appear here."
+            title="No checkpoints yet"
+          />
+        }
+        getKey={(stop) => stop.checkpoint.id}
+        header={
+          shift && (
+            <CompletionBar count={scannedCount} label="Checkpoints checked" total={stops.length} />
+          )
+        }
+        items={checkpointsQuery.data && stops}
+        query={checkpointsQuery}
+        renderRow={(stop, index) => (
+          <PatrolStopRow
+            isNext={Boolean(shift) && stop === nextStop}
+            stop={stop}
+            stopNumber={index + 1}
+            timezone={site.timezone}
+          />
+        )}
+      />
+    </TabScreen>
+  );
+}

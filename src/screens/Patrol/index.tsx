@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { QueryFallback } from '@/components/molecules/QueryFallback';
+import { NoSitesMessage } from '@/components/organisms/NoSitesMessage';
+import { ScrollBody } from '@/components/templates/ScrollBody';
+import { TabScreen } from '@/components/templates/TabScreen';
+import { useGuardSite } from '@/hooks/shift';
+import { useSitesQuery } from '@/hooks/sites';
+
+import { SitePatrol } from './SitePatrol';
+
+export function PatrolTab(): ReactElement {
+  const sitesQuery = useSitesQuery();
+  const site = useGuardSite();
+  if (site) {
+    return <SitePatrol site={site} />;
+  }
+  return (
+    <TabScreen title="Patrol">
+      <ScrollBody onRefresh={sitesQuery.refetch}>
+        {sitesQuery.data ? <NoSitesMessage /> : <QueryFallback query={sitesQuery} />}
+      </ScrollBody>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import type { ScanOutcome } from '@/services/shift/ScanService';
+import type { GuardShift } from '@/store/shift';
+import type { PatrolProgress } from '@/utils/patrolProgress';
+
+import { useNavigation } from '@react-navigation/native';
+import CheckIcon from 'lucide-react-native/icons/check';
+import ClockIcon from 'lucide-react-native/icons/clock';
+import XIcon from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '@/assets/theme';
+import { AppText } from '@/components/atoms/AppText';
+import { Button } from '@/components/atoms/Button';
+import { Surface } from '@/components/atoms/Surface';
+import { usePatrolProgress } from '@/hooks/shift';
+import { useSite } from '@/hooks/sites';
+import { formatTime } from '@/utils/timeFormats';
+
+export const OUTCOME_COLORS = {
+  duplicate: 'warning',
+  logged: 'success',
+  unknown: 'dangerText',
+} as const;
+const OUTCOME_ICONS = { duplicate: ClockIcon, logged: CheckIcon, unknown: XIcon };
+const OUTCOME_LABELS = { duplicate: 'Repeated', logged: 'Logged', unknown: 'Not logged' };
+
+function describeOutcome(
+  outcome: ScanOutcome,
+  progress: PatrolProgress,
+  timezone?: string,
+): { detail: string; title: string } {
+  if (outcome.kind === 'unknown') {
+    return {
+      detail: 'Check the label. If it is the right one, tell your admin.',
+      title: 'Not a checkpoint of this site',
+    };
+  }
+  const { name } = outcome.checkpoint;
+  const time = formatTime(outcome.scannedAt, timezone);
+  return outcome.kind === 'duplicate'
+    ? { detail: `You scanned ${name} at ${time}.`, title: 'Already logged' }
+    : {
+        detail: `Logged at ${time}. ${progress.scannedCount}/${progress.stops.length} checked.`,
+        title: name,
+      };
+}
+
+interface Props {
+  outcome: ScanOutcome;
+  shift: GuardShift;
+}
+
+export function ScanResultCard({ outcome, shift }: Props): ReactElement {
+  const navigation = useNavigation();
+  const progress = usePatrolProgress(shift.siteId, shift);
+  const { detail, title } = describeOutcome(outcome, progress, useSite(shift.siteId)?.timezone);
+  const Icon = OUTCOME_ICONS[outcome.kind];
+  const instructions = outcome.kind === 'logged' ? outcome.checkpoint.instructions : null;
+
+  return (
+    <Surface style={styles.card}>
+      <View aria-live="assertive" style={styles.result}>
+        <View
+          accessible
+          aria-label={OUTCOME_LABELS[outcome.kind]}
+          role="img"
+          style={[styles.badge, { backgroundColor: colors[OUTCOME_COLORS[outcome.kind]] }]}
+        >
+          <Icon color={colors.background} size={34} strokeWidth={2.5} />
+        </View>
+        <AppText isCentered numberOfLines={2} role="heading" variant="title">
+          {title}
+        </AppText>
+        <AppText color="textSecondary" isCentered>
+          {detail}
+        </AppText>
+        {Boolean(instructions) && (
+          <AppText color="warning" isCentered numberOfLines={4} variant="captionStrong">
+            {instructions}
+          </AppText>
+        )}
+        {progress.nextStop && (
+          <AppText color="textSecondary" isCentered numberOfLines={1} variant="caption">
+            Next: {progress.nextStop.checkpoint.name}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.actions}>
+        <Button label="Done" onPress={navigation.goBack} style={styles.action} />
+      </View>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flex: 1 },
+  actions: { flexDirection: 'row', gap: spacing.medium },
+  badge: {
+    alignItems: 'center',
+    borderRadius: radii.round,
+    height: 64,
+    justifyContent: 'center',
+    width: 64,
+  },
+  card: { borderRadius: radii.sheet, gap: spacing.large, paddingTop: spacing.gutter },
+  result: { alignItems: 'center', gap: 6 },
+});

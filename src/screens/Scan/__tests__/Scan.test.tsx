@@ -1,0 +1,41 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildQrPayload } from '../../../../dev/testing/records';
+import { performAction, pressControl, renderApp } from '../../../../dev/testing/renderApp';
+import { createOnShiftRig } from '../../../../dev/testing/TestRig';
+
+async function openScanner(rig) {
+  await renderApp(rig);
+  await pressControl('Scan checkpoint');
+}
+
+describe('Scan screen', () => {
+  it('handles a code that is held in view once', async () => {
+    const rig = await createOnShiftRig();
+    await openScanner(rig);
+
+    for (let frameIndex = 0; frameIndex < 10; frameIndex++) {
+      await performAction(() => rig.phone.qrScanner.showCode(buildQrPayload(1)), 500);
+    }
+
+    expect(rig.phone.device.vibrations).toEqual(['success']);
+  });
+
+  it('turns the torch on', async () => {
+    await openScanner(await createOnShiftRig());
+
+    await pressControl('Turn torch on');
+
+    expect(screen.getByRole('button', { name: 'Turn torch off' })).toBeOnTheScreen();
+  });
+
+  it('offers the settings when the camera is denied', async () => {
+    const rig = await createOnShiftRig();
+    rig.phone.permissions.deniedNames.add('camera');
+    await openScanner(rig);
+
+    await pressControl('Open settings');
+
+    expect(rig.phone.permissions.openedSettings).toEqual(['camera']);
+  });
+});

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import type { StackScreenProps } from '@/navigation/types';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import LogOutIcon from 'lucide-react-native/icons/log-out';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import * as z from 'zod';
+
+import { spacing } from '@/assets/theme';
+import { AppText } from '@/components/atoms/AppText';
+import { BrandMark } from '@/components/atoms/BrandMark';
+import { Button } from '@/components/atoms/Button';
+import {
+  EMAIL_INPUT_PROPS,
+  FormField,
+  PASSWORD_INPUT_PROPS,
+} from '@/components/molecules/FormField';
+import { NoticeBanner } from '@/components/molecules/NoticeBanner';
+import { ScreenFrame } from '@/components/templates/ScreenFrame';
+import { ScrollBody } from '@/components/templates/ScrollBody';
+import { useAccountManager } from '@/hooks/account/contexts';
+import { useSignIn } from '@/hooks/auth';
+import { describeError } from '@/utils/errorMessages';
+import { emailField } from '@/utils/formFields';
+
+const schema = z.object({ email: emailField, password: z.string().min(1, 'Enter your password') });
+
+export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const hasExpiredSession = Boolean(useAccountManager().account);
+  const signIn = useSignIn();
+  const { control, handleSubmit, setFocus } = useForm({
+    defaultValues: { email: '', password: '' },
+    resolver: zodResolver(schema),
+  });
+  const submitForm = handleSubmit((values) => signIn.mutate(values));
+
+  return (
+    <ScreenFrame>
+      <ScrollBody gap={spacing.large}>
+        <View style={styles.introduction}>
+          <BrandMark />
+          <AppText role="heading" style={styles.title} variant="display">
+            Night Patrol
+          </AppText>
+          <AppText color="textSecondary">Sign in to start your night.</AppText>
+        </View>
+        {hasExpiredSession && (
+          <NoticeBanner
+            icon={LogOutIcon}
+            message="You were signed out. Anything unsent is saved, and goes when you sign in."
+          />
+        )}
+        <FormField
+          {...EMAIL_INPUT_PROPS}
+          autoComplete="email"
+          control={control}
+          label="E-mail"
+          name="email"
+          onSubmitEditing={() => setFocus('password')}
+          returnKeyType="next"
+        />
+        <FormField
+          {...PASSWORD_INPUT_PROPS}
+          autoComplete="current-password"
+          control={control}
+          errorMessage={signIn.error ? describeError(signIn.error) : undefined}
+          label="Password"
+          name="password"
+          onSubmitEditing={() => submitForm()}
+          returnKeyType="go"
+        />
+        <Button
+          isBusy={signIn.isPending}
+          label="Sign in"
+          onPress={submitForm}
+          style={styles.submitButton}
+        />
+        <View style={[styles.invitation, { paddingBottom: insets.bottom }]}>
+          <Button
+            label="Invited? Enter your code"
+            onPress={() => navigation.navigate('EnterCode')}
+            variant="link"
+          />
+        </View>
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {
+    flexGrow: 1,
+    gap: spacing.tiny,
+    justifyContent: 'flex-end',
+    paddingBottom: spacing.medium,
+    paddingTop: spacing.section,
+  },
+  invitation: { flexGrow: 2, justifyContent: 'flex-end' },
+  submitButton: { marginTop: spacing.small },
+  title: { marginTop: spacing.large },
+});

@@ -1,0 +1,153 @@
+import type { Schemas } from '@/data/types';
+import type { AccountCore, AccountService } from '@/services/account/AccountCore';
+import type { QueueWriter } from '@/services/sync/types';
+import type { ShiftState } from '@/store/shift';
+
+import { v4 as generateUuid } from 'uuid';
+
+import { defineCheckpointsQuery } from '@/data/checkpoints';
+import { fetchShiftScans } from '@/data/scans';
+import { endShift, fetchLatestShift, startShift } from '@/data/shifts';
+import { defineSitesQuery } from '@/data/sites';
+import { subscribeToState } from '@/store';
+import {
+  addScans,
+  restoreShiftState,
+  selectActiveShift,
+  setLatestShift,
+  setShiftEnd,
+} from '@/store/shift';
+
+import { getShiftTime } from './shiftTime';
+
+const STORAGE_KEY = 'shift';
+
+/** Starts and ends a guard's shift with or without a network, and follows the server's changes. */
+export class ShiftService implements AccountService {
+  private readonly ends: QueueWriter<{ endedAt: string; shiftId: string }>;
+  private releaseWatch?: () => void;
+  private readonly starts: QueueWriter<Schemas['ShiftCreate']>;
+
+  constructor(private readonly core: AccountCore) {
+    const { apiClient, queues, store } = core;
+    this.starts = queues.records.register('shiftStart', {
+      onDiscarded({ id }) {
+        if (store.getState().shift.latestShift?.id === id) {
+          store.dispatch(setLatestShift(null));
+        }
+      },
+      send: ([{ body, offline }]) => startShift(apiClient, { ...body, offline }),
+    });
+    this.ends = queues.records.register('shiftEnd', {
+      send: ([{ body }]) => endShift(apiClient, body.shiftId, body.endedAt),
+    });
+  }
+
+  async restore(): Promise<void> {
+    const state = await this.core.storage.readValue<ShiftState>(STORAGE_KEY);
+    if (state) {
+      this.core.store.dispatch(restoreShiftState(state));
+    }
+  }
+
+  start(): (() => void)[] {
+    const { push, refreshRequests, role, storage, store } = this.core;
+    if (role !== 'guard') {
+      return [];
+    }
+    this.updateWatch();
+    return [
+      subscribeToState(
+        store,
+        (state) => state.shift,
+        (state) => {
+          void storage.writeValue(STORAGE_KEY, state);
+          this.updateWatch();
+        },
+      ),
+      refreshRequests.subscribe(() => void this.refresh()),
+      push.onMessage(({ topic }) => {
+        if (topic === 'shift' || topic === 'site') {
+          void this.refresh();
+        }
+      }),
+      () => this.releaseWatch?.(),
+    ];
+  }
+
+  async startShift(siteId: string): Promise<void> {
+    const { clock, store } = this.core;
+    if (selectActiveShift(store.getState())) {
+      return;
+    }
+    const body = { id: generateUuid(), siteId, startedAt: clock.getIsoTime() };
+    const write = this.starts.enqueue({ body, id: body.id, label: 'Shift start' });
+    store.dispatch(setLatestShift({ ...body, endedAt: null, scans: [] }));
+    await write;
+  }
+
+  /** Ends the active shift, if there is one, at `endedAt` or else now. */
+  async endShift(endedAt?: string): Promise<void> {
+    const { clock, store } = this.core;
+    const shift = selectActiveShift(store.getState());
+    if (!shift) {
+      return;
+    }
+    const body = { endedAt: endedAt ?? getShiftTime(shift, clock), shiftId: shift.id };
+    const write = this.ends.enqueue({
+      body,
+      dependsOn: shift.id,
+      id: `${shift.id}:end`,
+      label: 'Shift end',
+    });
+    store.dispatch(setShiftEnd(body.endedAt));
+    await write;
+  }
+
+  /** A failure leaves the saved state in place until the next refresh request. */
+  async refresh(): Promise<void> {
+    await Promise.allSettled([this.prefetchCheckpoints(), this.adoptServerShift()]);
+  }
+
+  /** Every site's codes are cached, so that a shift can start at any of them with no network. */
+  private async prefetchCheckpoints(): Promise<void> {
+    const { apiClient, queryClient } = this.core;
+    const sites = await queryClient.fetchQuery(defineSitesQuery(apiClient));
+    await Promise.all(
+      sites.map(({ id }) => queryClient.prefetchQuery(defineCheckpointsQuery(apiClient, id))),
+    );
+  }
+
+  /** Resumes a shift started on another phone, and follows an end that the server imposed. */
+  private async adoptServerShift(): Promise<void> {
+    const { apiClient, store } = this.core;
+    const localShift = store.getState().shift.latestShift;
+    if (this.starts.getItems().length > 0 || this.ends.getItems().length > 0) {
+      return;
+    }
+    const serverShift = await fetchLatestShift(apiClient);
+    if (!serverShift) {
+      return;
+    }
+    const { endedAt, id, siteId, startedAt } = serverShift;
+    const scans = await fetchShiftScans(apiClient, id);
+    if (store.getState().shift.latestShift?.id !== localShift?.id) {
+      return;
+    }
+    if (localShift?.id !== id) {
+      store.dispatch(setLatestShift({ endedAt, id, scans: [], siteId, startedAt }));
+    } else if (endedAt) {
+      await this.endShift(endedAt);
+    }
+    store.dispatch(addScans({ scans, shiftId: id }));
+  }
+
+  private updateWatch(): void {
+    if (selectActiveShift(this.core.store.getState())) {
+      this.releaseWatch ??= this.core.location.acquireWatch();
+    } else {
+      this.releaseWatch?.();
+      this.releaseWatch = undefined;
+    }
+  }
+}

@@ -1,0 +1,40 @@
+export interface NewQueueItem<Body> {
+  body: Body;
+  /** The id of an item that must be delivered first, such as a scan's shift. */
+  dependsOn?: string;
+  id: string;
+  /** What the guard reads in the list of unsent items. */
+  label: string;
+}
+
+/** Stored as JSON, one key per item. */
+export interface QueueItem<Body = unknown> extends NewQueueItem<Body> {
+  createdAt: string;
+  /** The server's errorCode. A failed item waits for Retry or Discard. */
+  failureCode?: string;
+  /** The item could not be sent when it was made. */
+  offline: boolean;
+  sequence: number;
+  type: string;
+}
+
+export type QueueBatch<Body> = [QueueItem<Body>, ...QueueItem<Body>[]];
+
+export interface QueueItemHandler<Body> {
+  /** Consecutive items of the type go in one request, up to this many. The default is 1. */
+  maxBatchSize?: number;
+  onDiscarded?(item: QueueItem<Body>): void;
+  onFailed?(item: QueueItem<Body>): void;
+  /** Resolves when the server has the items. It must be safe to repeat. */
+  send(items: QueueBatch<Body>): Promise<void>;
+}
+
+/** A typed view of the items of one type. */
+export interface QueueWriter<Body> {
+  /**
+   * Stores the item and starts sending. With `finalBody`, the item keeps its position in the queue
+   * and waits for that body; `body` is what a restart in the meantime sends.
+   */
+  enqueue(item: NewQueueItem<Body>, finalBody?: Promise<Body>): Promise<void>;
+  getItems(): QueueItem<Body>[];
+}

@@ -1,0 +1,62 @@
+import type { LocationAdapter, PositionFix } from '@/adapters/location';
+import type { AccountStorage } from '@/services/account/AccountStorage';
+import type { ServerClock } from '@/services/account/ServerClock';
+
+import { Emitter } from '@/utils/Emitter';
+import { waitAtMost } from '@/utils/timeouts';
+
+const STORAGE_KEY = 'lastFix';
+
+/** Shares the phone's one location watch, and remembers its last fix across restarts. */
+export class LocationWatcher {
+  readonly fixes = new Emitter<[PositionFix]>();
+  /** Its timestamp is in server time. Null only when this account has never had a fix. */
+  lastFix: null | PositionFix = null;
+
+  private readonly holders = new Set<object>();
+  private stopWatch?: () => void;
+
+  constructor(
+    private readonly adapter: LocationAdapter,
+    private readonly storage: AccountStorage,
+    private readonly clock: ServerClock,
+  ) {}
+
+  async restore(): Promise<void> {
+    this.lastFix = (await this.storage.readValue<PositionFix>(STORAGE_KEY)) ?? null;
+  }
+
+  /** Keeps the watch running until the returned function is called. */
+  acquireWatch(): () => void {
+    const holder = {};
+    this.holders.add(holder);
+    this.stopWatch ??= this.adapter.watchPosition((fix) => this.handleFix(fix));
+    return () => {
+      this.holders.delete(holder);
+      if (this.holders.size === 0) {
+        this.stopWatch?.();
+        this.stopWatch = undefined;
+      }
+    };
+  }
+
+  /** The next fix, or undefined after `timeoutMs`. */
+  async waitForFix(timeoutMs: number): Promise<PositionFix | undefined> {
+    let unsubscribe: (() => void) | undefined;
+    const nextFix = new Promise<PositionFix>((resolve) => {
+      unsubscribe = this.fixes.subscribe(resolve);
+    });
+    const releaseWatch = this.acquireWatch();
+    const fix = await waitAtMost(nextFix, timeoutMs);
+    unsubscribe?.();
+    releaseWatch();
+    return fix;
+  }
+
+  private handleFix(fix: PositionFix): void {
+    const ageMs = Math.max(0, Date.now() - fix.timestamp);
+    this.lastFix = { ...fix, timestamp: this.clock.getTime() - ageMs };
+    void this.storage.writeValue(STORAGE_KEY, this.lastFix);
+    this.fixes.emit(this.lastFix);
+  }
+}

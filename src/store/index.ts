@@ -1,0 +1,33 @@
+import type { Store } from '@reduxjs/toolkit';
+
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+
+import { sessionSlice } from './session';
+import { shiftSlice } from './shift';
+import { syncSlice } from './sync';
+
+const reducer = combineSlices(sessionSlice, shiftSlice, syncSlice);
+
+export type AccountState = ReturnType<typeof reducer>;
+export type AccountStore = Store<AccountState>;
+
+/** Each account has its own store, so nothing of one account can reach the next. */
+export function createAccountStore(): AccountStore {
+  return configureStore({ reducer });
+}
+
+/** Calls `listener` each time that the selected value changes. Returns the unsubscribe function. */
+export function subscribeToState<Value>(
+  store: AccountStore,
+  selectValue: (state: AccountState) => Value,
+  listener: (value: Value) => void,
+): () => void {
+  let previousValue = selectValue(store.getState());
+  return store.subscribe(() => {
+    const value = selectValue(store.getState());
+    if (value !== previousValue) {
+      previousValue = value;
+      listener(value);
+    }
+  });
+}

@@ -1,0 +1,27 @@
+import { getErrorCode, UNREACHABLE } from '@/data/ApiError';
+
+const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
+
+/** The user's words for each of the server's error codes. */
+const MESSAGES_BY_CODE: Record<string, string> = {
+  email_in_use: 'This e-mail address already has an account.',
+  forbidden: 'Your role does not allow this.',
+  invalid_code: 'This code is wrong or has expired. Check the code and the e-mail address.',
+  invalid_credentials: 'Incorrect e-mail or password',
+  invalid_request: 'Some of the details were not accepted. Check them and try again.',
+  last_admin: 'A site needs at least one admin. Add another admin first.',
+  not_found: 'It was removed, or you no longer have access to it.',
+  outside_shift: 'It was made outside your shift.',
+  too_many_checkpoints: 'This site has reached its limit of 500 checkpoints.',
+  unauthenticated: 'Please sign in again.',
+  unknown_checkpoint: 'The code had been replaced, or the checkpoint switched off.',
+  [UNREACHABLE]: 'No connection. Check your network and try again.',
+};
+
+export function describeErrorCode(errorCode = ''): string {
+  return MESSAGES_BY_CODE[errorCode] ?? DEFAULT_MESSAGE;
+}
+
+export function describeError(error: unknown): string {
+  return describeErrorCode(getErrorCode(error));
+}

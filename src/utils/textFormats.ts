@@ -1,0 +1,39 @@
+import type { Site } from '@/data/sites';
+import type { Role } from '@/data/types';
+
+export const ROLE_LABELS: Record<Role, string> = {
+  admin: 'Admin',
+  guard: 'Guard',
+  secretary: 'Secretary',
+};
+
+/** The server counts code points; `length` would count an emoji twice. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}
+
+/** 1 guard, 2 guards */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function getFirstName(name: string): string {
+  return name.trim().split(/\s+/)[0] ?? '';
+}
+
+export function formatInitials(name: string): string {
+  const initials = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => [...word][0] ?? '');
+  return [initials[0], initials.slice(1).at(-1)].join('').toUpperCase();
+}
+
+/** 2 guards, 1 secretary */
+export function formatSiteStaff({ guardIds, secretaryIds }: Site): string {
+  return `${formatCount(guardIds.length, 'guard')}, ${formatCount(secretaryIds.length, 'secretary', 'secretaries')}`;
+}
+
+export function formatTimezone(timezone: string): string {
+  return timezone.replace(/_/g, ' ');
+}
