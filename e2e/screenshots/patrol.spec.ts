@@ -1,0 +1,97 @@
+import {
+  denyPermission,
+  openTab,
+  pressButton,
+  scanCheckpoint,
+  setOnline,
+  showCode,
+  startShift,
+} from '../support/actions';
+import { createSite, createUser } from '../support/api';
+import { test } from '../support/fixtures';
+import { buildLongText, captureScreen } from '../support/screenshots';
+
+const CHECKPOINT_NAMES = [
+  'Main gate',
+  'Reception',
+  'Car park',
+  'Fuel store',
+  'East gate',
+  'Loading dock',
+  'Boiler room',
+  'Roof access',
+];
+
+test('a shift', async ({ admin, openPhone }) => {
+  const { checkpoints, id } = await createSite(admin, 'Harbour Yard', CHECKPOINT_NAMES);
+  const page = await openPhone(await createUser(admin, 'guard', 'Amara Okafor', [id]));
+  await captureScreen(page, 'home-off-shift');
+  await pressButton(page, 'Start shift');
+  await captureScreen(page, 'start-shift');
+  await pressButton(page, 'Start shift');
+  for (const checkpoint of checkpoints.slice(0, 4)) {
+    await scanCheckpoint(page, checkpoint.qrPayload);
+  }
+  await captureScreen(page, 'home-on-shift');
+  await setOnline(page, false);
+  await showCode(page, checkpoints[4].qrPayload);
+  await captureScreen(page, 'scan-logged');
+  await pressButton(page, 'Done');
+  await openTab(page, 'Patrol');
+  await captureScreen(page, 'patrol-offline');
+  await showCode(page, checkpoints[4].qrPayload);
+  await captureScreen(page, 'scan-duplicate');
+  await pressButton(page, 'Done');
+  await showCode(page, 'https://example.com');
+  await captureScreen(page, 'scan-unknown');
+});
+
+test('denied permissions', async ({ guard, openPhone }) => {
+  const page = await openPhone(guard);
+  await denyPermission(page, 'camera');
+  await startShift(page);
+  await pressButton(page, 'Scan checkpoint');
+  await captureScreen(page, 'scan-camera-denied');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'End shift');
+  await captureScreen(page, 'home-end-shift');
+  await pressButton(page, 'End shift now');
+  for (const name of ['location', 'backgroundLocation', 'preciseLocation', 'batteryExemption']) {
+    await denyPermission(page, name);
+  }
+  await pressButton(page, 'Start shift');
+  await captureScreen(page, 'start-shift-location-denied');
+});
+
+test('the longest text', async ({ admin, openPhone, site }) => {
+  const checkpointNames = ['North perimeter fence', 'Underground plant room'].map((name) =>
+    buildLongText(name, 60),
+  );
+  const longSite = await createSite(
+    admin,
+    buildLongText('Consolidated Riverside Distribution', 80),
+    checkpointNames,
+  );
+  const guard = await createUser(
+    admin,
+    'guard',
+    buildLongText('Maximiliane Wolfeschlegelstein', 80),
+    [longSite.id, site.id],
+  );
+  const page = await openPhone(guard);
+  await pressButton(page, /^Change site/);
+  await captureScreen(page, 'home-site-picker');
+  await page.getByRole('radio', { name: /Consolidated/ }).click();
+  await startShift(page);
+  await scanCheckpoint(page, longSite.checkpoints[0].qrPayload);
+  await captureScreen(page, 'home-long-text');
+  await openTab(page, 'Patrol');
+  await captureScreen(page, 'patrol-long-text');
+});
+
+test('no site', async ({ admin, openPhone }) => {
+  await captureScreen(
+    await openPhone(await createUser(admin, 'guard', 'Jas Kaur', [])),
+    'home-no-site',
+  );
+});
