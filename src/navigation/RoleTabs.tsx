@@ -7,11 +7,13 @@ import { useAccount } from '@/hooks/account/contexts';
 
 import { RoleTabBar } from './RoleTabBar';
 import { TABS_BY_ROLE } from './tabs';
+import { useNotificationLinks } from './useNotificationLinks';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function RoleTabs(): ReactElement {
   const tabs = TABS_BY_ROLE[useAccount().role];
+  useNotificationLinks();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

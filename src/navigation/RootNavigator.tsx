@@ -8,7 +8,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { colors } from '@/assets/theme';
 import { CheckpointCodeScreen } from '@/screens/CheckpointCode';
 import { CheckpointFormScreen } from '@/screens/CheckpointForm';
+import { DraftsScreen } from '@/screens/Drafts';
 import { EnterCodeScreen } from '@/screens/EnterCode';
+import { IncidentDetailScreen } from '@/screens/IncidentDetail';
+import { IncidentFormScreen } from '@/screens/IncidentForm';
 import { InvitationCodeScreen } from '@/screens/InvitationCode';
 import { InviteUserScreen } from '@/screens/InviteUser';
 import { ProfileFormScreen } from '@/screens/ProfileForm';
@@ -17,7 +20,9 @@ import { SignInScreen } from '@/screens/SignIn';
 import { SiteScreen } from '@/screens/Site';
 import { SiteFormScreen } from '@/screens/SiteForm';
 import { SiteMemberPickerScreen } from '@/screens/SiteMemberPicker';
+import { SosDetailScreen } from '@/screens/SosDetail';
 import { StartShiftScreen } from '@/screens/StartShift';
+import { UnsentItemsScreen } from '@/screens/UnsentItems';
 
 import { RoleTabs } from './RoleTabs';
 
@@ -47,17 +52,22 @@ export function RootNavigator({ role }: Props): ReactElement {
           <>
             <Stack.Screen component={RoleTabs} name="Tabs" />
             <Stack.Screen component={ProfileFormScreen} name="ProfileForm" />
+            <Stack.Screen component={IncidentDetailScreen} name="IncidentDetail" />
           </>
         )}
         {role === 'guard' && (
           <>
             <Stack.Screen component={StartShiftScreen} name="StartShift" />
+            <Stack.Screen component={UnsentItemsScreen} name="UnsentItems" />
+            <Stack.Screen component={IncidentFormScreen} name="IncidentForm" />
+            <Stack.Screen component={DraftsScreen} name="Drafts" />
             <Stack.Screen component={ScanScreen} name="Scan" options={{ animation: 'fade' }} />
           </>
         )}
         {role === 'admin' && (
           <>
             <Stack.Screen component={SiteScreen} name="Site" />
+            <Stack.Screen component={SosDetailScreen} name="SosDetail" />
             <Stack.Screen component={SiteFormScreen} name="SiteForm" />
             <Stack.Screen component={SiteMemberPickerScreen} name="SiteMemberPicker" />
             <Stack.Screen component={CheckpointFormScreen} name="CheckpointForm" />

@@ -7,17 +7,23 @@ import type { Invitation } from '@/data/users';
 
 export type TabRoutes = {
   Dashboard: undefined;
+  History: undefined;
   Home: undefined;
   Manage: undefined;
   Patrol: undefined;
   Profile: undefined;
+  Summary: undefined;
+  Talk: undefined;
 };
 
 /** A form takes the record that it edits, as the form's initial values. */
 export type StackRoutes = {
   CheckpointCode: { checkpointId: string; siteId: string };
   CheckpointForm: { checkpoint?: Checkpoint; siteId: string };
+  Drafts: undefined;
   EnterCode: undefined;
+  IncidentDetail: { incidentId: string };
+  IncidentForm: { checkpointName?: string; draftId?: string };
   InvitationCode: { invitation: Invitation };
   InviteUser: { siteId?: string };
   ProfileForm: { profile: Profile };
@@ -26,8 +32,10 @@ export type StackRoutes = {
   Site: { siteId: string };
   SiteForm: { site?: Site };
   SiteMemberPicker: { siteId: string };
+  SosDetail: { alertId: string };
   StartShift: { siteId: string };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  UnsentItems: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<

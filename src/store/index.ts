@@ -2,11 +2,25 @@ import type { Store } from '@reduxjs/toolkit';
 
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 
+import { alertsSlice } from './alerts';
+import { draftsSlice } from './drafts';
 import { sessionSlice } from './session';
 import { shiftSlice } from './shift';
+import { sosSlice } from './sos';
 import { syncSlice } from './sync';
+import { talkSlice } from './talk';
+import { trackingSlice } from './tracking';
 
-const reducer = combineSlices(sessionSlice, shiftSlice, syncSlice);
+const reducer = combineSlices(
+  alertsSlice,
+  draftsSlice,
+  sessionSlice,
+  shiftSlice,
+  sosSlice,
+  syncSlice,
+  talkSlice,
+  trackingSlice,
+);
 
 export type AccountState = ReturnType<typeof reducer>;
 export type AccountStore = Store<AccountState>;

@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import { DateTime, Duration } from 'luxon';
 
 /** `time` is an ISO string or Unix milliseconds. With no `timezone`, the phone's is used. */
 export function toZonedTime(time: number | string, timezone?: string): DateTime {
@@ -37,4 +37,14 @@ export function formatGreeting(time: number, timezone?: string): string {
     return 'Good morning';
   }
   return hour >= 12 && hour < 17 ? 'Good afternoon' : 'Good evening';
+}
+
+/** 0:24 */
+export function formatStopwatch(durationMs: number): string {
+  return Duration.fromMillis(Math.max(0, durationMs)).toFormat('m:ss');
+}
+
+/** just now, or 7 min ago */
+export function formatAge(ageMs: number): string {
+  return ageMs < 60_000 ? 'just now' : `${formatDuration(ageMs)} ago`;
 }

@@ -3,8 +3,12 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
+from dev.demo_data.emergency_responses import seed_emergency_responses
+from dev.demo_data.incidents import seed_incidents
 from dev.demo_data.nights import seed_past_nights
+from dev.demo_data.pings import seed_pings
 from dev.demo_data.sites import seed_firm
+from dev.demo_data.sos import seed_sos
 from night_patrol.core.context import AppContext
 from night_patrol.users.models import User
 
@@ -17,4 +21,8 @@ async def seed_demo_data(context: AppContext) -> None:
         if await transaction.session.scalar(select(select(User).exists())):
             return
         firm = await seed_firm(replace(transaction, now=transaction.now - FIRM_AGE))
-        await seed_past_nights(transaction, firm)
+        demo_shifts = await seed_past_nights(transaction, firm)
+        await seed_pings(transaction, firm, demo_shifts)
+        await seed_sos(transaction, firm, demo_shifts)
+        await seed_emergency_responses(transaction, firm, demo_shifts)
+        await seed_incidents(transaction, firm, demo_shifts)

@@ -5,6 +5,9 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 
+from night_patrol.attachments import jobs as attachments_jobs
+from night_patrol.attachments.router import router as attachments_router
+from night_patrol.auth import jobs as auth_jobs
 from night_patrol.auth.router import router as auth_router
 from night_patrol.checkpoints.router import router as checkpoints_router
 from night_patrol.core.body_limit import BodyLimitMiddleware
@@ -12,38 +15,64 @@ from night_patrol.core.clock import Clock, get_system_time
 from night_patrol.core.context import AppContext
 from night_patrol.core.database import create_engine
 from night_patrol.core.errors import ErrorResponse, add_error_handlers
-from night_patrol.core.jobs import PeriodicJob, run_job_forever
+from night_patrol.core.jobs import run_job_forever
 from night_patrol.core.logs import RequestLogMiddleware, configure_logging
 from night_patrol.core.notifications import NotificationListener
 from night_patrol.core.server_time import ServerTimeMiddleware
 from night_patrol.core.settings import Settings
+from night_patrol.deletion_requests import jobs as deletion_requests_jobs
+from night_patrol.deletion_requests.router import router as deletion_requests_router
+from night_patrol.emergency_responses.router import router as emergency_responses_router
 from night_patrol.event_stream.push_gateway import EventStreamPushGateway, PushGateway
 from night_patrol.event_stream.router import router as event_stream_router
 from night_patrol.event_stream.router import webhooks
 from night_patrol.health.router import router as health_router
+from night_patrol.history.router import router as history_router
+from night_patrol.incidents.router import router as incidents_router
 from night_patrol.mail.delivery import deliver_mail_forever
 from night_patrol.mail.mailer import Mailer, SmtpMailer
+from night_patrol.patrol_alerts import jobs as patrol_alerts_jobs
+from night_patrol.patrol_alerts.router import router as patrol_alerts_router
+from night_patrol.pings.router import router as pings_router
 from night_patrol.scans.router import router as scans_router
+from night_patrol.shifts import jobs as shifts_jobs
 from night_patrol.shifts.router import router as shifts_router
-from night_patrol.shifts.service import end_expired_shifts
 from night_patrol.sites.router import router as sites_router
+from night_patrol.sos import jobs as sos_jobs
+from night_patrol.sos.router import router as sos_router
 from night_patrol.summary.router import router as summary_router
+from night_patrol.talk.router import router as talk_router
 from night_patrol.users.router import router as users_router
 
+# Routers are matched in order, so the busiest come first.
 ROUTERS = [
+    pings_router,
+    sos_router,
     scans_router,
     shifts_router,
+    emergency_responses_router,
+    patrol_alerts_router,
+    incidents_router,
+    attachments_router,
     auth_router,
     users_router,
     sites_router,
     checkpoints_router,
     summary_router,
+    history_router,
+    deletion_requests_router,
+    talk_router,
     event_stream_router,
     health_router,
 ]
 
 PERIODIC_JOBS = [
-    PeriodicJob(end_expired_shifts, interval_seconds=30),
+    *attachments_jobs.JOBS,
+    *auth_jobs.JOBS,
+    *deletion_requests_jobs.JOBS,
+    *patrol_alerts_jobs.JOBS,
+    *shifts_jobs.JOBS,
+    *sos_jobs.JOBS,
 ]
 
 

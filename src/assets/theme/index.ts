@@ -53,8 +53,6 @@ export const radii = { card: 16, input: 12, round: 999, sheet: 24 } as const;
 
 export const sizes = { primaryButton: 56, touchTarget: 48 } as const;
 
-export const TRANSITION_DURATION_MS = 250;
-
 export const fontFamilies = {
   bold: 'Montserrat-Bold',
   medium: 'Montserrat-Medium',

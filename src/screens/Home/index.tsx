@@ -6,28 +6,41 @@ import { TabScreen } from '@/components/templates/TabScreen';
 import { useAccount } from '@/hooks/account/contexts';
 import { useCurrentTime } from '@/hooks/account/useCurrentTime';
 import { useProfileQuery } from '@/hooks/profile';
-import { useGuardSite } from '@/hooks/shift';
+import { useActiveShift, useGuardSite } from '@/hooks/shift';
 import { getFirstName } from '@/utils/textFormats';
 import { formatGreeting } from '@/utils/timeFormats';
 
+import { ActionTiles } from './ActionTiles';
+import { DraftsCard } from './DraftsCard';
+import { GpsStatusPill } from './GpsStatusPill';
+import { LargeSosButton } from './LargeSosButton';
+import { QuickResponseStatus } from './QuickResponseStatus';
 import { ShiftSection } from './ShiftSection';
+import { TrackingWarnings } from './TrackingWarnings';
 
 export function HomeTab(): ReactElement {
   const { queryClient, shifts } = useAccount();
   const name = useProfileQuery().data?.name;
   const site = useGuardSite();
+  const isOnShift = Boolean(useActiveShift());
   const greeting = formatGreeting(useCurrentTime(60_000), site?.timezone);
 
   return (
     <TabScreen
-      accessory={name && <InitialsAvatar name={name} />}
+      accessory={isOnShift ? <GpsStatusPill /> : name && <InitialsAvatar name={name} />}
+      footer={<LargeSosButton />}
       overline={name ? `${greeting}, ${getFirstName(name)}` : greeting}
+      showsOwnSos
       title={site?.name ?? 'Night Patrol'}
     >
       <ScrollBody
         onRefresh={() => Promise.all([queryClient.invalidateQueries(), shifts.refresh()])}
       >
+        <TrackingWarnings />
         <ShiftSection />
+        <ActionTiles />
+        <QuickResponseStatus />
+        <DraftsCard />
       </ScrollBody>
     </TabScreen>
   );

@@ -10,13 +10,17 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { RowsSkeleton } from '@/components/molecules/RowsSkeleton';
 import { ScrollBody } from '@/components/templates/ScrollBody';
 import { TabScreen } from '@/components/templates/TabScreen';
+import { useAccount } from '@/hooks/account/contexts';
 import { useProfileQuery } from '@/hooks/profile';
 
 import { IdentityCard } from './IdentityCard';
+import { OnDutyCard } from './OnDutyCard';
 import { SignOutRow } from './SignOutRow';
+import { TestAlarmRow } from './TestAlarmRow';
 
 export function ProfileTab(): ReactElement {
   const navigation = useNavigation();
+  const { role } = useAccount();
   const profileQuery = useProfileQuery();
   const profile = profileQuery.data;
   return (
@@ -27,6 +31,7 @@ export function ProfileTab(): ReactElement {
         ) : (
           <QueryFallback query={profileQuery} skeleton={<RowsSkeleton rowCount={2} />} />
         )}
+        {role === 'admin' && <OnDutyCard />}
         <RowGroup>
           {profile && (
             <ListRow
@@ -36,6 +41,7 @@ export function ProfileTab(): ReactElement {
               title="Name and phone"
             />
           )}
+          {role === 'guard' && <TestAlarmRow />}
           <SignOutRow />
         </RowGroup>
       </ScrollBody>

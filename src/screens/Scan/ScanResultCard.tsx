@@ -3,7 +3,7 @@ import type { ScanOutcome } from '@/services/shift/ScanService';
 import type { GuardShift } from '@/store/shift';
 import type { PatrolProgress } from '@/utils/patrolProgress';
 
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import CheckIcon from 'lucide-react-native/icons/check';
 import ClockIcon from 'lucide-react-native/icons/clock';
 import XIcon from 'lucide-react-native/icons/x';
@@ -87,6 +87,18 @@ export function ScanResultCard({ outcome, shift }: Props): ReactElement {
         )}
       </View>
       <View style={styles.actions}>
+        {outcome.kind !== 'unknown' && (
+          <Button
+            label="Report issue"
+            onPress={() =>
+              navigation.dispatch(
+                StackActions.replace('IncidentForm', { checkpointName: outcome.checkpoint.name }),
+              )
+            }
+            style={styles.action}
+            variant="secondary"
+          />
+        )}
         <Button label="Done" onPress={navigation.goBack} style={styles.action} />
       </View>
     </Surface>

@@ -2,17 +2,29 @@ import type { Adapters } from '@/adapters';
 import type { AccountCore, AccountService } from './AccountCore';
 import type { Session } from './Session';
 
+import { AdminAlertService } from '@/services/alerts/AdminAlertService';
+import { ReportService } from '@/services/incidents/ReportService';
+import { QuickResponseService } from '@/services/responses/QuickResponseService';
 import { ScanService } from '@/services/shift/ScanService';
 import { ShiftService } from '@/services/shift/ShiftService';
+import { SosService } from '@/services/sos/SosService';
+import { TalkService } from '@/services/talk/TalkService';
+import { TrackingService } from '@/services/tracking/TrackingService';
 
 import { createAccountCore } from './AccountCore';
 import { ConnectionService } from './ConnectionService';
 
 /** Everything that runs for one signed-in user. */
 export interface Account extends AccountCore {
+  adminAlerts: AdminAlertService;
+  quickResponses: QuickResponseService;
+  reports: ReportService;
   scans: ScanService;
   shifts: ShiftService;
+  sos: SosService;
   stop(): void;
+  talk: TalkService;
+  tracking: TrackingService;
 }
 
 /** Builds the account's services, restores what they stored, and starts them. */
@@ -21,12 +33,22 @@ export async function openAccount(adapters: Adapters, session: Session): Promise
   const connection = new ConnectionService(core);
   const shifts = new ShiftService(core);
   const scans = new ScanService(core);
-  const services: AccountService[] = [connection, ...Object.values(core.queues), shifts];
+  const features = {
+    adminAlerts: new AdminAlertService(core),
+    quickResponses: new QuickResponseService(core),
+    reports: new ReportService(core),
+    shifts,
+    sos: new SosService(core),
+    talk: new TalkService(core),
+    tracking: new TrackingService(core, shifts),
+  };
+  const queues = Object.values(core.queues);
+  const services: AccountService[] = [connection, ...Object.values(features)];
 
-  await Promise.all([core.clock.restore(), core.location.restore()]);
+  await Promise.all([core.clock, core.location, ...queues].map((part) => part.restore()));
   await Promise.all(services.map((service) => service.restore?.()));
-  const stopFunctions = services.flatMap((service) => service.start());
+  const stopFunctions = [...queues, ...services].flatMap((service) => service.start());
   connection.resumeSync();
 
-  return { ...core, scans, shifts, stop: () => stopFunctions.forEach((stop) => stop()) };
+  return { ...core, ...features, scans, stop: () => stopFunctions.forEach((stop) => stop()) };
 }

@@ -7,6 +7,8 @@ import type { AccountStore } from '@/store';
 import type { Session } from './Session';
 
 import { createApiClient } from '@/data/apiClient';
+import { AudioFocus } from '@/services/device/AudioFocus';
+import { ForegroundService } from '@/services/device/ForegroundService';
 import { SyncQueue } from '@/services/sync/SyncQueue';
 import { LocationWatcher } from '@/services/tracking/LocationWatcher';
 import { createAccountStore } from '@/store';
@@ -29,7 +31,9 @@ export interface AccountService {
 export interface AccountCore {
   adapters: Adapters;
   apiClient: AxiosInstance;
+  audioFocus: AudioFocus;
   clock: ServerClock;
+  foregroundService: ForegroundService;
   location: LocationWatcher;
   push: PushGateway;
   queryClient: QueryClient;
@@ -67,7 +71,9 @@ export function createAccountCore(adapters: Adapters, session: Session): Account
   return {
     adapters,
     apiClient,
+    audioFocus: new AudioFocus(),
     clock,
+    foregroundService: new ForegroundService(adapters.notifications),
     location: new LocationWatcher(adapters.location, storage, clock),
     push: adapters.createPushGateway({ apiClient, tokens: session, transport }),
     queryClient: createQueryClient(),

@@ -1,14 +1,17 @@
 import asyncio
 from importlib import import_module
+from pathlib import Path
 
 from alembic import context
 from sqlalchemy import Connection
 
+import night_patrol
 from night_patrol.core.database import Base, open_connection
 from night_patrol.core.settings import DatabaseSettings
 
-# Importing the application registers every feature's models with Base.metadata.
-import_module("night_patrol.app")
+# Importing a feature's models registers them with Base.metadata.
+for models_path in Path(night_patrol.__file__).parent.glob("*/models.py"):
+    import_module(f"night_patrol.{models_path.parent.name}.models")
 
 
 def run_migrations(connection: Connection) -> None:

@@ -4,7 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
+import { FloatingSosButton } from '@/components/organisms/FloatingSosButton';
+import { OpenSosBanner } from '@/components/organisms/OpenSosBanner';
+import { SpeakerBanner } from '@/components/organisms/SpeakerBanner';
+import { SyncBanner } from '@/components/organisms/SyncBanner';
 import { ScreenFrame } from '@/components/templates/ScreenFrame';
+import { BottomOverlapContext } from '@/components/templates/scrollBottomPadding';
+import { useAccount } from '@/hooks/account/contexts';
+
+const FLOATING_BUTTON_AREA_HEIGHT = 88;
 
 interface Props {
   /** At the right of the title. */
@@ -14,10 +22,23 @@ interface Props {
   /** The main action, fixed above the tab bar. */
   footer?: ReactNode;
   overline?: string;
+  /** The screen shows the SOS button or the open alerts itself. */
+  showsOwnSos?: boolean;
   title: string;
 }
 
-export function TabScreen({ accessory, children, footer, overline, title }: Props): ReactElement {
+export function TabScreen({
+  accessory,
+  children,
+  footer,
+  overline,
+  showsOwnSos,
+  title,
+}: Props): ReactElement {
+  const { role } = useAccount();
+  const hasSosButton = role === 'guard' && !showsOwnSos;
+  const isSosButtonFloating = hasSosButton && !footer;
+
   return (
     <ScreenFrame>
       <View style={styles.header}>
@@ -33,15 +54,33 @@ export function TabScreen({ accessory, children, footer, overline, title }: Prop
         </View>
         <View style={styles.accessory}>{accessory}</View>
       </View>
-      {children}
-      {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      <View style={styles.banners}>
+        {role === 'admin' && !showsOwnSos && <OpenSosBanner />}
+        <SyncBanner />
+        <SpeakerBanner />
+      </View>
+      <BottomOverlapContext value={isSosButtonFloating ? FLOATING_BUTTON_AREA_HEIGHT : 0}>
+        {children}
+      </BottomOverlapContext>
+      {(hasSosButton || Boolean(footer)) && (
+        <View style={[styles.footer, isSosButtonFloating && styles.floatingFooter]}>
+          {Boolean(footer) && <View style={styles.mainAction}>{footer}</View>}
+          {hasSosButton && <FloatingSosButton />}
+        </View>
+      )}
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
   accessory: { alignItems: 'center', flexDirection: 'row', gap: spacing.small, maxWidth: '48%' },
+  // Each banner brings its own bottom margin, so an empty stack takes no space.
+  banners: { paddingHorizontal: spacing.gutter },
+  floatingFooter: { bottom: 0, pointerEvents: 'box-none', position: 'absolute', right: 0 },
   footer: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.large,
     paddingBottom: spacing.medium,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.small,
@@ -54,5 +93,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.medium,
   },
+  mainAction: { flex: 1 },
   titles: { flex: 1 },
 });

@@ -240,6 +240,155 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "emergency_responses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "preset",
+            sa.Enum(
+                "intruder",
+                "fire",
+                "medical",
+                "all_clear",
+                name="responsepreset",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.String(length=140), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ack_by", sa.Uuid(), nullable=True),
+        sa.Column("ack_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("offline", sa.Boolean(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ack_by"], ["users.id"], name=op.f("fk_emergency_responses_ack_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["guard_id"], ["users.id"], name=op.f("fk_emergency_responses_guard_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id"], ["shifts.id"], name=op.f("fk_emergency_responses_shift_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["site_id"], ["sites.id"], name=op.f("fk_emergency_responses_site_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_emergency_responses")),
+    )
+    op.create_index(
+        op.f("ix_emergency_responses_shift_id"), "emergency_responses", ["shift_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_emergency_responses_site_id_sent_at"),
+        "emergency_responses",
+        ["site_id", "sent_at"],
+        unique=False,
+    )
+    op.create_table(
+        "incidents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "theft",
+                "trespass",
+                "fire",
+                "damage",
+                "medical",
+                "other",
+                name="incidentcategory",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "severity",
+            sa.Enum(
+                "low",
+                "medium",
+                "high",
+                name="incidentseverity",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.String(length=80), nullable=False),
+        sa.Column("description", sa.String(length=2000), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted",
+                "under_review",
+                "closed",
+                name="incidentstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("offline", sa.Boolean(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["guard_id"], ["users.id"], name=op.f("fk_incidents_guard_id")),
+        sa.ForeignKeyConstraint(["shift_id"], ["shifts.id"], name=op.f("fk_incidents_shift_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_incidents_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_incidents")),
+        sa.UniqueConstraint("number", name=op.f("uq_incidents_number")),
+    )
+    op.create_index(
+        op.f("ix_incidents_guard_id_occurred_at"),
+        "incidents",
+        ["guard_id", "occurred_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_incidents_site_id_occurred_at"),
+        "incidents",
+        ["site_id", "occurred_at"],
+        unique=False,
+    )
+    op.create_table(
+        "location_pings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("accuracy_m", sa.Double(), nullable=True),
+        sa.Column("battery", sa.Double(), nullable=True),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("offline", sa.Boolean(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["guard_id"], ["users.id"], name=op.f("fk_location_pings_guard_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id"], ["shifts.id"], name=op.f("fk_location_pings_shift_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_location_pings")),
+    )
+    op.create_index(
+        op.f("ix_location_pings_shift_id_at"), "location_pings", ["shift_id", "at"], unique=False
+    )
+    op.create_table(
         "patrol_scans",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("shift_id", sa.Uuid(), nullable=False),
@@ -293,9 +442,58 @@ def upgrade() -> None:
         ["checkpoint_id"],
         unique=False,
     )
+    op.create_table(
+        "sos_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=True),
+        sa.Column("shift_id", sa.Uuid(), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("position_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "active",
+                "acknowledged",
+                "resolved",
+                name="sosstate",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ack_by", sa.Uuid(), nullable=True),
+        sa.Column("ack_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("offline", sa.Boolean(), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["ack_by"], ["users.id"], name=op.f("fk_sos_alerts_ack_by")),
+        sa.ForeignKeyConstraint(["guard_id"], ["users.id"], name=op.f("fk_sos_alerts_guard_id")),
+        sa.ForeignKeyConstraint(["shift_id"], ["shifts.id"], name=op.f("fk_sos_alerts_shift_id")),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_sos_alerts_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sos_alerts")),
+    )
+    op.create_index(
+        op.f("ix_sos_alerts_guard_id_started_at"),
+        "sos_alerts",
+        ["guard_id", "started_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sos_alerts_site_id_started_at"),
+        "sos_alerts",
+        ["site_id", "started_at"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_sos_alerts_site_id_started_at"), table_name="sos_alerts")
+    op.drop_index(op.f("ix_sos_alerts_guard_id_started_at"), table_name="sos_alerts")
+    op.drop_table("sos_alerts")
     op.drop_index(
         op.f("ix_replaced_checkpoint_secrets_checkpoint_id"),
         table_name="replaced_checkpoint_secrets",
@@ -307,6 +505,14 @@ def downgrade() -> None:
         op.f("ix_patrol_scans_guard_id_checkpoint_id_scanned_at"), table_name="patrol_scans"
     )
     op.drop_table("patrol_scans")
+    op.drop_index(op.f("ix_location_pings_shift_id_at"), table_name="location_pings")
+    op.drop_table("location_pings")
+    op.drop_index(op.f("ix_incidents_site_id_occurred_at"), table_name="incidents")
+    op.drop_index(op.f("ix_incidents_guard_id_occurred_at"), table_name="incidents")
+    op.drop_table("incidents")
+    op.drop_index(op.f("ix_emergency_responses_site_id_sent_at"), table_name="emergency_responses")
+    op.drop_index(op.f("ix_emergency_responses_shift_id"), table_name="emergency_responses")
+    op.drop_table("emergency_responses")
     op.drop_index(
         op.f("ix_checkpoint_active_periods_checkpoint_id"), table_name="checkpoint_active_periods"
     )

@@ -1,0 +1,5 @@
+import type { MediaCaptureAdapter } from '@/adapters/mediaCapture';
+
+export class FakeMediaCapture implements MediaCaptureAdapter {
+  readonly name = 'mediaCapture';
+}

@@ -1,0 +1,5 @@
+import type { MediaPlaybackAdapter } from '@/adapters/mediaPlayback';
+
+export class FakeMediaPlayback implements MediaPlaybackAdapter {
+  readonly name = 'mediaPlayback';
+}

@@ -1,0 +1,3 @@
+from night_patrol.core.jobs import PeriodicJob
+
+JOBS: list[PeriodicJob] = []

@@ -1,0 +1,21 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from night_patrol.core.guard_records import GuardRecord
+
+
+class LocationPing(GuardRecord):
+    """A ping with no position is a heartbeat: the phone is alive and has no current fix."""
+
+    __tablename__ = "location_pings"
+    __table_args__ = (Index(None, "shift_id", "at"),)
+
+    shift_id: Mapped[UUID] = mapped_column(ForeignKey("shifts.id"))
+    at: Mapped[datetime]
+    lat: Mapped[float | None]
+    lng: Mapped[float | None]
+    accuracy_m: Mapped[float | None]
+    battery: Mapped[float | None]

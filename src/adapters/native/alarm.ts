@@ -1,0 +1,5 @@
+import type { AlarmAdapter } from '@/adapters/alarm';
+
+export function createNativeAlarm(): AlarmAdapter {
+  return {};
+}

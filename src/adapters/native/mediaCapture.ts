@@ -1,0 +1,5 @@
+import type { MediaCaptureAdapter } from '@/adapters/mediaCapture';
+
+export function createNativeMediaCapture(): MediaCaptureAdapter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MediaPlaybackAdapter } from '@/adapters/mediaPlayback';
+
+export function createNativeMediaPlayback(): MediaPlaybackAdapter {
+  return {};
+}

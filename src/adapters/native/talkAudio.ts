@@ -1,0 +1,5 @@
+import type { TalkAudioAdapter } from '@/adapters/talkAudio';
+
+export function createNativeTalkAudio(): TalkAudioAdapter {
+  return {};
+}

@@ -1,0 +1,4 @@
+/** Opens the record of a pressed notification. */
+export function useNotificationLinks(): void {
+  return undefined;
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function UnsentItemsScreen(): null | ReactElement {
+  return null;
+}

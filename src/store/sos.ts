@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const sosSlice = createSlice({ initialState: {}, name: 'sos', reducers: {} });
