@@ -1,5 +1,13 @@
 import type { AlarmAdapter } from '@/adapters/alarm';
 
 export class FakeAlarm implements AlarmAdapter {
-  readonly name = 'alarm';
+  isRinging = false;
+
+  startAlarm(): void {
+    this.isRinging = true;
+  }
+
+  stopAlarm(): void {
+    this.isRinging = false;
+  }
 }
