@@ -1,3 +1,12 @@
 from night_patrol.core.jobs import PeriodicJob
+from night_patrol.patrol_alerts.detection import (
+    check_battery_levels,
+    check_ping_timeouts,
+    clear_alerts_of_ended_shifts,
+)
 
-JOBS: list[PeriodicJob] = []
+JOBS = [
+    PeriodicJob(check_ping_timeouts, interval_seconds=30),
+    PeriodicJob(check_battery_levels, interval_seconds=30),
+    PeriodicJob(clear_alerts_of_ended_shifts, interval_seconds=30),
+]

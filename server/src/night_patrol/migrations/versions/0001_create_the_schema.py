@@ -285,6 +285,13 @@ def upgrade() -> None:
         op.f("ix_emergency_responses_shift_id"), "emergency_responses", ["shift_id"], unique=False
     )
     op.create_index(
+        op.f("ix_emergency_responses_site_id"),
+        "emergency_responses",
+        ["site_id"],
+        unique=False,
+        postgresql_where=sa.text("ack_at IS NULL"),
+    )
+    op.create_index(
         op.f("ix_emergency_responses_site_id_sent_at"),
         "emergency_responses",
         ["site_id", "sent_at"],
@@ -387,6 +394,52 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_location_pings_shift_id_at"), "location_pings", ["shift_id", "at"], unique=False
+    )
+    op.create_table(
+        "patrol_alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "low_battery",
+                "ping_timeout",
+                name="patrolalertkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("guard_id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("raised_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("battery", sa.Double(), nullable=True),
+        sa.Column("ack_by", sa.Uuid(), nullable=True),
+        sa.Column("ack_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cleared_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["ack_by"], ["users.id"], name=op.f("fk_patrol_alerts_ack_by")),
+        sa.ForeignKeyConstraint(["guard_id"], ["users.id"], name=op.f("fk_patrol_alerts_guard_id")),
+        sa.ForeignKeyConstraint(
+            ["shift_id"], ["shifts.id"], name=op.f("fk_patrol_alerts_shift_id")
+        ),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_patrol_alerts_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_patrol_alerts")),
+    )
+    op.create_index(
+        op.f("ix_patrol_alerts_shift_id_kind"),
+        "patrol_alerts",
+        ["shift_id", "kind"],
+        unique=True,
+        postgresql_where=sa.text("cleared_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_patrol_alerts_site_id"),
+        "patrol_alerts",
+        ["site_id"],
+        unique=False,
+        postgresql_where=sa.text("cleared_at IS NULL"),
     )
     op.create_table(
         "patrol_scans",
@@ -505,12 +558,28 @@ def downgrade() -> None:
         op.f("ix_patrol_scans_guard_id_checkpoint_id_scanned_at"), table_name="patrol_scans"
     )
     op.drop_table("patrol_scans")
+    op.drop_index(
+        op.f("ix_patrol_alerts_site_id"),
+        table_name="patrol_alerts",
+        postgresql_where=sa.text("cleared_at IS NULL"),
+    )
+    op.drop_index(
+        op.f("ix_patrol_alerts_shift_id_kind"),
+        table_name="patrol_alerts",
+        postgresql_where=sa.text("cleared_at IS NULL"),
+    )
+    op.drop_table("patrol_alerts")
     op.drop_index(op.f("ix_location_pings_shift_id_at"), table_name="location_pings")
     op.drop_table("location_pings")
     op.drop_index(op.f("ix_incidents_site_id_occurred_at"), table_name="incidents")
     op.drop_index(op.f("ix_incidents_guard_id_occurred_at"), table_name="incidents")
     op.drop_table("incidents")
     op.drop_index(op.f("ix_emergency_responses_site_id_sent_at"), table_name="emergency_responses")
+    op.drop_index(
+        op.f("ix_emergency_responses_site_id"),
+        table_name="emergency_responses",
+        postgresql_where=sa.text("ack_at IS NULL"),
+    )
     op.drop_index(op.f("ix_emergency_responses_shift_id"), table_name="emergency_responses")
     op.drop_table("emergency_responses")
     op.drop_index(

@@ -1,0 +1,33 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AliasPath, Field
+
+from night_patrol.core.schemas import (
+    GuardRecordCreate,
+    Positioned,
+    Timestamp,
+    constrain_line,
+)
+from night_patrol.emergency_responses.models import MAX_NOTE_LENGTH, ResponsePreset
+from night_patrol.shifts.alert_schemas import ShiftAlertDetail
+
+
+class EmergencyResponseCreate(GuardRecordCreate, Positioned):
+    shift_id: UUID
+    preset: ResponsePreset
+    note: Annotated[str, constrain_line(MAX_NOTE_LENGTH, min_length=0)] | None = None
+    sent_at: Timestamp
+
+
+class EmergencyResponseDetail(ShiftAlertDetail):
+    preset: ResponsePreset
+    note: str | None
+    lat: float | None
+    lng: float | None
+    sent_at: datetime
+    received_at: datetime
+    offline: bool
+    after_shift_end: bool = Field(description="Made after an end that the server imposed")
+    ack_by_name: str | None = Field(default=None, validation_alias=AliasPath("ack_admin", "name"))
