@@ -73,7 +73,13 @@ async def seed_user(
     transaction: Transaction, firm: DemoFirm, account: dict[str, Any], password_hash: str
 ) -> None:
     site_names = account.pop("sites")
-    user = User(**account, password_hash=password_hash, created_at=transaction.now)
+    inviter = firm.users.get("daniel") if site_names else None
+    user = User(
+        **account,
+        invited_by_id=inviter.id if inviter else None,
+        password_hash=password_hash,
+        created_at=transaction.now,
+    )
     transaction.session.add(user)
     await transaction.session.flush()
     firm.users[account["email"].partition("@")[0]] = user

@@ -19,7 +19,15 @@ async def build_user_update(scope):
     return {"path_params": {"user_id": scope.users[Role.GUARD].id}, "json": {"siteIds": []}}
 
 
+async def build_invited_user_request(scope):
+    user = await scope.factory.create_user(Role.GUARD, scope.site, password_hash=None)
+    return {"path_params": {"user_id": user.id}}
+
+
 ACCESS_CASES = [
+    AccessCase("GET /users/{user_id}", (Role.ADMIN,), build_invited_user_request),
+    AccessCase("POST /users/{user_id}/invitation", (Role.ADMIN,), build_invited_user_request),
+    AccessCase("DELETE /users/{user_id}/invitation", (Role.ADMIN,), build_invited_user_request),
     AccessCase("GET /me", ALL_ROLES, is_site_scoped=False),
     AccessCase("PATCH /me", ALL_ROLES, build_profile_update, is_site_scoped=False),
     AccessCase("GET /users", (Role.ADMIN,), build_user_list),

@@ -31,3 +31,13 @@ class VerificationCode(Base):
     purpose: Mapped[CodePurpose] = mapped_column(primary_key=True)
     code_hash: Mapped[str]
     expires_at: Mapped[datetime]
+
+
+class AttemptCounter(Base):
+    """Recent failed attempts of one address or one client IP, named by a keyed hash."""
+
+    __tablename__ = "attempt_counters"
+
+    key_hash: Mapped[str] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime]

@@ -4,10 +4,14 @@ from concurrent.futures import ThreadPoolExecutor
 
 from passlib.context import CryptContext
 
-password_context = CryptContext(schemes=["argon2"], argon2__parallelism=1)
+# Argon2id with 46 MiB and one pass: fast enough that a whole shift can sign in at once.
+password_context = CryptContext(
+    schemes=["argon2"], argon2__memory_cost=46 * 1024, argon2__rounds=1, argon2__parallelism=1
+)
 
-# One argon2 call takes 64 MiB and a core. The bound keeps both free during a burst of sign-ins.
-hashing_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="argon2")
+# Each hash takes its memory and a core. The bound keeps both free during a burst of sign-ins.
+MAX_CONCURRENT_HASHES = 2
+hashing_executor = ThreadPoolExecutor(MAX_CONCURRENT_HASHES, thread_name_prefix="argon2")
 
 
 def normalize_password(password: str) -> str:

@@ -21,6 +21,15 @@ class RefreshRequest(ApiModel):
     refresh_token: Annotated[str, constrain_line(200)]
 
 
+class PasswordChange(ApiModel):
+    current_password: Password
+    new_password: NewPassword
+
+
+class PasswordResetRequest(ApiModel):
+    email: Email
+
+
 class PasswordResetConfirmation(ApiModel):
     email: Email
     verification_code: Annotated[str, constrain_line(40)]

@@ -1,6 +1,5 @@
 """Single-use codes that accept an invitation or reset a password."""
 
-import hmac
 import re
 import secrets
 from datetime import timedelta
@@ -9,6 +8,7 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from night_patrol.auth.keyed_hash import compute_keyed_hash
 from night_patrol.auth.models import CodePurpose, VerificationCode
 from night_patrol.core.context import Transaction
 from night_patrol.core.errors import ApiError
@@ -25,10 +25,7 @@ CODE_LIFETIMES = {
 
 
 def hash_code(code: str, settings: Settings) -> str:
-    """Keyed, because a plain hash of so short a code can be reversed by enumeration."""
-    normalized_code = re.sub(r"[\s-]", "", code).upper()
-    key = settings.jwt_secret.get_secret_value().encode()
-    return hmac.new(key, normalized_code.encode(), "sha256").hexdigest()
+    return compute_keyed_hash(re.sub(r"[\s-]", "", code).upper(), settings)
 
 
 async def issue_code(transaction: Transaction, user_id: UUID, purpose: CodePurpose) -> str:

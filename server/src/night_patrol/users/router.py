@@ -2,21 +2,24 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from sqlalchemy import exists
 
 from night_patrol.auth.dependencies import CurrentAdmin, CurrentUser
 from night_patrol.core.context import RequestTransaction
 from night_patrol.core.pagination import Page, RequestedPage, fetch_page
-from night_patrol.sites.models import SiteMembership
-from night_patrol.users import service
-from night_patrol.users.models import User
+from night_patrol.core.schemas import constrain_line
+from night_patrol.users import directory, service
+from night_patrol.users.models import Role, User
 from night_patrol.users.schemas import (
     InvitationResponse,
     ProfileUpdate,
+    UserDetailResponse,
+    UserFilter,
     UserInvite,
     UserResponse,
+    UserStatus,
     UserUpdate,
 )
+from night_patrol.users.scope import get_managed_user, lock_managed_user
 
 router = APIRouter(tags=["users"])
 
@@ -24,16 +27,15 @@ router = APIRouter(tags=["users"])
 @router.get("/me")
 async def get_profile(caller: CurrentUser, transaction: RequestTransaction) -> UserResponse:
     user = await transaction.session.get_one(User, caller.id)
-    return await service.build_user_response(transaction.session, caller, user)
+    return await directory.build_user_response(transaction.session, caller, user)
 
 
 @router.patch("/me")
 async def update_profile(
     body: ProfileUpdate, caller: CurrentUser, transaction: RequestTransaction
 ) -> UserResponse:
-    user = await transaction.session.get_one(User, caller.id)
-    body.apply_changes(user)
-    return await service.build_user_response(transaction.session, caller, user)
+    user = await service.update_profile(transaction, caller, body)
+    return await directory.build_user_response(transaction.session, caller, user)
 
 
 @router.get("/users")
@@ -42,21 +44,15 @@ async def list_users(
     transaction: RequestTransaction,
     page: RequestedPage,
     site_id: Annotated[UUID | None, Query(alias="siteId")] = None,
+    role: Role | None = None,
+    status: UserStatus | None = None,
+    search: Annotated[str, constrain_line(254, min_length=0), Query()] = "",
 ) -> Page[UserResponse]:
-    query = service.select_managed_users(admin)
-    if site_id:
-        admin.require_site(site_id)
-        query = query.where(
-            exists().where(
-                SiteMembership.user_id == User.id,
-                SiteMembership.site_id == site_id,
-                SiteMembership.is_current,
-            )
-        )
+    query = directory.select_filtered_users(admin, UserFilter(site_id, role, status, search))
     users, next_cursor = await fetch_page(
         transaction.session, query, User.created_at, User.id, page
     )
-    items = await service.build_user_responses(transaction.session, admin, users)
+    items = await directory.build_user_responses(transaction.session, admin, users)
     return Page(items=items, next_cursor=next_cursor)
 
 
@@ -64,16 +60,37 @@ async def list_users(
 async def invite_user(
     body: UserInvite, admin: CurrentAdmin, transaction: RequestTransaction
 ) -> InvitationResponse:
-    user, code = await service.invite_user(transaction, admin, body)
-    response = await service.build_user_response(transaction.session, admin, user)
-    return InvitationResponse(**dict(response), verification_code=code)
+    return await service.invite_user(transaction, admin, body)
+
+
+@router.get("/users/{user_id}")
+async def get_user(
+    user_id: UUID, admin: CurrentAdmin, transaction: RequestTransaction
+) -> UserDetailResponse:
+    user = await get_managed_user(transaction.session, admin, user_id)
+    return await directory.build_user_detail(transaction, admin, user)
 
 
 @router.patch("/users/{user_id}")
 async def update_user(
     user_id: UUID, body: UserUpdate, admin: CurrentAdmin, transaction: RequestTransaction
 ) -> UserResponse:
-    user = await service.get_managed_user(transaction.session, admin, user_id)
-    if "site_ids" in body.model_fields_set:
-        await service.assign_sites(transaction, admin, user, body.site_ids)
-    return await service.build_user_response(transaction.session, admin, user)
+    user = await lock_managed_user(transaction.session, admin, user_id)
+    await service.update_user(transaction, admin, user, body)
+    return await directory.build_user_response(transaction.session, admin, user)
+
+
+@router.post("/users/{user_id}/invitation")
+async def resend_invitation(
+    user_id: UUID, admin: CurrentAdmin, transaction: RequestTransaction
+) -> InvitationResponse:
+    user = await lock_managed_user(transaction.session, admin, user_id)
+    return await service.send_invitation(transaction, admin, user)
+
+
+@router.delete("/users/{user_id}/invitation", status_code=204)
+async def revoke_invitation(
+    user_id: UUID, admin: CurrentAdmin, transaction: RequestTransaction
+) -> None:
+    user = await lock_managed_user(transaction.session, admin, user_id)
+    await service.revoke_invitation(transaction, admin, user)

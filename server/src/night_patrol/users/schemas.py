@@ -1,3 +1,5 @@
+import enum
+from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated
 from uuid import UUID
@@ -49,7 +51,32 @@ class UserResponse(ApiModel):
 
 
 class InvitationResponse(UserResponse):
-    verification_code: str
+    verification_code: str | None = Field(
+        description="Null unless the caller administers all of the user's sites"
+    )
+
+
+class UserDetailResponse(UserResponse):
+    has_other_sites: bool = Field(
+        description="Belongs to a site that the caller does not administer"
+    )
+    has_open_invitation: bool
+    has_pending_media: bool
+    is_on_shift: bool
+
+
+class UserStatus(enum.StrEnum):
+    ACTIVE = "active"
+    INVITED = "invited"
+    DEACTIVATED = "deactivated"
+
+
+@dataclass(frozen=True)
+class UserFilter:
+    site_id: UUID | None
+    role: Role | None
+    status: UserStatus | None
+    search: str
 
 
 class UserInvite(ApiModel):
@@ -60,6 +87,7 @@ class UserInvite(ApiModel):
 
 
 class UserUpdate(UpdateModel):
+    active: bool = True
     site_ids: SiteIds = []
 
 

@@ -1,8 +1,6 @@
-from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -10,57 +8,20 @@ from night_patrol.auth.caller import Caller
 from night_patrol.auth.models import CodePurpose
 from night_patrol.auth.verification_codes import CODE_LIFETIMES, issue_code, void_codes
 from night_patrol.core.context import Transaction
-from night_patrol.core.errors import ApiError, NotFoundError
+from night_patrol.core.errors import ApiError
 from night_patrol.mail.service import enqueue_mail, render_mail
 from night_patrol.sites.membership_changes import add_member, remove_member
-from night_patrol.sites.models import SiteMembership
-from night_patrol.users.locks import lock_user
+from night_patrol.sites.service import push_site_change
+from night_patrol.users.deactivation import deactivate_user
+from night_patrol.users.directory import build_user_response
+from night_patrol.users.erasure import erase_user
 from night_patrol.users.models import Role, User
-from night_patrol.users.schemas import UserInvite, UserResponse
-
-
-def select_managed_users(admin: Caller) -> Select[User]:
-    """The members of the admin's sites, and users whom the admin invited and who have no site."""
-    has_site = exists().where(SiteMembership.user_id == User.id, SiteMembership.is_current)
-    return select(User).where(
-        User.deleted_at.is_(None),
-        or_(
-            has_site.where(SiteMembership.site_id.in_(admin.site_ids)),
-            (User.invited_by_id == admin.id) & ~has_site,
-        ),
-    )
-
-
-async def get_managed_user(session: AsyncSession, admin: Caller, user_id: UUID) -> User:
-    await lock_user(session, user_id)
-    user = await session.scalar(select_managed_users(admin).where(User.id == user_id))
-    if not user:
-        raise NotFoundError("user", user_id)
-    return user
-
-
-async def build_user_responses(
-    session: AsyncSession, caller: Caller, users: Sequence[User]
-) -> list[UserResponse]:
-    """`siteIds` holds only the sites that the caller belongs to."""
-    memberships = await session.execute(
-        select(SiteMembership.user_id, SiteMembership.site_id).where(
-            SiteMembership.is_current,
-            SiteMembership.user_id.in_([user.id for user in users]),
-            SiteMembership.site_id.in_(caller.site_ids),
-        )
-    )
-    site_ids_by_user: defaultdict[UUID, list[UUID]] = defaultdict(list)
-    for user_id, site_id in memberships:
-        site_ids_by_user[user_id].append(site_id)
-    return [
-        UserResponse.model_validate(user).model_copy(update={"site_ids": site_ids_by_user[user.id]})
-        for user in users
-    ]
-
-
-async def build_user_response(session: AsyncSession, caller: Caller, user: User) -> UserResponse:
-    return (await build_user_responses(session, caller, [user]))[0]
+from night_patrol.users.schemas import InvitationResponse, ProfileUpdate, UserInvite, UserUpdate
+from night_patrol.users.scope import (
+    check_all_sites_managed,
+    list_site_ids,
+    require_all_sites_managed,
+)
 
 
 async def insert_user(
@@ -77,10 +38,26 @@ async def insert_user(
     return user
 
 
+async def update_profile(transaction: Transaction, caller: Caller, request: ProfileUpdate) -> User:
+    user = await transaction.session.get_one(User, caller.id)
+    request.apply_changes(user)
+    if request.model_fields_set & {"name", "phone"}:
+        await push_contact_change(transaction, user, caller.site_ids)
+    return user
+
+
+async def push_contact_change(
+    transaction: Transaction, user: User, site_ids: Iterable[UUID]
+) -> None:
+    """Guards cache their admins' phone numbers with the site, to call with no network."""
+    if user.role == Role.ADMIN:
+        for site_id in site_ids:
+            await push_site_change(transaction, site_id)
+
+
 async def invite_user(
     transaction: Transaction, admin: Caller, invitation: UserInvite
-) -> tuple[User, str]:
-    """Return the new user and the verification code, which is also e-mailed."""
+) -> InvitationResponse:
     user = await insert_user(
         transaction.session,
         invitation.email,
@@ -90,10 +67,19 @@ async def invite_user(
         created_at=transaction.now,
     )
     await assign_sites(transaction, admin, user, invitation.site_ids)
-    return user, await send_invitation(transaction, admin, user)
+    return await send_invitation(transaction, admin, user)
 
 
-async def send_invitation(transaction: Transaction, admin: Caller, user: User) -> str:
+def require_pending_invitation(user: User) -> None:
+    """A code for an account in use would let an admin take it over."""
+    if not user.invitation_pending:
+        raise ApiError(409, "invitation_accepted", f"user {user.id} has accepted the invitation")
+
+
+async def send_invitation(
+    transaction: Transaction, admin: Caller, user: User
+) -> InvitationResponse:
+    require_pending_invitation(user)
     code = await issue_code(transaction, user.id, CodePurpose.INVITATION)
     content = render_mail(
         "invitation",
@@ -104,7 +90,33 @@ async def send_invitation(transaction: Transaction, admin: Caller, user: User) -
         lifetime_days=CODE_LIFETIMES[CodePurpose.INVITATION].days,
     )
     await enqueue_mail(transaction, [user], content, related_user_id=user.id)
-    return code
+    may_see_code = await check_all_sites_managed(transaction.session, admin, user.id)
+    return InvitationResponse(
+        **dict(await build_user_response(transaction.session, admin, user)),
+        verification_code=code if may_see_code else None,
+    )
+
+
+async def revoke_invitation(transaction: Transaction, admin: Caller, user: User) -> None:
+    """Erases the invited user, so that the address can be invited again."""
+    require_pending_invitation(user)
+    await require_all_sites_managed(transaction.session, admin, user.id)
+    await erase_user(transaction, user, admin.id)
+
+
+async def update_user(
+    transaction: Transaction, admin: Caller, user: User, request: UserUpdate
+) -> None:
+    former_site_ids = await list_site_ids(transaction.session, user.id)
+    if "active" in request.model_fields_set and request.active != user.active:
+        await require_all_sites_managed(transaction.session, admin, user.id)
+        if request.active:
+            user.active = True
+        else:
+            await deactivate_user(transaction, user, admin.id)
+    if "site_ids" in request.model_fields_set:
+        await assign_sites(transaction, admin, user, request.site_ids)
+    await push_contact_change(transaction, user, {*former_site_ids, *request.site_ids})
 
 
 async def assign_sites(
@@ -113,14 +125,8 @@ async def assign_sites(
     """Make `site_ids` the user's sites among the admin's. Other admins' sites are untouched."""
     for site_id in site_ids:
         admin.require_site(site_id)
-    current_site_ids = set(
-        await transaction.session.scalars(
-            select(SiteMembership.site_id).where(
-                SiteMembership.user_id == user.id,
-                SiteMembership.is_current,
-                SiteMembership.site_id.in_(admin.site_ids),
-            )
-        )
+    current_site_ids = admin.site_ids.intersection(
+        await list_site_ids(transaction.session, user.id)
     )
     if current_site_ids == set(site_ids):
         return

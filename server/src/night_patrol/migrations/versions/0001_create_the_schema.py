@@ -9,6 +9,13 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "attempt_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_attempt_counters")),
+    )
+    op.create_table(
         "sites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.String(length=80), nullable=False),
@@ -81,6 +88,47 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_checkpoints")),
     )
     op.create_index(op.f("ix_checkpoints_site_id"), "checkpoints", ["site_id"], unique=False)
+    op.create_table(
+        "deletion_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open",
+                "done",
+                "rejected",
+                name="deletionstate",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("handled_by", sa.Uuid(), nullable=True),
+        sa.Column("rejection_reason", sa.String(length=300), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["handled_by"], ["users.id"], name=op.f("fk_deletion_requests_handled_by")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_deletion_requests_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deletion_requests")),
+    )
+    op.create_index(
+        op.f("ix_deletion_requests_user_id"),
+        "deletion_requests",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_deletion_requests_user_id_requested_at"),
+        "deletion_requests",
+        ["user_id", "requested_at"],
+        unique=False,
+    )
     op.create_table(
         "outbox_mails",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -613,6 +661,13 @@ def downgrade() -> None:
         postgresql_where=sa.text("state = 'queued'"),
     )
     op.drop_table("outbox_mails")
+    op.drop_index(op.f("ix_deletion_requests_user_id_requested_at"), table_name="deletion_requests")
+    op.drop_index(
+        op.f("ix_deletion_requests_user_id"),
+        table_name="deletion_requests",
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.drop_table("deletion_requests")
     op.drop_index(op.f("ix_checkpoints_site_id"), table_name="checkpoints")
     op.drop_table("checkpoints")
     op.drop_index(op.f("ix_auth_sessions_user_id"), table_name="auth_sessions")
@@ -620,3 +675,4 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_users_invited_by_id"), table_name="users")
     op.drop_table("users")
     op.drop_table("sites")
+    op.drop_table("attempt_counters")

@@ -8,44 +8,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from night_patrol.auth.caller import publish_access_change
 from night_patrol.auth.models import AuthSession
-from night_patrol.auth.passwords import hash_password, verify_password
-from night_patrol.auth.schemas import LoginRequest, PasswordResetConfirmation, TokenPair
+from night_patrol.auth.schemas import TokenPair
 from night_patrol.auth.tokens import UnauthenticatedError, encode_access_token
-from night_patrol.auth.verification_codes import get_code_owner, void_codes
-from night_patrol.core.context import AppContext, Transaction
-from night_patrol.core.errors import ApiError
-from night_patrol.sites.models import SiteMembership
+from night_patrol.core.context import Transaction
 from night_patrol.users.models import User
+from night_patrol.users.scope import list_site_ids
 
 SESSION_LIFETIME = timedelta(days=30)
-
-
-async def log_in(context: AppContext, request: LoginRequest) -> TokenPair:
-    """Uses two transactions, so that no connection is held while argon2 runs."""
-    async with context.begin_transaction() as transaction:
-        user = await transaction.session.scalar(
-            select(User).where(User.email == request.email, User.active)
-        )
-    is_correct = await verify_password(request.password, user.password_hash if user else None)
-    if not user or not is_correct:
-        raise ApiError(401, "invalid_credentials", "email or password is incorrect")
-    async with context.begin_transaction() as transaction:
-        return await start_session(transaction, user)
-
-
-async def confirm_password_reset(
-    context: AppContext, request: PasswordResetConfirmation
-) -> TokenPair:
-    """Checks the code before argon2 runs, and again under the lock that consumes it."""
-    async with context.begin_transaction() as transaction:
-        await get_code_owner(transaction, request.email, request.verification_code)
-    password_hash = await hash_password(request.password)
-    async with context.begin_transaction() as transaction:
-        user = await get_code_owner(transaction, request.email, request.verification_code)
-        user.password_hash = password_hash
-        await void_codes(transaction.session, user.id)
-        await revoke_sessions(transaction.session, user.id)
-        return await start_session(transaction, user)
 
 
 async def start_session(transaction: Transaction, user: User) -> TokenPair:
@@ -89,19 +58,19 @@ async def end_session(session: AsyncSession, refresh_token: str) -> None:
     await publish_access_change(session, user_ids)
 
 
-async def revoke_sessions(session: AsyncSession, user_id: UUID) -> None:
-    await session.execute(delete(AuthSession).where(AuthSession.user_id == user_id))
+async def revoke_sessions(
+    session: AsyncSession, user_id: UUID, kept_session_id: UUID | None = None
+) -> None:
+    await session.execute(
+        delete(AuthSession).where(AuthSession.user_id == user_id, AuthSession.id != kept_session_id)
+    )
     await publish_access_change(session, [user_id])
 
 
 async def build_token_pair(
     transaction: Transaction, user: User, session_id: UUID, refresh_token: str
 ) -> TokenPair:
-    site_ids = await transaction.session.scalars(
-        select(SiteMembership.site_id).where(
-            SiteMembership.user_id == user.id, SiteMembership.is_current
-        )
-    )
+    site_ids = await list_site_ids(transaction.session, user.id)
     access_token = encode_access_token(
         user, session_id, site_ids, transaction.settings, transaction.now
     )

@@ -1,0 +1,87 @@
+"""Reads users for an admin."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import Select, exists, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from night_patrol.auth.caller import Caller
+from night_patrol.auth.models import CodePurpose, VerificationCode
+from night_patrol.core.context import Transaction
+from night_patrol.shifts.models import Shift, ShiftStatus
+from night_patrol.sites.models import SiteMembership
+from night_patrol.users.models import User
+from night_patrol.users.schemas import UserDetailResponse, UserFilter, UserResponse, UserStatus
+from night_patrol.users.scope import HAS_SITE, check_all_sites_managed, select_managed_users
+
+STATUS_CONDITIONS = {
+    UserStatus.ACTIVE: User.active & User.password_hash.is_not(None),
+    UserStatus.INVITED: User.active & User.password_hash.is_(None),
+    UserStatus.DEACTIVATED: ~User.active,
+}
+
+
+def select_filtered_users(admin: Caller, user_filter: UserFilter) -> Select[User]:
+    query = select_managed_users(admin)
+    if user_filter.site_id:
+        admin.require_site(user_filter.site_id)
+        query = query.where(HAS_SITE.where(SiteMembership.site_id == user_filter.site_id))
+    if user_filter.role:
+        query = query.where(User.role == user_filter.role)
+    if user_filter.status:
+        query = query.where(STATUS_CONDITIONS[user_filter.status])
+    for word in user_filter.search.split():
+        query = query.where(
+            or_(*(column.icontains(word, autoescape=True) for column in (User.name, User.email)))
+        )
+    return query
+
+
+async def build_user_responses(
+    session: AsyncSession, caller: Caller, users: Sequence[User]
+) -> list[UserResponse]:
+    """`siteIds` holds only the sites that the caller belongs to."""
+    memberships = await session.execute(
+        select(SiteMembership.user_id, SiteMembership.site_id).where(
+            SiteMembership.is_current,
+            SiteMembership.user_id.in_([user.id for user in users]),
+            SiteMembership.site_id.in_(caller.site_ids),
+        )
+    )
+    site_ids_by_user: defaultdict[UUID, list[UUID]] = defaultdict(list)
+    for user_id, site_id in memberships:
+        site_ids_by_user[user_id].append(site_id)
+    return [
+        UserResponse.model_validate(user).model_copy(update={"site_ids": site_ids_by_user[user.id]})
+        for user in users
+    ]
+
+
+async def build_user_response(session: AsyncSession, caller: Caller, user: User) -> UserResponse:
+    return (await build_user_responses(session, caller, [user]))[0]
+
+
+async def build_user_detail(
+    transaction: Transaction, admin: Caller, user: User
+) -> UserDetailResponse:
+    session = transaction.session
+    is_on_shift = exists().where(Shift.guard_id == user.id, Shift.status == ShiftStatus.ACTIVE)
+    has_open_invitation = exists().where(
+        VerificationCode.user_id == user.id,
+        VerificationCode.purpose == CodePurpose.INVITATION,
+        VerificationCode.expires_at > transaction.now,
+    )
+    result = await session.execute(
+        select(
+            is_on_shift.label("is_on_shift"),
+            has_open_invitation.label("has_open_invitation"),
+            exists().where(User.id.is_(None)).label("has_pending_media"),
+        )
+    )
+    return UserDetailResponse(
+        **dict(await build_user_response(session, admin, user)),
+        **result.one()._asdict(),
+        has_other_sites=not await check_all_sites_managed(session, admin, user.id),
+    )
