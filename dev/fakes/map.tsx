@@ -1,5 +1,99 @@
-import type { MapCanvasProps } from '@/adapters/map';
+import type { ReactElement } from 'react';
+import type { MapCanvasProps, MapPoint } from '@/adapters/map';
 
-export function SchematicMap(_props: MapCanvasProps): null {
-  return null;
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path, Polyline, Rect } from 'react-native-svg';
+
+import { MAP_COLORS } from '@/adapters/map';
+import { colors } from '@/assets/theme';
+import { computeLongitudeScale, computeMapRegion } from '@/utils/mapRegion';
+
+const PIN_BOX_SIZE = 60;
+const BUILDINGS = [
+  { height: 48, width: 72, x: 18, y: 14 },
+  { height: 38, width: 100, x: 116, y: 14 },
+  { height: 66, width: 66, x: 18, y: 90 },
+  { height: 52, width: 56, x: 116, y: 86 },
+  { height: 60, width: 56, x: 186, y: 80 },
+  { height: 40, width: 110, x: 116, y: 168 },
+];
+
+function Backdrop(): ReactElement {
+  return (
+    <Svg height="100%" preserveAspectRatio="xMidYMid slice" viewBox="0 0 350 196" width="100%">
+      <Rect fill={MAP_COLORS.land} height={196} width={350} />
+      {BUILDINGS.map((building) => (
+        <Rect key={`${building.x},${building.y}`} {...building} fill={MAP_COLORS.building} rx={6} />
+      ))}
+      <Path
+        d="M0 76L270 66M103 0V196M103 156H300"
+        fill="none"
+        stroke={MAP_COLORS.road}
+        strokeWidth={7}
+      />
+      <Path d="M248 0C250 70 290 110 288 196H350V0Z" fill={MAP_COLORS.water} />
+    </Svg>
+  );
 }
+
+/** Draws the pins and trails to scale over a fixed backdrop, which shows no real streets. */
+export function SchematicMap({ onLoaded, PinIcon, pins, trails }: MapCanvasProps): ReactElement {
+  const [{ height, width }, setSize] = useState({ height: 196, width: 350 });
+  useEffect(onLoaded, [onLoaded]);
+
+  const region = computeMapRegion([...pins, ...trails.flat()]);
+  const longitudeScale = computeLongitudeScale(region.latitude);
+  const pixelsPerDegree = Math.min(
+    height / region.latitudeDelta,
+    width / (region.longitudeDelta * longitudeScale),
+  );
+  const projectPoint = ({ lat, lng }: MapPoint): { left: number; top: number } => ({
+    left: width / 2 + (lng - region.longitude) * longitudeScale * pixelsPerDegree,
+    top: height / 2 - (lat - region.latitude) * pixelsPerDegree,
+  });
+
+  return (
+    <View onLayout={(event) => setSize(event.nativeEvent.layout)} style={StyleSheet.absoluteFill}>
+      <Backdrop />
+      <Svg height="100%" style={StyleSheet.absoluteFill} width="100%">
+        {trails.map((trail, index) => (
+          <Polyline
+            fill="none"
+            key={index}
+            points={trail
+              .map(projectPoint)
+              .map(({ left, top }) => `${left},${top}`)
+              .join(' ')}
+            stroke={colors.accentText}
+            strokeLinejoin="round"
+            strokeWidth={3}
+          />
+        ))}
+      </Svg>
+      {pins.map((pin) => (
+        <View
+          accessible
+          aria-label={pin.label}
+          key={pin.id}
+          role="img"
+          style={[styles.pinBox, projectPoint(pin)]}
+        >
+          <PinIcon pin={pin} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pinBox: {
+    alignItems: 'center',
+    height: PIN_BOX_SIZE,
+    justifyContent: 'center',
+    marginLeft: -PIN_BOX_SIZE / 2,
+    marginTop: -PIN_BOX_SIZE / 2,
+    position: 'absolute',
+    width: PIN_BOX_SIZE,
+  },
+});

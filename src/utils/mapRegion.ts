@@ -1,0 +1,45 @@
+import type { MapPoint } from '@/adapters/map';
+
+const METERS_PER_DEGREE = 111_195;
+/** One pin alone shows about this much around it. */
+const MIN_SPAN_M = 150;
+/** Leaves room for the pins' size and the map's overlays. */
+const SPAN_FACTOR = 1.7;
+
+export interface MapRegion {
+  latitude: number;
+  latitudeDelta: number;
+  longitude: number;
+  longitudeDelta: number;
+}
+
+/** The length of a degree of longitude, as a fraction of a degree of latitude. */
+export function computeLongitudeScale(lat: number): number {
+  return Math.cos((lat * Math.PI) / 180);
+}
+
+/** An equirectangular approximation, accurate over the distances of a patrol. */
+export function computeDistanceM(from: MapPoint, to: MapPoint): number {
+  const eastDegrees = (to.lng - from.lng) * computeLongitudeScale(from.lat);
+  return Math.hypot(to.lat - from.lat, eastDegrees) * METERS_PER_DEGREE;
+}
+
+function computeRange(values: number[]): { center: number; span: number } {
+  const sortedValues = [...values].sort((a, b) => a - b);
+  const [min = 0] = sortedValues;
+  const max = sortedValues.at(-1) ?? 0;
+  return { center: (min + max) / 2, span: max - min };
+}
+
+/** The region that shows all of `points` with a margin. */
+export function computeMapRegion(points: MapPoint[]): MapRegion {
+  const lat = computeRange(points.map((point) => point.lat));
+  const lng = computeRange(points.map((point) => point.lng));
+  const minDelta = MIN_SPAN_M / METERS_PER_DEGREE;
+  return {
+    latitude: lat.center,
+    latitudeDelta: Math.max(lat.span * SPAN_FACTOR, minDelta),
+    longitude: lng.center,
+    longitudeDelta: Math.max(lng.span * SPAN_FACTOR, minDelta),
+  };
+}
