@@ -2,13 +2,15 @@ import enum
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Identity, Index, String
+from sqlalchemy import CheckConstraint, ForeignKey, Identity, Index, String
 from sqlalchemy.orm import Mapped, mapped_column
 
+from night_patrol.core.database import Base
 from night_patrol.core.guard_records import GuardRecord
 
 MAX_TITLE_LENGTH = 80
 MAX_DESCRIPTION_LENGTH = 2000
+MAX_NOTE_LENGTH = 1000
 
 
 class IncidentCategory(enum.StrEnum):
@@ -50,3 +52,16 @@ class Incident(GuardRecord):
     occurred_at: Mapped[datetime]
     status: Mapped[IncidentStatus] = mapped_column(default=IncidentStatus.SUBMITTED)
     updated_at: Mapped[datetime]
+
+
+class IncidentStatusChange(Base):
+    """A row of the timeline. A status only advances, so an incident reaches each one once."""
+
+    __tablename__ = "incident_status_changes"
+    __table_args__ = (CheckConstraint("status <> 'closed' OR note IS NOT NULL", name="note"),)
+
+    incident_id: Mapped[UUID] = mapped_column(ForeignKey("incidents.id"), primary_key=True)
+    status: Mapped[IncidentStatus] = mapped_column(primary_key=True)
+    actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    changed_at: Mapped[datetime]
+    note: Mapped[str | None] = mapped_column(String(MAX_NOTE_LENGTH))

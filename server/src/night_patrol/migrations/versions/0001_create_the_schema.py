@@ -589,9 +589,91 @@ def upgrade() -> None:
         ["site_id", "started_at"],
         unique=False,
     )
+    op.create_table(
+        "attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("incident_id", sa.Uuid(), nullable=False),
+        sa.Column("order_index", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "audio",
+                "video",
+                "photo",
+                "image_signature",
+                name="attachmentkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("duration_s", sa.Double(), nullable=True),
+        sa.Column(
+            "upload_state",
+            sa.Enum(
+                "pending",
+                "done",
+                "failed",
+                name="uploadstate",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("failure_code", sa.Text(), nullable=True),
+        sa.Column("file_key", sa.Text(), nullable=True),
+        sa.Column("sha256", sa.Text(), nullable=True),
+        sa.CheckConstraint(
+            "(upload_state = 'done') = (file_key IS NOT NULL AND sha256 IS NOT NULL)",
+            name=op.f("ck_attachments_stored_when_done"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["incident_id"], ["incidents.id"], name=op.f("fk_attachments_incident_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attachments")),
+        sa.UniqueConstraint(
+            "incident_id", "order_index", name=op.f("uq_attachments_incident_id_order_index")
+        ),
+    )
+    op.create_table(
+        "incident_status_changes",
+        sa.Column("incident_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted",
+                "under_review",
+                "closed",
+                name="incidentstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("note", sa.String(length=1000), nullable=True),
+        sa.CheckConstraint(
+            "status <> 'closed' OR note IS NOT NULL", name=op.f("ck_incident_status_changes_note")
+        ),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_incident_status_changes_actor_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["incident_id"], ["incidents.id"], name=op.f("fk_incident_status_changes_incident_id")
+        ),
+        sa.PrimaryKeyConstraint("incident_id", "status", name=op.f("pk_incident_status_changes")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("incident_status_changes")
+    op.drop_table("attachments")
     op.drop_index(op.f("ix_sos_alerts_site_id_started_at"), table_name="sos_alerts")
     op.drop_index(op.f("ix_sos_alerts_guard_id_started_at"), table_name="sos_alerts")
     op.drop_table("sos_alerts")
