@@ -1,4 +1,4 @@
-"""Sends the outbox. Urgent mail has its own loop, so it never waits behind other mail."""
+"""Sends the outbox. Urgent mail has its own loops, so it never waits behind other mail."""
 
 import asyncio
 from contextlib import suppress
@@ -12,15 +12,25 @@ from sqlalchemy import select
 from night_patrol.core.context import AppContext
 from night_patrol.mail.models import MailState, OutboxMail
 from night_patrol.mail.service import MAIL_QUEUED_TOPIC
+from night_patrol.sos.models import SosAlert
+from night_patrol.sos.routing import push_alert_change
 
 logger = structlog.get_logger()
 
 RETRY_DELAYS_SECONDS = (5, 15, 45)
 BATCH_SIZE = 10
 POLL_INTERVAL_SECONDS = 1
+# A loop is busy until its slowest attempt times out, and the next SOS must not wait for that.
+URGENT_LOOP_COUNT = 3
 
 
 async def deliver_mail_forever(context: AppContext, *, is_urgent: bool) -> None:
+    async with asyncio.TaskGroup() as loops:
+        for _ in range(URGENT_LOOP_COUNT if is_urgent else 1):
+            loops.create_task(run_delivery_loop(context, is_urgent=is_urgent))
+
+
+async def run_delivery_loop(context: AppContext, *, is_urgent: bool) -> None:
     mail_queued = asyncio.Event()
     with context.listener.subscribe(MAIL_QUEUED_TOPIC, lambda _payload: mail_queued.set()):
         while True:
@@ -54,6 +64,10 @@ async def deliver_due_mail(context: AppContext, *, is_urgent: bool) -> int:
         )
         mails = due_mails.all()
         await asyncio.gather(*(attempt_delivery(context, mail) for mail in mails))
+        final_mails = [mail for mail in mails if mail.state != MailState.QUEUED]
+        for alert_id in {mail.sos_alert_id for mail in final_mails if mail.sos_alert_id}:
+            alert = await transaction.session.get_one(SosAlert, alert_id)
+            await push_alert_change(transaction, alert)
         return len(mails)
 
 

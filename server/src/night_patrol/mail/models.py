@@ -26,6 +26,8 @@ class OutboxMail(Base):
     recipient_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     # The user whom the content is about; deleting that user's data deletes the queued mail.
     related_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # Set on the mails from which an SOS alert's emailState is derived.
+    sos_alert_id: Mapped[UUID | None] = mapped_column(ForeignKey("sos_alerts.id"), index=True)
     recipient_email: Mapped[str]
     subject: Mapped[str]
     text_body: Mapped[str]

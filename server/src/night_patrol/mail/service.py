@@ -43,12 +43,14 @@ async def enqueue_mail(
     *,
     related_user_id: UUID,
     is_urgent: bool = False,
+    sos_alert_id: UUID | None = None,
 ) -> list[OutboxMail]:
     """Queue one mail per recipient. They are sent only if `transaction` commits."""
     mails = [
         OutboxMail(
             recipient_id=recipient.id,
             related_user_id=related_user_id,
+            sos_alert_id=sos_alert_id,
             recipient_email=recipient.email,
             subject=content.subject,
             text_body=content.text_body,

@@ -2,7 +2,7 @@ import enum
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from night_patrol.core.guard_records import GuardRecord
@@ -16,7 +16,12 @@ class SosState(enum.StrEnum):
 
 class SosAlert(GuardRecord):
     __tablename__ = "sos_alerts"
-    __table_args__ = (Index(None, "site_id", "started_at"), Index(None, "guard_id", "started_at"))
+    __table_args__ = (
+        CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="whole_position"),
+        Index(None, "site_id", "started_at"),
+        Index(None, "guard_id", "started_at"),
+        Index(None, "state", postgresql_where=text("state <> 'resolved'")),
+    )
 
     # Null when the guard has no site: the alert then goes to every active admin.
     site_id: Mapped[UUID | None] = mapped_column(ForeignKey("sites.id"))
@@ -29,3 +34,7 @@ class SosAlert(GuardRecord):
     ack_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     ack_at: Mapped[datetime | None]
     resolved_at: Mapped[datetime | None]
+    # Resolved by the guard's deactivation or deletion, not by the guard.
+    closed_by_admin: Mapped[bool] = mapped_column(default=False)
+    reminder_pushed_at: Mapped[datetime | None]
+    reminder_mailed_at: Mapped[datetime | None]

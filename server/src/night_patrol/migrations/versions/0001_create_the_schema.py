@@ -130,47 +130,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "outbox_mails",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("recipient_id", sa.Uuid(), nullable=False),
-        sa.Column("related_user_id", sa.Uuid(), nullable=False),
-        sa.Column("recipient_email", sa.Text(), nullable=False),
-        sa.Column("subject", sa.Text(), nullable=False),
-        sa.Column("text_body", sa.Text(), nullable=False),
-        sa.Column("html_body", sa.Text(), nullable=False),
-        sa.Column("is_urgent", sa.Boolean(), nullable=False),
-        sa.Column(
-            "state",
-            sa.Enum(
-                "queued",
-                "sent",
-                "failed",
-                name="mailstate",
-                native_enum=False,
-                create_constraint=True,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("attempt_count", sa.Integer(), nullable=False),
-        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["recipient_id"], ["users.id"], name=op.f("fk_outbox_mails_recipient_id")
-        ),
-        sa.ForeignKeyConstraint(
-            ["related_user_id"], ["users.id"], name=op.f("fk_outbox_mails_related_user_id")
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_mails")),
-    )
-    op.create_index(
-        op.f("ix_outbox_mails_is_urgent_next_attempt_at"),
-        "outbox_mails",
-        ["is_urgent", "next_attempt_at"],
-        unique=False,
-        postgresql_where=sa.text("state = 'queued'"),
-    )
-    op.create_table(
         "shifts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("site_id", sa.Uuid(), nullable=False),
@@ -568,9 +527,15 @@ def upgrade() -> None:
         sa.Column("ack_by", sa.Uuid(), nullable=True),
         sa.Column("ack_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_by_admin", sa.Boolean(), nullable=False),
+        sa.Column("reminder_pushed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reminder_mailed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("guard_id", sa.Uuid(), nullable=False),
         sa.Column("offline", sa.Boolean(), nullable=False),
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(lat IS NULL) = (lng IS NULL)", name=op.f("ck_sos_alerts_whole_position")
+        ),
         sa.ForeignKeyConstraint(["ack_by"], ["users.id"], name=op.f("fk_sos_alerts_ack_by")),
         sa.ForeignKeyConstraint(["guard_id"], ["users.id"], name=op.f("fk_sos_alerts_guard_id")),
         sa.ForeignKeyConstraint(["shift_id"], ["shifts.id"], name=op.f("fk_sos_alerts_shift_id")),
@@ -588,6 +553,13 @@ def upgrade() -> None:
         "sos_alerts",
         ["site_id", "started_at"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_sos_alerts_state"),
+        "sos_alerts",
+        ["state"],
+        unique=False,
+        postgresql_where=sa.text("state <> 'resolved'"),
     )
     op.create_table(
         "attachments",
@@ -669,11 +641,71 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("incident_id", "status", name=op.f("pk_incident_status_changes")),
     )
+    op.create_table(
+        "outbox_mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("related_user_id", sa.Uuid(), nullable=False),
+        sa.Column("sos_alert_id", sa.Uuid(), nullable=True),
+        sa.Column("recipient_email", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text_body", sa.Text(), nullable=False),
+        sa.Column("html_body", sa.Text(), nullable=False),
+        sa.Column("is_urgent", sa.Boolean(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "queued",
+                "sent",
+                "failed",
+                name="mailstate",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_outbox_mails_recipient_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["related_user_id"], ["users.id"], name=op.f("fk_outbox_mails_related_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["sos_alert_id"], ["sos_alerts.id"], name=op.f("fk_outbox_mails_sos_alert_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_mails")),
+    )
+    op.create_index(
+        op.f("ix_outbox_mails_is_urgent_next_attempt_at"),
+        "outbox_mails",
+        ["is_urgent", "next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'queued'"),
+    )
+    op.create_index(
+        op.f("ix_outbox_mails_sos_alert_id"), "outbox_mails", ["sos_alert_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_outbox_mails_sos_alert_id"), table_name="outbox_mails")
+    op.drop_index(
+        op.f("ix_outbox_mails_is_urgent_next_attempt_at"),
+        table_name="outbox_mails",
+        postgresql_where=sa.text("state = 'queued'"),
+    )
+    op.drop_table("outbox_mails")
     op.drop_table("incident_status_changes")
     op.drop_table("attachments")
+    op.drop_index(
+        op.f("ix_sos_alerts_state"),
+        table_name="sos_alerts",
+        postgresql_where=sa.text("state <> 'resolved'"),
+    )
     op.drop_index(op.f("ix_sos_alerts_site_id_started_at"), table_name="sos_alerts")
     op.drop_index(op.f("ix_sos_alerts_guard_id_started_at"), table_name="sos_alerts")
     op.drop_table("sos_alerts")
@@ -737,12 +769,6 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'active'"),
     )
     op.drop_table("shifts")
-    op.drop_index(
-        op.f("ix_outbox_mails_is_urgent_next_attempt_at"),
-        table_name="outbox_mails",
-        postgresql_where=sa.text("state = 'queued'"),
-    )
-    op.drop_table("outbox_mails")
     op.drop_index(op.f("ix_deletion_requests_user_id_requested_at"), table_name="deletion_requests")
     op.drop_index(
         op.f("ix_deletion_requests_user_id"),

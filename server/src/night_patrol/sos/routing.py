@@ -1,0 +1,79 @@
+"""Which site an SOS belongs to, and who sees it."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import Select, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from night_patrol.auth.caller import Caller
+from night_patrol.core.context import Transaction
+from night_patrol.event_stream.schemas import PushMessage, PushTopic
+from night_patrol.sites.members import select_active_members
+from night_patrol.sites.models import Site, SiteMembership
+from night_patrol.sos.models import SosAlert, SosState
+from night_patrol.users.models import Role, User
+
+
+async def choose_site_id(
+    session: AsyncSession, guard_id: UUID, named_site_id: UUID | None
+) -> UUID | None:
+    """The named site if the guard ever belonged to it, else the current site joined last.
+
+    An archived site has no admin, so it is never chosen.
+    """
+    is_named_site = SiteMembership.site_id == named_site_id
+    return await session.scalar(
+        select(SiteMembership.site_id)
+        .join(Site)
+        .where(
+            SiteMembership.user_id == guard_id,
+            Site.archived_at.is_(None),
+            or_(is_named_site, SiteMembership.is_current),
+        )
+        .order_by(is_named_site.desc(), SiteMembership.started_at.desc())
+        .limit(1)
+    )
+
+
+async def list_recipients(session: AsyncSession, alert: SosAlert) -> Sequence[User]:
+    """The site's admins, or every active admin when there is no site or it was archived."""
+    if alert.site_id:
+        site_admins = await session.scalars(select_active_members(alert.site_id, Role.ADMIN))
+        if recipients := site_admins.all():
+            return recipients
+    all_admins = await session.scalars(
+        select(User).where(User.role == Role.ADMIN, User.active, User.password_hash.is_not(None))
+    )
+    return all_admins.all()
+
+
+def select_visible_alerts(caller: Caller) -> Select[SosAlert]:
+    if caller.role == Role.GUARD:
+        return select(SosAlert).where(SosAlert.guard_id == caller.id)
+    is_at_own_site = SosAlert.site_id.in_(caller.site_ids)
+    if caller.role == Role.SECRETARY:
+        return select(SosAlert).where(is_at_own_site)
+    is_open_at_archived_site = (SosAlert.state != SosState.RESOLVED) & SosAlert.site_id.in_(
+        select(Site.id).where(Site.archived_at.is_not(None))
+    )
+    return select(SosAlert).where(
+        or_(is_at_own_site, SosAlert.site_id.is_(None), is_open_at_archived_site)
+    )
+
+
+async def push_alarm(transaction: Transaction, alert: SosAlert, admins: Sequence[User]) -> None:
+    """Asks the phones of `admins` to ring."""
+    message = PushMessage(topic=PushTopic.SOS, record_id=alert.id, is_alert=True)
+    admin_ids = [admin.id for admin in admins]
+    await transaction.push_gateway.send(admin_ids, message, session=transaction.session)
+
+
+async def push_refresh(transaction: Transaction, alert: SosAlert, user_ids: list[UUID]) -> None:
+    message = PushMessage(topic=PushTopic.SOS, record_id=alert.id)
+    await transaction.push_gateway.send(user_ids, message, session=transaction.session)
+
+
+async def push_alert_change(transaction: Transaction, alert: SosAlert) -> None:
+    admins = await list_recipients(transaction.session, alert)
+    await push_refresh(transaction, alert, [alert.guard_id, *(admin.id for admin in admins)])
