@@ -3,6 +3,7 @@ import type { AccountCore, AccountService } from './AccountCore';
 import type { Session } from './Session';
 
 import { AdminAlertService } from '@/services/alerts/AdminAlertService';
+import { HistoryService } from '@/services/history/HistoryService';
 import { ReportService } from '@/services/incidents/ReportService';
 import { QuickResponseService } from '@/services/responses/QuickResponseService';
 import { ScanService } from '@/services/shift/ScanService';
@@ -17,6 +18,7 @@ import { ConnectionService } from './ConnectionService';
 /** Everything that runs for one signed-in user. */
 export interface Account extends AccountCore {
   adminAlerts: AdminAlertService;
+  history: HistoryService;
   quickResponses: QuickResponseService;
   reports: ReportService;
   scans: ScanService;
@@ -35,6 +37,7 @@ export async function openAccount(adapters: Adapters, session: Session): Promise
   const scans = new ScanService(core);
   const features = {
     adminAlerts: new AdminAlertService(core),
+    history: new HistoryService(core),
     quickResponses: new QuickResponseService(core),
     reports: new ReportService(core),
     shifts,

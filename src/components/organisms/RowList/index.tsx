@@ -23,6 +23,10 @@ interface ListQuery {
 interface Props<Item> {
   emptyState: ReactElement;
   footer?: ReactNode;
+  /** Splits the list into cards. An item with no card, such as a heading, has no background. */
+  getCardKey?: (item: Item) => string | undefined;
+  /** Rows of one type are recycled for each other. */
+  getItemType?: (item: Item) => string;
   getKey: (item: Item) => string;
   header?: ReactNode;
   /** Undefined until the query has data. */
@@ -32,10 +36,12 @@ interface Props<Item> {
   renderRow: (item: Item, index: number) => ReactElement;
 }
 
-/** A screen's scrolling list, drawn as one card. Only the visible rows are mounted. */
+/** A screen's scrolling list, drawn as cards. Only the visible rows are mounted. */
 export function RowList<Item>({
   emptyState,
   footer,
+  getCardKey = () => 'card',
+  getItemType,
   getKey,
   header,
   items,
@@ -54,6 +60,22 @@ export function RowList<Item>({
     if (query?.hasNextPage && !query.isFetching) {
       query.fetchNextPage?.();
     }
+  }
+
+  function renderCardRow(item: Item, index: number): ReactElement {
+    const cardKey = getCardKey(item);
+    if (cardKey === undefined) {
+      return renderRow(item, index);
+    }
+    const [isFirst, isLast] = [items?.[index - 1], items?.[index + 1]].map(
+      (neighbor) => neighbor === undefined || getCardKey(neighbor) !== cardKey,
+    );
+    return (
+      <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+        {!isFirst && <Separator />}
+        {renderRow(item, index)}
+      </View>
+    );
   }
 
   // One list for every state, so that a field in `header` keeps its focus as results change.
@@ -75,18 +97,8 @@ export function RowList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadNextPage}
       refreshControl={query && <PullToRefresh onRefresh={query.refetch} />}
-      renderItem={({ index, item }) => (
-        <View
-          style={[
-            styles.row,
-            index === 0 && styles.firstRow,
-            index + 1 === items?.length && styles.lastRow,
-          ]}
-        >
-          {index > 0 && <Separator />}
-          {renderRow(item, index)}
-        </View>
-      )}
+      getItemType={getItemType}
+      renderItem={({ index, item }) => renderCardRow(item, index)}
       tabIndex={0}
     />
   );
