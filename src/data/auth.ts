@@ -27,3 +27,14 @@ export async function confirmCode(
 ): Promise<TokenPair> {
   return (await client.post('/auth/password-resets/confirm', body)).data;
 }
+
+export async function requestPasswordReset(client: AxiosInstance, email: string): Promise<void> {
+  await client.post('/auth/password-resets', { email });
+}
+
+export async function changePassword(
+  client: AxiosInstance,
+  body: Schemas['PasswordChange'],
+): Promise<void> {
+  await client.post('/auth/password', body);
+}

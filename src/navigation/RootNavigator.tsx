@@ -6,10 +6,14 @@ import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { colors } from '@/assets/theme';
+import { ChangePasswordScreen } from '@/screens/ChangePassword';
 import { CheckpointCodeScreen } from '@/screens/CheckpointCode';
 import { CheckpointFormScreen } from '@/screens/CheckpointForm';
+import { DataDeletionScreen } from '@/screens/DataDeletion';
+import { DeletionReviewScreen } from '@/screens/DeletionReview';
 import { DraftsScreen } from '@/screens/Drafts';
 import { EnterCodeScreen } from '@/screens/EnterCode';
+import { ForgotPasswordScreen } from '@/screens/ForgotPassword';
 import { IncidentDetailScreen } from '@/screens/IncidentDetail';
 import { IncidentFormScreen } from '@/screens/IncidentForm';
 import { InvitationCodeScreen } from '@/screens/InvitationCode';
@@ -23,6 +27,7 @@ import { SiteMemberPickerScreen } from '@/screens/SiteMemberPicker';
 import { SosDetailScreen } from '@/screens/SosDetail';
 import { StartShiftScreen } from '@/screens/StartShift';
 import { UnsentItemsScreen } from '@/screens/UnsentItems';
+import { UserDetailScreen } from '@/screens/UserDetail';
 
 import { RoleTabs } from './RoleTabs';
 
@@ -46,12 +51,15 @@ export function RootNavigator({ role }: Props): ReactElement {
           <>
             <Stack.Screen component={SignInScreen} name="SignIn" />
             <Stack.Screen component={EnterCodeScreen} name="EnterCode" />
+            <Stack.Screen component={ForgotPasswordScreen} name="ForgotPassword" />
           </>
         )}
         {role && (
           <>
             <Stack.Screen component={RoleTabs} name="Tabs" />
             <Stack.Screen component={ProfileFormScreen} name="ProfileForm" />
+            <Stack.Screen component={ChangePasswordScreen} name="ChangePassword" />
+            <Stack.Screen component={DataDeletionScreen} name="DataDeletion" />
             <Stack.Screen component={IncidentDetailScreen} name="IncidentDetail" />
           </>
         )}
@@ -74,6 +82,8 @@ export function RootNavigator({ role }: Props): ReactElement {
             <Stack.Screen component={CheckpointCodeScreen} name="CheckpointCode" />
             <Stack.Screen component={InviteUserScreen} name="InviteUser" />
             <Stack.Screen component={InvitationCodeScreen} name="InvitationCode" />
+            <Stack.Screen component={UserDetailScreen} name="UserDetail" />
+            <Stack.Screen component={DeletionReviewScreen} name="DeletionReview" />
           </>
         )}
       </Stack.Navigator>

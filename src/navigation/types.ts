@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Checkpoint } from '@/data/checkpoints';
+import type { DeletionRequest } from '@/data/deletionRequests';
 import type { Profile } from '@/data/profile';
 import type { Site } from '@/data/sites';
 import type { Invitation } from '@/data/users';
@@ -18,10 +19,15 @@ export type TabRoutes = {
 
 /** A form takes the record that it edits, as the form's initial values. */
 export type StackRoutes = {
+  ChangePassword: undefined;
   CheckpointCode: { checkpointId: string; siteId: string };
   CheckpointForm: { checkpoint?: Checkpoint; siteId: string };
+  DataDeletion: undefined;
+  DeletionReview: { request: DeletionRequest };
   Drafts: undefined;
-  EnterCode: undefined;
+  /** `resetEmail` is the address to which a password reset code was sent. */
+  EnterCode: { resetEmail?: string };
+  ForgotPassword: { email: string };
   IncidentDetail: { incidentId: string };
   IncidentForm: { checkpointName?: string; draftId?: string };
   InvitationCode: { invitation: Invitation };
@@ -36,6 +42,7 @@ export type StackRoutes = {
   StartShift: { siteId: string };
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   UnsentItems: undefined;
+  UserDetail: { userId: string };
 };
 
 export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<

@@ -9,13 +9,19 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   invalid_code: 'This code is wrong or has expired. Check the code and the e-mail address.',
   invalid_credentials: 'Incorrect e-mail or password',
   invalid_request: 'Some of the details were not accepted. Check them and try again.',
+  invitation_accepted: 'They have already accepted their invitation.',
   last_admin: 'A site needs at least one admin. Add another admin first.',
   not_found: 'It was removed, or you no longer have access to it.',
   outside_shift: 'It was made outside your shift.',
+  request_handled: 'Another admin has already answered this request.',
+  too_many_attempts: 'Too many attempts. Wait 15 minutes, then try again.',
   too_many_checkpoints: 'This site has reached its limit of 500 checkpoints.',
   unauthenticated: 'Please sign in again.',
   unknown_checkpoint: 'The code had been replaced, or the checkpoint switched off.',
   [UNREACHABLE]: 'No connection. Check your network and try again.',
+  user_has_other_sites:
+    'They also work at another admin’s site. Only an admin of all their sites can deactivate or delete them.',
+  wrong_password: 'Your current password is incorrect.',
 };
 
 export function describeErrorCode(errorCode = ''): string {

@@ -37,3 +37,9 @@ export function formatSiteStaff({ guardIds, secretaryIds }: Site): string {
 export function formatTimezone(timezone: string): string {
   return timezone.replace(/_/g, ' ');
 }
+
+/** 12 days left */
+export function formatDaysLeft(dueAt: string, now: number): string {
+  const dayCount = Math.round((Date.parse(dueAt) - now) / 86_400_000);
+  return dayCount > 0 ? `${formatCount(dayCount, 'day')} left` : 'Due today';
+}

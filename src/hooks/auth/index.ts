@@ -3,8 +3,9 @@ import type { ApiMutation } from '@/hooks/account/useApiMutation';
 
 import { useMutation } from '@tanstack/react-query';
 
-import { confirmCode, logIn } from '@/data/auth';
+import { changePassword, confirmCode, logIn, requestPasswordReset } from '@/data/auth';
 import { useAccountManager } from '@/hooks/account/contexts';
+import { useApiMutation } from '@/hooks/account/useApiMutation';
 
 export function useSignIn(): ApiMutation<void, Schemas['LoginRequest']> {
   const manager = useAccountManager();
@@ -23,4 +24,13 @@ export function useConfirmCode(): ApiMutation<void, Schemas['PasswordResetConfir
 export function useSignOut(): ApiMutation<void> {
   const manager = useAccountManager();
   return useMutation({ mutationFn: () => manager.signOut() });
+}
+
+export function useRequestPasswordReset(): ApiMutation<void, string> {
+  const { publicClient } = useAccountManager();
+  return useMutation({ mutationFn: (email) => requestPasswordReset(publicClient, email) });
+}
+
+export function useChangePassword(): ApiMutation<void, Schemas['PasswordChange']> {
+  return useApiMutation(changePassword, []);
 }

@@ -37,6 +37,6 @@ export function useReplaceCheckpointCode(): ApiMutation<Checkpoint, string> {
   return useApiMutation(replaceCheckpointCode, ['site']);
 }
 
-export function useDeleteCheckpoint(): ApiMutation<void, string> {
-  return useApiMutation(deleteCheckpoint, ['site']);
+export function useDeleteCheckpoint(onDeleted: () => void): ApiMutation<void, string> {
+  return useApiMutation(deleteCheckpoint, ['site'], onDeleted);
 }

@@ -1,16 +1,26 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import type { Schemas } from '@/data/types';
-import type { Invitation, ManagedUser, UserFilter } from '@/data/users';
+import type { Invitation, ManagedUser, UserDetail, UserFilter } from '@/data/users';
 import type { ApiMutation } from '@/hooks/account/useApiMutation';
 
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
-import { defineUsersQuery, inviteUser, updateUser } from '@/data/users';
+import {
+  defineUserQuery,
+  defineUsersQuery,
+  inviteUser,
+  resendInvitation,
+  revokeInvitation,
+  updateUser,
+} from '@/data/users';
 import { useAccount } from '@/hooks/account/contexts';
 import { useApiMutation } from '@/hooks/account/useApiMutation';
 
 export function useUsersQuery(filter: UserFilter = {}): UseInfiniteQueryResult<ManagedUser[]> {
-  return useInfiniteQuery(defineUsersQuery(useAccount().apiClient, filter));
+  return useInfiniteQuery({
+    ...defineUsersQuery(useAccount().apiClient, filter),
+    placeholderData: keepPreviousData,
+  });
 }
 
 export function useInviteUser(): ApiMutation<Invitation, Schemas['UserInvite']> {
@@ -25,4 +35,16 @@ export function useUpdateUser(): ApiMutation<
     (client, { userId, ...body }) => updateUser(client, userId, body),
     ['account', 'site'],
   );
+}
+
+export function useUserQuery(userId: string): UseQueryResult<UserDetail> {
+  return useQuery(defineUserQuery(useAccount().apiClient, userId));
+}
+
+export function useResendInvitation(): ApiMutation<Invitation, string> {
+  return useApiMutation(resendInvitation, ['account']);
+}
+
+export function useRevokeInvitation(onRevoked: () => void): ApiMutation<void, string> {
+  return useApiMutation(revokeInvitation, ['account', 'site'], onRevoked);
 }

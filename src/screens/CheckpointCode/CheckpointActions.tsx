@@ -21,7 +21,7 @@ interface Props {
 export function CheckpointActions({ checkpoint }: Props): ReactElement {
   const navigation = useNavigation();
   const replacement = useReplaceCheckpointCode();
-  const deletion = useDeleteCheckpoint();
+  const deletion = useDeleteCheckpoint(handleDeleted);
   const [openSheet, setOpenSheet] = useState<'delete' | 'replace' | null>(null);
 
   function handleReplaced(): void {
@@ -29,15 +29,10 @@ export function CheckpointActions({ checkpoint }: Props): ReactElement {
     showSuccessToast('Code replaced. Print the new label.');
   }
 
-  async function deleteAndLeave(): Promise<void> {
-    // The refetch unmounts this component, which would cancel a callback given to `mutate`.
-    const isDeleted = await deletion.mutateAsync(checkpoint.id).then(
-      () => true,
-      () => false,
-    );
-    if (isDeleted) {
-      navigation.goBack();
-    }
+  function handleDeleted(): void {
+    setOpenSheet(null);
+    showSuccessToast('Checkpoint deleted');
+    navigation.goBack();
   }
 
   return (
@@ -82,7 +77,7 @@ export function CheckpointActions({ checkpoint }: Props): ReactElement {
         isVisible={openSheet === 'delete'}
         message="Its code stops working. Past nights keep their scans."
         onCancel={() => setOpenSheet(null)}
-        onConfirm={deleteAndLeave}
+        onConfirm={() => deletion.mutate(checkpoint.id)}
         title={`Delete ${checkpoint.name}?`}
       />
     </>

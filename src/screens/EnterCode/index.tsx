@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { StackScreenProps } from '@/navigation/types';
 
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
@@ -34,10 +35,11 @@ const schema = z.object({
   ),
 });
 
-export function EnterCodeScreen(): ReactElement {
+export function EnterCodeScreen({ route }: StackScreenProps<'EnterCode'>): ReactElement {
+  const { resetEmail } = route.params;
   const confirmation = useConfirmCode();
   const { control, handleSubmit } = useForm({
-    defaultValues: { email: '', password: '', verificationCode: '' },
+    defaultValues: { email: resetEmail ?? '', password: '', verificationCode: '' },
     resolver: zodResolver(schema),
   });
 
@@ -57,7 +59,9 @@ export function EnterCodeScreen(): ReactElement {
     >
       <ScrollBody gap={spacing.large}>
         <AppText color="textSecondary">
-          The code is in your invitation e-mail. Your admin can also give it to you.
+          {resetEmail
+            ? 'If this address has an account, a code is on its way. It works for 30 minutes.'
+            : 'The code is in your invitation e-mail. Your admin can also give it to you.'}
         </AppText>
         <FormField
           {...EMAIL_INPUT_PROPS}

@@ -14,38 +14,45 @@ import { ScrollBody } from '@/components/templates/ScrollBody';
 import { StackScreen } from '@/components/templates/StackScreen';
 import { useAdapters } from '@/hooks/account/contexts';
 
+function CodeCard({ code, email }: { code: string; email: string }): ReactElement {
+  const { sharing } = useAdapters();
+  const groupedCode = `${code.slice(0, 4)} ${code.slice(4)}`;
+  const instructions = `Open Night Patrol, tap "Enter your code", and type ${email} and the code ${groupedCode}.`;
+
+  return (
+    <Surface>
+      <AppText isCentered selectable style={styles.code} variant="title">
+        {groupedCode}
+      </AppText>
+      <AppText color="textSecondary" isCentered variant="caption">
+        Works once, for 7 days
+      </AppText>
+      <Button
+        icon={Share2Icon}
+        label="Share code"
+        onPress={() => sharing.shareText(instructions).catch(showErrorToast)}
+        variant="secondary"
+      />
+    </Surface>
+  );
+}
+
 export function InvitationCodeScreen({
   navigation,
   route,
 }: StackScreenProps<'InvitationCode'>): ReactElement {
   const { email, name, verificationCode } = route.params.invitation;
-  const { sharing } = useAdapters();
-  const groupedCode = `${verificationCode.slice(0, 4)} ${verificationCode.slice(4)}`;
-  const instructions = `Open Night Patrol, tap "Enter your code", and type ${email} and the code ${groupedCode}.`;
 
   return (
     <StackScreen footer={<Button label="Done" onPress={navigation.goBack} />} title="Invitation">
       <ScrollBody>
         <StateMessage
           icon={MailCheckIcon}
-          message={`This code is on its way to ${email}. You can also hand it over in person.`}
+          message={`A code is on its way to ${email}.${verificationCode ? ' You can also hand it over in person.' : ''}`}
           title={`${name} is invited`}
           tone="success"
         />
-        <Surface>
-          <AppText isCentered selectable style={styles.code} variant="title">
-            {groupedCode}
-          </AppText>
-          <AppText color="textSecondary" isCentered variant="caption">
-            Works once, for 7 days
-          </AppText>
-          <Button
-            icon={Share2Icon}
-            label="Share code"
-            onPress={() => sharing.shareText(instructions).catch(showErrorToast)}
-            variant="secondary"
-          />
-        </Surface>
+        {verificationCode && <CodeCard code={verificationCode} email={email} />}
       </ScrollBody>
     </StackScreen>
   );

@@ -1,25 +1,41 @@
 import type { ReactElement } from 'react';
 
+import CloudOffIcon from 'lucide-react-native/icons/cloud-off';
 import LogOutIcon from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
+import { NoticeBanner } from '@/components/molecules/NoticeBanner';
 import { ConfirmSheet } from '@/components/organisms/ConfirmSheet';
+import { useAccountState } from '@/hooks/account/contexts';
+import { useUnsentCount } from '@/hooks/account/useUnsentCount';
 import { useSignOut } from '@/hooks/auth';
 import { useActiveShift } from '@/hooks/shift';
+import { selectHasOpenSos } from '@/store/sos';
+import { formatCount } from '@/utils/textFormats';
 
 export function SignOutRow(): ReactElement {
   const signOut = useSignOut();
   const isOnShift = Boolean(useActiveShift());
+  const hasOpenSos = useAccountState(selectHasOpenSos);
+  const unsentCount = useUnsentCount();
   const [isConfirming, setIsConfirming] = useState(false);
+  const icon = <IconTile icon={LogOutIcon} tone="textSecondary" />;
+
+  if (hasOpenSos) {
+    return (
+      <ListRow
+        leading={icon}
+        subtitle="Not while your SOS is open"
+        title="Sign out"
+        titleColor="textSecondary"
+      />
+    );
+  }
   return (
     <>
-      <ListRow
-        leading={<IconTile icon={LogOutIcon} tone="textSecondary" />}
-        onPress={() => setIsConfirming(true)}
-        title="Sign out"
-      />
+      <ListRow leading={icon} onPress={() => setIsConfirming(true)} title="Sign out" />
       <ConfirmSheet
         confirmLabel="Sign out"
         error={signOut.error}
@@ -31,7 +47,14 @@ export function SignOutRow(): ReactElement {
         onCancel={() => setIsConfirming(false)}
         onConfirm={signOut.mutate}
         title="Sign out?"
-      />
+      >
+        {unsentCount > 0 && !signOut.isPending && (
+          <NoticeBanner
+            icon={CloudOffIcon}
+            message={`${formatCount(unsentCount, 'item')} not sent yet. Unsent items stay on this phone and go when you next sign in here.`}
+          />
+        )}
+      </ConfirmSheet>
     </>
   );
 }

@@ -31,7 +31,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
   const insets = useSafeAreaInsets();
   const hasExpiredSession = Boolean(useAccountManager().account);
   const signIn = useSignIn();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     defaultValues: { email: '', password: '' },
     resolver: zodResolver(schema),
   });
@@ -78,10 +78,15 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
           onPress={submitForm}
           style={styles.submitButton}
         />
+        <Button
+          label="Forgot password?"
+          onPress={() => navigation.navigate('ForgotPassword', { email: getValues('email') })}
+          variant="link"
+        />
         <View style={[styles.invitation, { paddingBottom: insets.bottom }]}>
           <Button
             label="Invited? Enter your code"
-            onPress={() => navigation.navigate('EnterCode')}
+            onPress={() => navigation.navigate('EnterCode', {})}
             variant="link"
           />
         </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { Profile } from '@/data/profile';
 
 import { StyleSheet, View } from 'react-native';
@@ -11,20 +11,23 @@ import { Surface } from '@/components/atoms/Surface';
 import { ROLE_LABELS } from '@/utils/textFormats';
 
 interface Props {
-  profile: Profile;
+  /** More pills, after the role. */
+  children?: ReactNode;
+  user: Profile;
 }
 
-export function IdentityCard({ profile }: Props): ReactElement {
+export function IdentityCard({ children, user }: Props): ReactElement {
   return (
     <Surface style={styles.card}>
-      <InitialsAvatar name={profile.name} size={72} />
+      <InitialsAvatar name={user.name} size={72} />
       <View style={styles.texts}>
-        <AppText variant="heading">{profile.name}</AppText>
+        <AppText variant="heading">{user.name}</AppText>
         <AppText color="textSecondary" variant="caption">
-          {profile.email}
+          {user.email}
         </AppText>
-        <View style={styles.role}>
-          <Pill label={ROLE_LABELS[profile.role]} tone="accentText" />
+        <View style={styles.pills}>
+          <Pill label={ROLE_LABELS[user.role]} tone="accentText" />
+          {children}
         </View>
       </View>
     </Surface>
@@ -33,6 +36,6 @@ export function IdentityCard({ profile }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', flexDirection: 'row', gap: spacing.large },
-  role: { alignItems: 'flex-start', marginTop: spacing.tiny },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.tiny },
   texts: { flex: 1, gap: 2 },
 });

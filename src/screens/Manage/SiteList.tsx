@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
 import Building2Icon from 'lucide-react-native/icons/building-2';
@@ -10,18 +10,13 @@ import { RowList } from '@/components/organisms/RowList';
 import { useSitesQuery } from '@/hooks/sites';
 import { formatSiteStaff } from '@/utils/textFormats';
 
-interface Props {
-  header?: ReactNode;
-}
-
-export function SiteList({ header }: Props): ReactElement {
+export function SiteList(): ReactElement {
   const navigation = useNavigation();
   const sitesQuery = useSitesQuery();
   return (
     <RowList
       emptyState={<NoSitesMessage />}
       getKey={(site) => site.id}
-      header={header}
       items={sitesQuery.data}
       query={sitesQuery}
       renderRow={(site) => (
