@@ -50,6 +50,8 @@ export function createApiClient(
   const client = create({
     adapter: tokens ? addAuthentication(transport.sendRequest, tokens) : transport.sendRequest,
     baseURL: transport.apiUrl,
+    // FastAPI reads status=a&status=b, not status[]=a.
+    paramsSerializer: { indexes: null },
     timeout: REQUEST_TIMEOUT_MS,
     validateStatus: null,
   });

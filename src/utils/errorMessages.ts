@@ -4,23 +4,34 @@ const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
 
 /** The user's words for each of the server's error codes. */
 const MESSAGES_BY_CODE: Record<string, string> = {
+  attachment_locked: 'This file is already stored and cannot be replaced.',
+  audio_too_long: 'Audio max 3 min',
+  body_too_large: 'It is too large to send.',
+  closing_note_required: 'Write a closing note.',
   email_in_use: 'This e-mail address already has an account.',
+  file_too_large: 'File max 100 MB',
   forbidden: 'Your role does not allow this.',
   invalid_code: 'This code is wrong or has expired. Check the code and the e-mail address.',
   invalid_credentials: 'Incorrect e-mail or password',
   invalid_request: 'Some of the details were not accepted. Check them and try again.',
+  invalid_status_change: 'Another admin has already changed this incident.',
   invitation_accepted: 'They have already accepted their invitation.',
   last_admin: 'A site needs at least one admin. Add another admin first.',
+  media_storage_unavailable: 'The server cannot store files at the moment.',
   not_found: 'It was removed, or you no longer have access to it.',
   outside_shift: 'It was made outside your shift.',
   request_handled: 'Another admin has already answered this request.',
+  too_many_attachments: 'Up to 5 attachments',
   too_many_attempts: 'Too many attempts. Wait 15 minutes, then try again.',
   too_many_checkpoints: 'This site has reached its limit of 500 checkpoints.',
+  truncated_file: 'The file is incomplete or damaged.',
   unauthenticated: 'Please sign in again.',
   unknown_checkpoint: 'The code had been replaced, or the checkpoint switched off.',
   [UNREACHABLE]: 'No connection. Check your network and try again.',
+  unsupported_media: 'This type of file is not supported.',
   user_has_other_sites:
     'They also work at another admin’s site. Only an admin of all their sites can deactivate or delete them.',
+  video_too_long: 'Video max 60 s',
   wrong_password: 'Your current password is incorrect.',
 };
 

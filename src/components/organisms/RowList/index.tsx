@@ -16,6 +16,7 @@ interface ListQuery {
   fetchNextPage?: () => unknown;
   hasNextPage?: boolean;
   isFetching: boolean;
+  isFetchingNextPage?: boolean;
   isRefetchError: boolean;
   refetch: () => Promise<unknown>;
 }
@@ -57,7 +58,7 @@ export function RowList<Item>({
   );
 
   function loadNextPage(): void {
-    if (query?.hasNextPage && !query.isFetching) {
+    if (query?.hasNextPage && !query.isFetchingNextPage) {
       query.fetchNextPage?.();
     }
   }
@@ -83,6 +84,7 @@ export function RowList<Item>({
     <FlashList
       contentContainerStyle={{ paddingBottom: bottomPadding, paddingHorizontal: spacing.gutter }}
       data={items}
+      getItemType={getItemType}
       keyboardShouldPersistTaps="handled"
       keyExtractor={getKey}
       ListEmptyComponent={items || !query ? emptyState : <QueryFallback query={query} />}
@@ -97,7 +99,6 @@ export function RowList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadNextPage}
       refreshControl={query && <PullToRefresh onRefresh={query.refetch} />}
-      getItemType={getItemType}
       renderItem={({ index, item }) => renderCardRow(item, index)}
       tabIndex={0}
     />
