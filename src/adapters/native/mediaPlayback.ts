@@ -1,5 +1,0 @@
-import type { MediaPlaybackAdapter } from '@/adapters/mediaPlayback';
-
-export function createNativeMediaPlayback(): MediaPlaybackAdapter {
-  return {};
-}

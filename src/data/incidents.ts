@@ -1,0 +1,40 @@
+import type { AxiosInstance } from 'axios';
+import type { operations } from './generated/schema';
+import type { PagedQueryDefinition } from './pagination';
+import type { QueryDefinition } from './queries';
+import type { Schemas } from './types';
+
+import { definePagedQuery } from './pagination';
+
+export type Incident = Schemas['IncidentResponse'];
+export type IncidentListItem = Schemas['IncidentListItem'];
+export type IncidentFilter = NonNullable<operations['list_incidents']['parameters']['query']>;
+
+/** Half the time for which the server guarantees a media URL. */
+const MEDIA_URL_REFRESH_INTERVAL_MS = 5 * 60_000;
+
+export function defineIncidentsQuery(
+  client: AxiosInstance,
+  filter: IncidentFilter,
+): PagedQueryDefinition<IncidentListItem> {
+  return definePagedQuery(client, ['incident', 'list'], '/incidents', filter);
+}
+
+export function defineIncidentQuery(
+  client: AxiosInstance,
+  incidentId: string,
+): QueryDefinition<Incident> {
+  return {
+    queryFn: async () => (await client.get(`/incidents/${incidentId}`)).data,
+    queryKey: ['incident', 'detail', incidentId],
+    refetchInterval: MEDIA_URL_REFRESH_INTERVAL_MS,
+  };
+}
+
+export async function changeIncidentStatus(
+  client: AxiosInstance,
+  incidentId: string,
+  body: Schemas['IncidentStatusUpdate'],
+): Promise<Incident> {
+  return (await client.post(`/incidents/${incidentId}/status`, body)).data;
+}
