@@ -33,6 +33,7 @@ export class TestRig {
     this.user = buildUser(role);
     this.server.setHandler('POST /auth/login', () => buildTokens(this.user));
     this.server.setHandler('POST /auth/refresh', () => buildTokens(this.user));
+    this.server.setHandler('POST /deleted-accounts/lookup', () => ({ userIds: [] }));
     this.server.setHandler('GET /me', () => this.user);
     this.server.setHandler('GET /sites', () => this.sites);
     this.server.setHandler('GET /sites/{site_id}/checkpoints', () => this.checkpoints);

@@ -20,6 +20,7 @@ import { InvitationCodeScreen } from '@/screens/InvitationCode';
 import { InviteUserScreen } from '@/screens/InviteUser';
 import { ProfileFormScreen } from '@/screens/ProfileForm';
 import { ScanScreen } from '@/screens/Scan';
+import { ShiftAlertDetailScreen } from '@/screens/ShiftAlertDetail';
 import { SignInScreen } from '@/screens/SignIn';
 import { SiteScreen } from '@/screens/Site';
 import { SiteFormScreen } from '@/screens/SiteForm';
@@ -76,6 +77,7 @@ export function RootNavigator({ role }: Props): ReactElement {
           <>
             <Stack.Screen component={SiteScreen} name="Site" />
             <Stack.Screen component={SosDetailScreen} name="SosDetail" />
+            <Stack.Screen component={ShiftAlertDetailScreen} name="ShiftAlertDetail" />
             <Stack.Screen component={SiteFormScreen} name="SiteForm" />
             <Stack.Screen component={SiteMemberPickerScreen} name="SiteMemberPicker" />
             <Stack.Screen component={CheckpointFormScreen} name="CheckpointForm" />

@@ -34,6 +34,7 @@ export type StackRoutes = {
   InviteUser: { siteId?: string };
   ProfileForm: { profile: Profile };
   Scan: undefined;
+  ShiftAlertDetail: { alertId: string };
   SignIn: undefined;
   Site: { siteId: string };
   SiteForm: { site?: Site };

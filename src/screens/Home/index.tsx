@@ -37,9 +37,9 @@ export function HomeTab(): ReactElement {
         onRefresh={() => Promise.all([queryClient.invalidateQueries(), shifts.refresh()])}
       >
         <TrackingWarnings />
+        <QuickResponseStatus />
         <ShiftSection />
         <ActionTiles />
-        <QuickResponseStatus />
         <DraftsCard />
       </ScrollBody>
     </TabScreen>

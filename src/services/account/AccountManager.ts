@@ -9,6 +9,7 @@ import { logOut } from '@/data/auth';
 import { Emitter } from '@/utils/Emitter';
 
 import { openAccount } from './Account';
+import { eraseAccountData, listDeletedAccounts } from './deletedAccounts';
 import { QUERY_KEY_PREFIX } from './queryCache';
 import { buildCredentials, Session } from './Session';
 
@@ -48,6 +49,7 @@ export class AccountManager {
       this.adapters.crashReports.reportError(error);
       this.setStatus({ kind: 'failed' });
     }
+    this.startDeletedAccountCleanup();
   }
 
   async signIn(tokens: TokenPair): Promise<void> {
@@ -58,6 +60,7 @@ export class AccountManager {
       await this.saveCredentials(credentials);
       await this.switchAccount(credentials);
     }
+    this.startDeletedAccountCleanup();
   }
 
   /** Ends the shift. What is unsent stays on the phone until its author signs in again. */
@@ -69,11 +72,7 @@ export class AccountManager {
     await account.shifts.endShift();
     await account.queues.records.waitUntilIdle(SIGN_OUT_FLUSH_TIMEOUT_MS);
     const refreshToken = account.session.credentials.tokens?.refreshToken;
-    await this.adapters.secretStorage.deleteSecret();
-    this.closeAccount();
-    this.setStatus({ kind: 'signedOut' });
-    // An admin's cache holds the QR secrets.
-    await account.storage.removeValuesByPrefix(QUERY_KEY_PREFIX);
+    await this.forgetAccount(account);
     if (refreshToken) {
       // Offline, the token stays valid on the server until it expires, but no phone holds it.
       logOut(this.publicClient, refreshToken).catch(() => undefined);
@@ -84,6 +83,28 @@ export class AccountManager {
     this.stopSavingCredentials?.();
     this.account?.stop();
     this.account?.session.setTokens(null);
+  }
+
+  private async forgetAccount(account: Account): Promise<void> {
+    this.closeAccount();
+    this.setStatus({ kind: 'signedOut' });
+    await this.adapters.secretStorage.deleteSecret();
+    // An admin's cache holds the QR secrets.
+    await account.storage.removeValuesByPrefix(QUERY_KEY_PREFIX);
+  }
+
+  /** Phones are shared, so this covers accounts that signed out here, as well as the open one. */
+  private async eraseDeletedAccounts(): Promise<void> {
+    for (const userId of await listDeletedAccounts(this.adapters, this.publicClient)) {
+      if (this.account?.userId === userId) {
+        await this.forgetAccount(this.account);
+      }
+      await eraseAccountData(this.adapters, userId);
+    }
+  }
+
+  private startDeletedAccountCleanup(): void {
+    this.eraseDeletedAccounts().catch(this.adapters.crashReports.reportError);
   }
 
   private saveCredentials(credentials: Credentials): Promise<void> {
@@ -100,6 +121,9 @@ export class AccountManager {
     const session = new Session(this.publicClient, credentials);
     this.stopSavingCredentials = session.changes.subscribe((newCredentials) => {
       this.saveCredentials(newCredentials).catch(this.adapters.crashReports.reportError);
+      if (!newCredentials.tokens) {
+        this.startDeletedAccountCleanup();
+      }
     });
     this.setStatus({ account: await openAccount(this.adapters, session), kind: 'open' });
   }

@@ -7,9 +7,11 @@ from uuid import UUID
 from sqlalchemy import Select, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from night_patrol.attachments.models import Attachment, UploadState
 from night_patrol.auth.caller import Caller
 from night_patrol.auth.models import CodePurpose, VerificationCode
 from night_patrol.core.context import Transaction
+from night_patrol.incidents.models import Incident
 from night_patrol.shifts.models import Shift, ShiftStatus
 from night_patrol.sites.models import SiteMembership
 from night_patrol.users.models import User
@@ -73,11 +75,16 @@ async def build_user_detail(
         VerificationCode.purpose == CodePurpose.INVITATION,
         VerificationCode.expires_at > transaction.now,
     )
+    has_pending_media = exists().where(
+        Incident.guard_id == user.id,
+        Attachment.incident_id == Incident.id,
+        Attachment.upload_state == UploadState.PENDING,
+    )
     result = await session.execute(
         select(
             is_on_shift.label("is_on_shift"),
             has_open_invitation.label("has_open_invitation"),
-            exists().where(User.id.is_(None)).label("has_pending_media"),
+            has_pending_media.label("has_pending_media"),
         )
     )
     return UserDetailResponse(

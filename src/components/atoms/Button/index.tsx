@@ -15,6 +15,17 @@ const VARIANTS = {
     minHeight: sizes.primaryButton,
   },
   link: { backgroundColor: 'transparent', color: 'accentText', minHeight: sizes.touchTarget },
+  // The two onDanger variants sit on a red SOS surface.
+  onDangerPrimary: {
+    backgroundColor: colors.white,
+    color: 'dangerDark',
+    minHeight: sizes.touchTarget,
+  },
+  onDangerSecondary: {
+    backgroundColor: tintColor('dangerDeep', 0.6),
+    color: 'white',
+    minHeight: sizes.touchTarget,
+  },
   primary: { backgroundColor: colors.accent, color: 'white', minHeight: sizes.primaryButton },
   secondary: {
     backgroundColor: colors.surfaceRaised,

@@ -1,0 +1,3 @@
+export function ShiftAlertDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,43 @@
+import { buildUser } from '../../../../dev/testing/records';
+import { advanceTime, createOnShiftRig } from '../../../../dev/testing/TestRig';
+
+function listKeysOf(rig, userId) {
+  return [...rig.phone.storage.store.keys()].filter((key) => key.includes(userId));
+}
+
+function deleteOnServer(rig, userId) {
+  rig.server.setHandler('POST /deleted-accounts/lookup', () => ({ userIds: [userId] }));
+}
+
+describe('a deleted account', () => {
+  it('is cleared from the phone when its session ends', async () => {
+    const rig = await createOnShiftRig();
+    deleteOnServer(rig, 'guard-1');
+
+    rig.account.session.setTokens(null);
+    await advanceTime();
+
+    expect([...rig.phone.storage.store.keys()]).toEqual([]);
+  });
+
+  it('is cleared from a phone that another guard now uses', async () => {
+    const rig = await createOnShiftRig();
+    await rig.manager.signOut();
+    deleteOnServer(rig, 'guard-1');
+
+    await rig.signIn(buildUser('guard', { id: 'guard-2' }));
+
+    expect(listKeysOf(rig, 'guard-1')).toEqual([]);
+  });
+});
+
+describe('a deactivated account', () => {
+  it('keeps its data on the phone', async () => {
+    const rig = await createOnShiftRig();
+
+    rig.account.session.setTokens(null);
+    await advanceTime();
+
+    expect(listKeysOf(rig, 'guard-1')).toContain('v1/guard-1/shift');
+  });
+});

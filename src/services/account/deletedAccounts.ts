@@ -1,0 +1,21 @@
+import type { AxiosInstance } from 'axios';
+import type { Adapters } from '@/adapters';
+
+import { findDeletedAccounts } from '@/data/deletionRequests';
+
+import { AccountStorage } from './AccountStorage';
+
+/** The accounts with data on this phone that the server has deleted. None while it is unreachable. */
+export async function listDeletedAccounts(
+  adapters: Adapters,
+  publicClient: AxiosInstance,
+): Promise<string[]> {
+  // AccountStorage's keys are <version>/<userId>/<name>.
+  const keys = await adapters.storage.getAllKeys();
+  const userIds = [...new Set(keys.flatMap((key) => key.split('/')[1] ?? []))];
+  return userIds.length > 0 ? findDeletedAccounts(publicClient, userIds).catch(() => []) : [];
+}
+
+export async function eraseAccountData(adapters: Adapters, userId: string): Promise<void> {
+  await new AccountStorage(adapters.storage, userId, () => undefined).removeValuesByPrefix('');
+}
