@@ -3,7 +3,10 @@ from tests.support.access import AccessCase
 
 
 async def build_summary_request(scope):
-    return {"params": {"siteId": str(scope.site.id), "night": "2027-01-08"}}
+    return {"params": {"siteId": str(scope.site.id)}}
 
 
-ACCESS_CASES = [AccessCase("GET /summary", (Role.ADMIN, Role.SECRETARY), build_summary_request)]
+ACCESS_CASES = [
+    AccessCase("GET /summary", (Role.ADMIN, Role.SECRETARY), build_summary_request),
+    AccessCase("GET /summary/completion", (Role.ADMIN, Role.SECRETARY), build_summary_request),
+]

@@ -1,7 +1,15 @@
-from datetime import date
+from datetime import date, datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from night_patrol.core.schemas import ApiModel
+from night_patrol.emergency_responses.models import ResponsePreset
+from night_patrol.incidents.schemas import IncidentListItem
+from night_patrol.scans.models import ScanFlag
+from night_patrol.shifts.models import ShiftStatus
+from night_patrol.sos.models import SosState
+from night_patrol.summary.nights import NightState
 
 
 class Completion(ApiModel):
@@ -9,7 +17,88 @@ class Completion(ApiModel):
     total_count: int
 
 
-class SummaryResponse(ApiModel):
+class SummaryScan(ApiModel):
+    id: UUID
+    shift_id: UUID
+    guard_name: str
+    scanned_at: datetime
+    offline: bool
+    flags: list[ScanFlag]
+
+
+class SummaryCheckpoint(ApiModel):
+    id: UUID
+    name: str
+    is_counted: bool = Field(description="The checkpoint is part of the completion figure")
+    is_missed: bool = Field(description="The night finished with no scan of it")
+    scans: list[SummaryScan] = Field(description="Oldest first")
+
+
+class SummaryShift(ApiModel):
+    id: UUID
+    guard_name: str
+    started_at: datetime
+    ended_at: datetime | None
+    status: ShiftStatus
+    is_synced: bool = Field(description="The phone has sent everything up to the shift's end")
+
+
+class SummarySosAlert(ApiModel):
+    id: UUID
+    guard_name: str
+    started_at: datetime
+    state: SosState
+    ack_by_name: str | None
+    ack_at: datetime | None
+    resolved_at: datetime | None
+
+
+class SummaryQuickResponse(ApiModel):
+    id: UUID
+    guard_name: str
+    preset: ResponsePreset
+    note: str | None
+    sent_at: datetime
+    ack_by_name: str | None
+    ack_at: datetime | None
+
+
+class TrailPoint(ApiModel):
+    lat: float
+    lng: float
+
+
+class ScanPoint(TrailPoint):
+    scan_id: UUID
+    checkpoint_name: str
+    is_flagged: bool
+
+
+class TrailSegment(ApiModel):
+    shift_id: UUID
+    points: list[TrailPoint]
+
+
+class PeriodSummary(ApiModel):
+    """The records from `startsAt` until before `endsAt`, oldest first."""
+
+    starts_at: datetime
+    ends_at: datetime
+    checkpoints: list[SummaryCheckpoint] = Field(description="Counted or scanned, in patrol order")
+    incidents: list[IncidentListItem]
+    sos_alerts: list[SummarySosAlert]
+    quick_responses: list[SummaryQuickResponse]
+    shifts: list[SummaryShift]
+    scan_points: list[ScanPoint] = Field(description="Nearby scans of a checkpoint are merged")
+    trail: list[TrailSegment]
+
+
+class SummaryResponse(PeriodSummary):
     site_id: UUID
+    site_name: str
+    timezone: str
     night: date
+    state: NightState
+    is_provisional: bool = Field(description="A shift has not finished syncing")
     completion: Completion
+    daytime: PeriodSummary = Field(description="08:00 to 18:00 on the date of `night`")

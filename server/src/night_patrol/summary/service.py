@@ -1,36 +1,149 @@
-from datetime import date
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import date, datetime
+from uuid import UUID
 
-from sqlalchemy import func, or_, select
-
-from night_patrol.checkpoints.models import Checkpoint
-from night_patrol.checkpoints.service import match_active_between
 from night_patrol.core.context import Transaction
-from night_patrol.scans.models import PatrolScan
+from night_patrol.core.geometry import compute_distance_meters
+from night_patrol.shifts.models import MAX_SHIFT_DURATION
 from night_patrol.sites.models import Site
-from night_patrol.summary.nights import compute_night_window
-from night_patrol.summary.schemas import Completion, SummaryResponse
+from night_patrol.summary.completion import (
+    CheckpointState,
+    compute_completion,
+    fetch_checkpoint_states,
+)
+from night_patrol.summary.nights import (
+    NightState,
+    TimeWindow,
+    compute_daytime_window,
+    compute_night_window,
+    get_night_state,
+)
+from night_patrol.summary.records import ScanRow, SiteRecords, fetch_site_records
+from night_patrol.summary.schemas import (
+    PeriodSummary,
+    ScanPoint,
+    SummaryCheckpoint,
+    SummaryResponse,
+    SummaryScan,
+    SummaryShift,
+    TrailPoint,
+    TrailSegment,
+)
+from night_patrol.summary.trail import build_polylines
+
+SCAN_POINT_MERGE_METERS = 25
 
 
 async def build_summary(transaction: Transaction, site: Site, night: date) -> SummaryResponse:
-    window = compute_night_window(night, site.timezone)
-    was_scanned = Checkpoint.id.in_(
-        select(PatrolScan.checkpoint_id).where(
-            PatrolScan.site_id == site.id,
-            PatrolScan.scanned_at >= window.start,
-            PatrolScan.scanned_at < window.end,
+    """The whole record of `night` and of the daytime before it, in a fixed number of queries."""
+    now = transaction.now
+    night_window = compute_night_window(night, site.timezone)
+    daytime_window = compute_daytime_window(night, site.timezone)
+    records = await fetch_site_records(
+        transaction.session, site.id, TimeWindow(daytime_window.start, night_window.end)
+    )
+    checkpoints = await fetch_checkpoint_states(transaction, site.id, night_window)
+
+    night_summary = build_period_summary(records, checkpoints, night_window, now)
+    uncounted_checkpoints = [checkpoint._replace(is_counted=False) for checkpoint in checkpoints]
+    daytime = build_period_summary(records, uncounted_checkpoints, daytime_window, now)
+    # A night shift that starts a little before 18:00 is listed once.
+    daytime.shifts = [shift for shift in daytime.shifts if shift not in night_summary.shifts]
+
+    return SummaryResponse(
+        **dict(night_summary),
+        site_id=site.id,
+        site_name=site.name,
+        timezone=site.timezone,
+        night=night,
+        state=get_night_state(night_window, now),
+        is_provisional=any(not shift.is_synced for shift in night_summary.shifts + daytime.shifts),
+        completion=compute_completion(checkpoints),
+        daytime=daytime,
+    )
+
+
+def build_period_summary(
+    records: SiteRecords, checkpoints: Sequence[CheckpointState], window: TimeWindow, now: datetime
+) -> PeriodSummary:
+    scans_by_checkpoint_id: dict[UUID, list[ScanRow]] = defaultdict(list)
+    for scan in records.scans:
+        if scan.scanned_at in window:
+            scans_by_checkpoint_id[scan.checkpoint_id].append(scan)
+    is_finished = get_night_state(window, now) == NightState.FINISHED
+
+    return PeriodSummary(
+        starts_at=window.start,
+        ends_at=window.end,
+        checkpoints=[
+            build_checkpoint_row(checkpoint, scans_by_checkpoint_id[checkpoint.id], is_finished)
+            for checkpoint in checkpoints
+            if checkpoint.is_counted or scans_by_checkpoint_id[checkpoint.id]
+        ],
+        incidents=[incident for incident in records.incidents if incident.occurred_at in window],
+        sos_alerts=[alert for alert in records.sos_alerts if alert.started_at in window],
+        quick_responses=[
+            response for response in records.quick_responses if response.sent_at in window
+        ],
+        shifts=[shift for shift in records.shifts if check_shift_overlap(shift, window, now)],
+        scan_points=[
+            point
+            for checkpoint in checkpoints
+            for point in build_scan_points(checkpoint.name, scans_by_checkpoint_id[checkpoint.id])
+        ],
+        trail=build_trail(records, window),
+    )
+
+
+def build_checkpoint_row(
+    checkpoint: CheckpointState, scans: Sequence[ScanRow], is_finished: bool
+) -> SummaryCheckpoint:
+    return SummaryCheckpoint(
+        id=checkpoint.id,
+        name=checkpoint.name,
+        is_counted=checkpoint.is_counted,
+        is_missed=is_finished and not scans,
+        scans=[SummaryScan.model_validate(scan._asdict()) for scan in scans],
+    )
+
+
+def check_shift_overlap(shift: SummaryShift, window: TimeWindow, now: datetime) -> bool:
+    worked_until = shift.ended_at or min(now, shift.started_at + MAX_SHIFT_DURATION)
+    return shift.started_at in window or shift.started_at < window.start < worked_until
+
+
+def build_scan_points(checkpoint_name: str, scans: Sequence[ScanRow]) -> list[ScanPoint]:
+    """One point for each location that the checkpoint was scanned from, flagged scans apart."""
+    points: list[ScanPoint] = []
+    for scan in scans:
+        if scan.lat is None or scan.lng is None:
+            continue
+        is_flagged = bool(scan.flags)
+        is_merged = any(
+            point.is_flagged == is_flagged
+            and compute_distance_meters((point.lat, point.lng), (scan.lat, scan.lng))
+            <= SCAN_POINT_MERGE_METERS
+            for point in points
         )
-    )
-    # A finished night counts the checkpoints that were active then, so later edits leave it alone.
-    is_counted = (
-        or_(match_active_between(window.start, window.end), was_scanned)
-        if window.end <= transaction.now
-        else Checkpoint.active
-    )
-    result = await transaction.session.execute(
-        select(func.count().filter(was_scanned), func.count()).where(
-            Checkpoint.site_id == site.id, is_counted
+        if not is_merged:
+            points.append(
+                ScanPoint(
+                    scan_id=scan.id,
+                    checkpoint_name=checkpoint_name,
+                    is_flagged=is_flagged,
+                    lat=scan.lat,
+                    lng=scan.lng,
+                )
+            )
+    return points
+
+
+def build_trail(records: SiteRecords, window: TimeWindow) -> list[TrailSegment]:
+    return [
+        TrailSegment(
+            shift_id=shift_id, points=[TrailPoint(lat=lat, lng=lng) for lat, lng in polyline]
         )
-    )
-    scanned_count, total_count = result.one()
-    completion = Completion(scanned_count=scanned_count, total_count=total_count)
-    return SummaryResponse(site_id=site.id, night=night, completion=completion)
+        for shift_id, pings in records.pings_by_shift_id.items()
+        for polyline in build_polylines(ping for ping in pings if ping.at in window)
+    ]

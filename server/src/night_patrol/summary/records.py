@@ -1,0 +1,192 @@
+"""Reads a site's records in a time window, with one query for each kind.
+
+No position from outside a shift leaves this module, so one summary serves every role.
+"""
+
+from collections import defaultdict
+from collections.abc import Collection
+from dataclasses import dataclass
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import case, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
+
+from night_patrol.emergency_responses.models import EmergencyResponse
+from night_patrol.incidents.list_items import build_incident_list_items
+from night_patrol.incidents.models import Incident
+from night_patrol.incidents.schemas import IncidentListItem
+from night_patrol.pings.models import LocationPing
+from night_patrol.scans.models import PatrolScan, ScanFlag
+from night_patrol.shifts.models import MAX_SHIFT_DURATION, Shift
+from night_patrol.sos.models import SosAlert
+from night_patrol.summary.nights import TimeWindow
+from night_patrol.summary.schemas import SummaryQuickResponse, SummaryShift, SummarySosAlert
+from night_patrol.summary.trail import TrailPing
+from night_patrol.users.models import User
+
+SHIFT_END = func.coalesce(Shift.ended_at, Shift.started_at + MAX_SHIFT_DURATION)
+
+Acknowledger = aliased(User)
+
+
+class ScanRow(NamedTuple):
+    id: UUID
+    shift_id: UUID
+    checkpoint_id: UUID
+    guard_name: str
+    scanned_at: datetime
+    offline: bool
+    flags: list[ScanFlag]
+    lat: float | None
+    lng: float | None
+
+
+@dataclass(frozen=True)
+class SiteRecords:
+    """Each list is oldest first."""
+
+    shifts: list[SummaryShift]
+    scans: list[ScanRow]
+    pings_by_shift_id: dict[UUID, list[TrailPing]]
+    incidents: list[IncidentListItem]
+    sos_alerts: list[SummarySosAlert]
+    quick_responses: list[SummaryQuickResponse]
+
+
+async def fetch_site_records(
+    session: AsyncSession, site_id: UUID, window: TimeWindow
+) -> SiteRecords:
+    # Shifts are read first, so that one marked as synced has all its records in the later reads.
+    shifts = await fetch_shifts(session, site_id, window)
+    return SiteRecords(
+        shifts=shifts,
+        scans=await fetch_scans(session, site_id, window),
+        pings_by_shift_id=await fetch_pings(session, [shift.id for shift in shifts], window),
+        incidents=await fetch_incidents(session, site_id, window),
+        sos_alerts=await fetch_sos_alerts(session, site_id, window),
+        quick_responses=await fetch_quick_responses(session, site_id, window),
+    )
+
+
+async def fetch_shifts(
+    session: AsyncSession, site_id: UUID, window: TimeWindow
+) -> list[SummaryShift]:
+    """Every shift that started late enough to reach into `window`."""
+    start_window = TimeWindow(window.start - MAX_SHIFT_DURATION, window.end)
+    rows = await session.execute(
+        select(
+            Shift.id,
+            User.name.label("guard_name"),
+            Shift.started_at,
+            Shift.ended_at,
+            Shift.status,
+            Shift.end_received_at.is_not(None).label("is_synced"),
+        )
+        .join(User, User.id == Shift.guard_id)
+        .where(Shift.site_id == site_id, start_window.match_column(Shift.started_at))
+        .order_by(Shift.started_at, Shift.id)
+    )
+    return list(map(SummaryShift.model_validate, rows))
+
+
+async def fetch_scans(session: AsyncSession, site_id: UUID, window: TimeWindow) -> list[ScanRow]:
+    is_on_shift = PatrolScan.scanned_at <= SHIFT_END
+    rows = await session.execute(
+        select(
+            PatrolScan.id,
+            PatrolScan.shift_id,
+            PatrolScan.checkpoint_id,
+            User.name,
+            PatrolScan.scanned_at,
+            PatrolScan.offline,
+            PatrolScan.flags,
+            case((is_on_shift, PatrolScan.lat)),
+            case((is_on_shift, PatrolScan.lng)),
+        )
+        .join(User, User.id == PatrolScan.guard_id)
+        .join(Shift, Shift.id == PatrolScan.shift_id)
+        .where(PatrolScan.site_id == site_id, window.match_column(PatrolScan.scanned_at))
+        .order_by(PatrolScan.scanned_at, PatrolScan.id)
+    )
+    return list(map(ScanRow._make, rows.all()))
+
+
+async def fetch_pings(
+    session: AsyncSession, shift_ids: Collection[UUID], window: TimeWindow
+) -> dict[UUID, list[TrailPing]]:
+    rows = await session.execute(
+        select(
+            LocationPing.shift_id,
+            LocationPing.at,
+            LocationPing.lat,
+            LocationPing.lng,
+            LocationPing.accuracy_m,
+        )
+        .join(Shift, Shift.id == LocationPing.shift_id)
+        .where(
+            LocationPing.shift_id.in_(shift_ids),
+            LocationPing.at.between(Shift.started_at, SHIFT_END),
+            window.match_column(LocationPing.at),
+        )
+        .order_by(LocationPing.at)
+    )
+    pings_by_shift_id = defaultdict(list)
+    for shift_id, at, lat, lng, accuracy_m in rows.all():
+        pings_by_shift_id[shift_id].append(TrailPing(at, lat, lng, accuracy_m))
+    return pings_by_shift_id
+
+
+async def fetch_incidents(
+    session: AsyncSession, site_id: UUID, window: TimeWindow
+) -> list[IncidentListItem]:
+    incidents = await session.scalars(
+        select(Incident)
+        .where(Incident.site_id == site_id, window.match_column(Incident.occurred_at))
+        .order_by(Incident.occurred_at, Incident.number)
+    )
+    return await build_incident_list_items(session, incidents.all())
+
+
+async def fetch_sos_alerts(
+    session: AsyncSession, site_id: UUID, window: TimeWindow
+) -> list[SummarySosAlert]:
+    rows = await session.execute(
+        select(
+            SosAlert.id,
+            User.name.label("guard_name"),
+            SosAlert.started_at,
+            SosAlert.state,
+            Acknowledger.name.label("ack_by_name"),
+            SosAlert.ack_at,
+            SosAlert.resolved_at,
+        )
+        .join(User, User.id == SosAlert.guard_id)
+        .outerjoin(Acknowledger, Acknowledger.id == SosAlert.ack_by)
+        .where(SosAlert.site_id == site_id, window.match_column(SosAlert.started_at))
+        .order_by(SosAlert.started_at, SosAlert.id)
+    )
+    return list(map(SummarySosAlert.model_validate, rows))
+
+
+async def fetch_quick_responses(
+    session: AsyncSession, site_id: UUID, window: TimeWindow
+) -> list[SummaryQuickResponse]:
+    rows = await session.execute(
+        select(
+            EmergencyResponse.id,
+            User.name.label("guard_name"),
+            EmergencyResponse.preset,
+            EmergencyResponse.note,
+            EmergencyResponse.sent_at,
+            Acknowledger.name.label("ack_by_name"),
+            EmergencyResponse.ack_at,
+        )
+        .join(User, User.id == EmergencyResponse.guard_id)
+        .outerjoin(Acknowledger, Acknowledger.id == EmergencyResponse.ack_by)
+        .where(EmergencyResponse.site_id == site_id, window.match_column(EmergencyResponse.sent_at))
+        .order_by(EmergencyResponse.sent_at, EmergencyResponse.id)
+    )
+    return list(map(SummaryQuickResponse.model_validate, rows))
