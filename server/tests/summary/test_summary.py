@@ -138,6 +138,7 @@ async def test_sos_outcome_names_who_acknowledged_and_when_it_ended(
             "ackByName": "Daniel Reyes",
             "ackAt": "2027-01-08T22:11:00Z",
             "resolvedAt": "2027-01-08T22:20:00Z",
+            "closedByAdmin": False,
         }
     ]
 
@@ -235,11 +236,12 @@ async def test_summary_holds_no_off_shift_position(factory, fetch_summary, guard
     await create_scan(factory, shift, checkpoint, "2027-01-08T21:10", **position)
     await create_quick_response(factory, shift, "2027-01-08T21:11", **position)
     await create_incident(factory, shift, "2027-01-08T21:12", shift_id=None, **position)
+    await create_incident(factory, shift, "2027-01-08T21:12", **position)
     await create_sos_alert(factory, shift, "2027-01-08T21:13", shift_id=None, **position)
 
     summary = await fetch_summary()
 
-    assert len(summary["incidents"]) == len(summary["sosAlerts"]) == 1
+    assert (len(summary["incidents"]), len(summary["sosAlerts"])) == (2, 1)
     assert str(OFF_SHIFT_LAT) not in json.dumps(summary)
 
 
@@ -259,4 +261,4 @@ async def test_query_count_does_not_grow_with_the_records(
         other_checkpoint = await factory.create_checkpoint(site)
         await create_one_of_each_record(factory, other_shift, other_checkpoint, "2027-01-08T23")
 
-    assert await count_queries(context.engine, fetch_summary()) == initial_count == 10
+    assert await count_queries(context.engine, fetch_summary()) == initial_count == 9

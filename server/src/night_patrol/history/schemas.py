@@ -49,6 +49,7 @@ class SosEntry(BaseHistoryEntry):
     state: SosState
     ack_by_name: str | None
     resolved_at: datetime | None
+    closed_by_admin: bool
 
 
 HistoryEntry = Annotated[

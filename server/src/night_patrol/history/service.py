@@ -10,7 +10,7 @@ from night_patrol.checkpoints.models import Checkpoint
 from night_patrol.core.pagination import PageRequest, fetch_page
 from night_patrol.history.schemas import HistoryEntry, HistoryPage
 from night_patrol.history.timeline import TimelineRow
-from night_patrol.incidents.list_items import build_incident_list_items
+from night_patrol.incidents.responses import LIST_ITEM_QUERY
 from night_patrol.incidents.models import Incident
 from night_patrol.scans.models import PatrolScan
 from night_patrol.shifts.models import Shift
@@ -27,7 +27,7 @@ entry_adapter: TypeAdapter[HistoryEntry] = TypeAdapter(HistoryEntry)
 async def fetch_history_page(
     session: AsyncSession, guard_id: UUID, page: PageRequest
 ) -> HistoryPage:
-    """Names are read by id, not through memberships, so archived sites and checkpoints keep them."""
+    """Names are read by id, not through memberships, so they survive archiving."""
     query = select(TimelineRow).where(TimelineRow.guard_id == guard_id)
     rows, next_cursor = await fetch_page(session, query, TimelineRow.at, TimelineRow.id, page)
 
@@ -74,14 +74,13 @@ async def fetch_scan_details(session: AsyncSession, scan_ids: list[UUID]) -> Ent
 
 
 async def fetch_incident_details(session: AsyncSession, incident_ids: list[UUID]) -> EntryDetails:
-    incidents = await session.scalars(select(Incident).where(Incident.id.in_(incident_ids)))
-    list_items = await build_incident_list_items(session, incidents.all())
-    return {list_item.id: {"incident": list_item} for list_item in list_items}
+    rows = await session.execute(LIST_ITEM_QUERY.where(Incident.id.in_(incident_ids)))
+    return {row.id: {"incident": row._asdict()} for row in rows}
 
 
 async def fetch_sos_details(session: AsyncSession, alert_ids: list[UUID]) -> EntryDetails:
     rows = await session.execute(
-        select(SosAlert.id, SosAlert.state, User.name.label("ack_by_name"), SosAlert.resolved_at)
+        select(SosAlert.id, SosAlert.state, User.name.label("ack_by_name"), SosAlert.resolved_at, SosAlert.closed_by_admin)
         .outerjoin(User, User.id == SosAlert.ack_by)
         .where(SosAlert.id.in_(alert_ids))
     )

@@ -10,12 +10,12 @@ from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import case, func, select
+from sqlalchemy import case, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from night_patrol.emergency_responses.models import EmergencyResponse
-from night_patrol.incidents.list_items import build_incident_list_items
+from night_patrol.incidents.responses import LIST_ITEM_QUERY
 from night_patrol.incidents.models import Incident
 from night_patrol.incidents.schemas import IncidentListItem
 from night_patrol.pings.models import LocationPing
@@ -142,12 +142,19 @@ async def fetch_pings(
 async def fetch_incidents(
     session: AsyncSession, site_id: UUID, window: TimeWindow
 ) -> list[IncidentListItem]:
-    incidents = await session.scalars(
-        select(Incident)
+    is_on_shift = exists().where(
+        Shift.id == Incident.shift_id, Incident.occurred_at.between(Shift.started_at, SHIFT_END)
+    )
+    rows = await session.execute(
+        LIST_ITEM_QUERY.add_columns(is_on_shift.label("is_on_shift"))
         .where(Incident.site_id == site_id, window.match_column(Incident.occurred_at))
         .order_by(Incident.occurred_at, Incident.number)
     )
-    return await build_incident_list_items(session, incidents.all())
+    no_position = {"lat": None, "lng": None}
+    return [
+        IncidentListItem.model_validate(row._asdict() | ({} if row.is_on_shift else no_position))
+        for row in rows
+    ]
 
 
 async def fetch_sos_alerts(
@@ -162,6 +169,7 @@ async def fetch_sos_alerts(
             Acknowledger.name.label("ack_by_name"),
             SosAlert.ack_at,
             SosAlert.resolved_at,
+            SosAlert.closed_by_admin,
         )
         .join(User, User.id == SosAlert.guard_id)
         .outerjoin(Acknowledger, Acknowledger.id == SosAlert.ack_by)

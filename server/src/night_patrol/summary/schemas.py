@@ -51,6 +51,7 @@ class SummarySosAlert(ApiModel):
     ack_by_name: str | None
     ack_at: datetime | None
     resolved_at: datetime | None
+    closed_by_admin: bool
 
 
 class SummaryQuickResponse(ApiModel):
