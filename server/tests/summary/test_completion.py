@@ -149,7 +149,9 @@ async def test_unfinished_night_counts_the_checkpoints_that_are_active_now(
     assert summary["completion"] == {"scannedCount": 0, "totalCount": 1}
 
 
-@pytest.mark.parametrize(("now", "expected_count"), [("2027-01-09T07:59", 1), ("2027-01-09T08:00", 0)])
+@pytest.mark.parametrize(
+    ("now", "expected_count"), [("2027-01-09T07:59", 1), ("2027-01-09T08:00", 0)]
+)
 async def test_current_completion_moves_to_the_coming_night_at_08_00(
     client, clock, factory, admin, site, shift, checkpoint, now, expected_count
 ):

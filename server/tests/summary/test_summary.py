@@ -65,7 +65,9 @@ async def test_checkpoint_rows_are_in_patrol_order(factory, fetch_summary, site)
     assert [row["name"] for row in summary["checkpoints"]] == ["First", "Second"]
 
 
-@pytest.mark.parametrize(("now", "is_missed"), [("2027-01-09T07:59", False), ("2027-01-09T08:00", True)])
+@pytest.mark.parametrize(
+    ("now", "is_missed"), [("2027-01-09T07:59", False), ("2027-01-09T08:00", True)]
+)
 async def test_unscanned_checkpoint_is_missed_once_the_night_finishes(
     clock, fetch_summary, checkpoint, now, is_missed
 ):

@@ -10,9 +10,7 @@ import { AppText } from '@/components/atoms/AppText';
 import { CompletionRing } from '@/components/atoms/CompletionRing';
 import { SkeletonBlock } from '@/components/atoms/SkeletonBlock';
 import { Surface } from '@/components/atoms/Surface';
-import { useCurrentTime } from '@/hooks/account/useCurrentTime';
-import { useSummaryQuery } from '@/hooks/summary';
-import { getCurrentNight } from '@/utils/nights';
+import { useCompletionQuery } from '@/hooks/summary';
 import { formatSiteStaff, formatTimezone } from '@/utils/textFormats';
 
 const RING_SIZE = 96;
@@ -22,8 +20,7 @@ interface Props {
 }
 
 export function SiteOverview({ site }: Props): ReactElement {
-  const night = getCurrentNight(useCurrentTime(60_000), site.timezone);
-  const completion = useSummaryQuery(site.id, night).data?.completion;
+  const completion = useCompletionQuery(site.id).data;
   const facts = [
     { icon: GlobeIcon, text: formatTimezone(site.timezone) },
     { icon: UsersIcon, text: formatSiteStaff(site) },

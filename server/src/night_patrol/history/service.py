@@ -10,8 +10,8 @@ from night_patrol.checkpoints.models import Checkpoint
 from night_patrol.core.pagination import PageRequest, fetch_page
 from night_patrol.history.schemas import HistoryEntry, HistoryPage
 from night_patrol.history.timeline import TimelineRow
-from night_patrol.incidents.responses import LIST_ITEM_QUERY
 from night_patrol.incidents.models import Incident
+from night_patrol.incidents.responses import LIST_ITEM_QUERY
 from night_patrol.scans.models import PatrolScan
 from night_patrol.shifts.models import Shift
 from night_patrol.sites.models import Site
@@ -80,7 +80,13 @@ async def fetch_incident_details(session: AsyncSession, incident_ids: list[UUID]
 
 async def fetch_sos_details(session: AsyncSession, alert_ids: list[UUID]) -> EntryDetails:
     rows = await session.execute(
-        select(SosAlert.id, SosAlert.state, User.name.label("ack_by_name"), SosAlert.resolved_at, SosAlert.closed_by_admin)
+        select(
+            SosAlert.id,
+            SosAlert.state,
+            User.name.label("ack_by_name"),
+            SosAlert.resolved_at,
+            SosAlert.closed_by_admin,
+        )
         .outerjoin(User, User.id == SosAlert.ack_by)
         .where(SosAlert.id.in_(alert_ids))
     )

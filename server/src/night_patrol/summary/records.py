@@ -15,8 +15,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from night_patrol.emergency_responses.models import EmergencyResponse
-from night_patrol.incidents.responses import LIST_ITEM_QUERY
 from night_patrol.incidents.models import Incident
+from night_patrol.incidents.responses import LIST_ITEM_QUERY
 from night_patrol.incidents.schemas import IncidentListItem
 from night_patrol.pings.models import LocationPing
 from night_patrol.scans.models import PatrolScan, ScanFlag
