@@ -1,3 +1,8 @@
+import pytest
+from sqlalchemy import text
+from websockets.asyncio.client import connect
+
+from night_patrol.event_stream import client_socket
 from night_patrol.event_stream.client_socket import CloseCode
 from tests.shifts.requests import build_shift_body
 from tests.support.live_server import receive_json, wait_for_close_code
@@ -25,5 +30,56 @@ async def test_access_change_closes_the_socket(start_worker, client, admin, guar
 
     async with worker.open_ready_socket("/events", guard) as socket:
         await client.patch(f"/users/{guard.id}", json={"siteIds": []}, auth=admin)
+
+        assert await wait_for_close_code(socket) == CloseCode.RECONNECT
+
+
+async def test_socket_that_never_authenticates_is_closed(start_worker, monkeypatch):
+    monkeypatch.setattr(client_socket, "AUTHENTICATION_TIMEOUT_SECONDS", 0.01)
+    worker = await start_worker()
+
+    async with connect(f"ws://{worker.address}/events", proxy=None) as socket:
+        assert await wait_for_close_code(socket) == CloseCode.UNAUTHENTICATED
+
+
+@pytest.mark.parametrize("frame", ["not json", '{"type":"push"}', b"\xff\x00"])
+async def test_first_frame_must_authenticate(start_worker, frame):
+    worker = await start_worker()
+
+    async with connect(f"ws://{worker.address}/events", proxy=None) as socket:
+        await socket.send(frame)
+
+        assert await wait_for_close_code(socket) == CloseCode.UNAUTHENTICATED
+
+
+async def test_deactivated_user_is_refused(start_worker, factory, guard, site):
+    user = await factory.create_user(guard.record.role, site, active=False)
+    worker = await start_worker()
+
+    async with worker.open_socket("/events", user.create_access_token()) as socket:
+        assert await wait_for_close_code(socket) == CloseCode.UNAUTHENTICATED
+
+
+async def test_idle_socket_gets_a_heartbeat(start_worker, guard, monkeypatch):
+    monkeypatch.setattr(client_socket, "HEARTBEAT_INTERVAL_SECONDS", 0.01)
+    worker = await start_worker()
+
+    async with worker.open_socket("/events", guard.create_access_token()) as socket:
+        while (await receive_json(socket))["type"] != "ready":
+            pass
+
+        assert await receive_json(socket) == {"type": "heartbeat"}
+
+
+async def test_lost_listener_connection_asks_clients_to_reconnect(start_worker, context, guard):
+    worker = await start_worker()
+    terminate_listener = text(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND query = 'SELECT 1'"
+    )
+
+    async with worker.open_ready_socket("/events", guard) as socket:
+        async with context.begin_transaction() as transaction:
+            await transaction.session.execute(terminate_listener)
 
         assert await wait_for_close_code(socket) == CloseCode.RECONNECT

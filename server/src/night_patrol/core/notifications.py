@@ -40,6 +40,58 @@ async def publish_notification(
     await session.execute(NOTIFY_QUERY, {"messages": messages})
 
 
+class NotificationPublisher:
+    """Publishes a stream of notifications in order, on one connection outside the pool.
+
+    Whatever is enqueued during one round trip goes in the next. A batch that fails is dropped.
+    """
+
+    def __init__(self, database_url: str) -> None:
+        self._database_url = database_url
+        self._connection: asyncpg.Connection[asyncpg.Record] | None = None
+        self._messages: list[str] = []
+        self._has_messages = asyncio.Event()
+        self._batch_finished = asyncio.Event()
+
+    def enqueue_notification(self, topic: str, payload: str) -> asyncio.Event:
+        """Return an event that is set once the notification has been committed or dropped."""
+        self._messages.append(f"{topic} {payload}")
+        self._has_messages.set()
+        return self._batch_finished
+
+    async def publish_forever(self) -> None:
+        try:
+            while True:
+                await self._has_messages.wait()
+                self._has_messages.clear()
+                messages, self._messages = self._messages, []
+                batch_finished, self._batch_finished = self._batch_finished, asyncio.Event()
+                await self._publish_batch(messages)
+                batch_finished.set()
+        finally:
+            self._close_connection()
+
+    async def _publish_batch(self, messages: list[str]) -> None:
+        try:
+            if self._connection is None or self._connection.is_closed():
+                self._connection = await asyncpg.connect(
+                    self._database_url, timeout=CONNECT_TIMEOUT_SECONDS
+                )
+            await self._connection.execute(
+                "SELECT pg_notify($1, message) FROM unnest($2::text[]) AS message",
+                CHANNEL,
+                messages,
+                timeout=CONNECT_TIMEOUT_SECONDS,
+            )
+        except (*DATABASE_ERRORS, asyncpg.InterfaceError) as error:
+            logger.warning("publisher_failed", error_type=type(error).__name__)
+            self._close_connection()
+
+    def _close_connection(self) -> None:
+        if self._connection is not None:
+            self._connection.terminate()
+
+
 class NotificationListener:
     """Holds one connection outside the pool and dispatches notifications by topic."""
 

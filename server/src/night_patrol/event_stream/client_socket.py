@@ -5,20 +5,23 @@ import enum
 from collections.abc import Awaitable, Callable
 from contextlib import ExitStack, suppress
 
+import structlog
 from fastapi import WebSocket, WebSocketDisconnect
 from pydantic import ValidationError
 
 from night_patrol.auth.caller import Caller, build_access_topic, load_caller
 from night_patrol.auth.tokens import decode_access_token
 from night_patrol.core.context import AppContext
-from night_patrol.core.errors import ApiError
+from night_patrol.core.errors import DATABASE_ERRORS, ApiError
 from night_patrol.core.notifications import LISTENER_DISCONNECTED_TOPIC
 from night_patrol.event_stream.schemas import AuthenticateFrame
+
+logger = structlog.get_logger()
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 CLOSE_TIMEOUT_SECONDS = 1
 HEARTBEAT_INTERVAL_SECONDS = 25
-MAX_BUFFERED_FRAMES = 64
+MAX_BUFFERED_FRAMES = 128
 READY_FRAME = '{"type":"ready"}'
 HEARTBEAT_FRAME = '{"type":"heartbeat"}'
 
@@ -27,6 +30,7 @@ Frame = str | bytes
 
 class CloseCode(enum.IntEnum):
     NORMAL = 1000
+    INVALID_FRAME = 1007
     # The client may have missed frames, or its access changed. It reconnects and refetches.
     RECONNECT = 1012
     UNAUTHENTICATED = 4401
@@ -129,4 +133,7 @@ async def authenticate_and_handle(
             socket.request_close(
                 CloseCode.UNAUTHENTICATED if is_unauthenticated else CloseCode.FORBIDDEN
             )
+        except DATABASE_ERRORS as error:
+            logger.warning("socket_query_failed", error_type=type(error).__name__)
+            socket.request_close(CloseCode.RECONNECT)
     socket.request_close(CloseCode.NORMAL)

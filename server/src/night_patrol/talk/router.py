@@ -1,3 +1,32 @@
-from fastapi import APIRouter
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from uuid import UUID
 
-router = APIRouter(tags=["talk"])
+from fastapi import APIRouter, FastAPI, WebSocket
+
+from night_patrol.auth.caller import Caller
+from night_patrol.event_stream.client_socket import ClientSocket, serve_socket
+from night_patrol.talk.hub import TalkHub
+from night_patrol.talk.transmission import TransmissionHandler
+
+
+@asynccontextmanager
+async def run_hub(app: FastAPI) -> AsyncIterator[None]:
+    hub = app.state.talk_hub = TalkHub(app.state.context)
+    async with hub.run_tasks():
+        yield
+
+
+router = APIRouter(lifespan=run_hub)
+
+
+@router.websocket("/talk/{site_id}")
+async def serve_talk(websocket: WebSocket, site_id: UUID) -> None:
+    hub: TalkHub = websocket.app.state.talk_hub
+
+    async def join_and_handle(socket: ClientSocket, caller: Caller) -> None:
+        caller.require_site(site_id)
+        async with hub.join_channel(site_id, caller.id, socket) as participant:
+            await TransmissionHandler(hub, participant).handle_frames()
+
+    await serve_socket(websocket, hub.context, join_and_handle)

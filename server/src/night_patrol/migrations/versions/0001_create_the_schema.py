@@ -206,6 +206,15 @@ def upgrade() -> None:
         op.f("ix_site_memberships_user_id"), "site_memberships", ["user_id"], unique=False
     )
     op.create_table(
+        "talk_channels",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("site_id", sa.Uuid(), nullable=False),
+        sa.Column("room_name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["site_id"], ["sites.id"], name=op.f("fk_talk_channels_site_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_talk_channels")),
+        sa.UniqueConstraint("site_id", name=op.f("uq_talk_channels_site_id")),
+    )
+    op.create_table(
         "verification_codes",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -562,6 +571,31 @@ def upgrade() -> None:
         postgresql_where=sa.text("state <> 'resolved'"),
     )
     op.create_table(
+        "talk_connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("channel_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_speaking", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["channel_id"], ["talk_channels.id"], name=op.f("fk_talk_connections_channel_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_talk_connections_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_talk_connections")),
+    )
+    op.create_index(
+        op.f("ix_talk_connections_channel_id"), "talk_connections", ["channel_id"], unique=False
+    )
+    op.create_index(
+        "uq_talk_connections_speaker",
+        "talk_connections",
+        ["channel_id"],
+        unique=True,
+        postgresql_where=sa.text("is_speaking"),
+    )
+    op.create_table(
         "attachments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("incident_id", sa.Uuid(), nullable=False),
@@ -702,6 +736,13 @@ def downgrade() -> None:
     op.drop_table("incident_status_changes")
     op.drop_table("attachments")
     op.drop_index(
+        "uq_talk_connections_speaker",
+        table_name="talk_connections",
+        postgresql_where=sa.text("is_speaking"),
+    )
+    op.drop_index(op.f("ix_talk_connections_channel_id"), table_name="talk_connections")
+    op.drop_table("talk_connections")
+    op.drop_index(
         op.f("ix_sos_alerts_state"),
         table_name="sos_alerts",
         postgresql_where=sa.text("state <> 'resolved'"),
@@ -749,6 +790,7 @@ def downgrade() -> None:
     )
     op.drop_table("checkpoint_active_periods")
     op.drop_table("verification_codes")
+    op.drop_table("talk_channels")
     op.drop_index(op.f("ix_site_memberships_user_id"), table_name="site_memberships")
     op.drop_index(
         op.f("ix_site_memberships_site_id_user_id"),
