@@ -1,5 +1,0 @@
-import type { MediaCaptureAdapter } from '@/adapters/mediaCapture';
-
-export function createNativeMediaCapture(): MediaCaptureAdapter {
-  return {};
-}
