@@ -24,7 +24,7 @@ export class FakePhone {
   readonly location = new FakeLocation();
   /** Set it to null before launch for a build with no Google Maps key. */
   MapCanvas: Adapters['MapCanvas'] = SchematicMap;
-  readonly mediaCapture = new FakeMediaCapture();
+  readonly mediaCapture: FakeMediaCapture;
   readonly mediaPlayback = new FakeMediaPlayback();
   readonly notifications = new FakeNotifications();
   readonly permissions = new FakePermissions();
@@ -36,6 +36,7 @@ export class FakePhone {
 
   constructor(store: TextStore = new Map()) {
     this.device = new FakeDevice(store);
+    this.mediaCapture = new FakeMediaCapture(store);
     this.storage = new FakeStorage(store);
   }
 

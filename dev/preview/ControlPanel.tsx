@@ -10,6 +10,7 @@ import { logIn } from '@/data/auth';
 import demoLogins from '../accounts.json';
 import { fetchDemoCodes, fetchDemoMail } from './demoApi';
 
+const LIBRARY_SAMPLES = ['photo', 'video', 'longVideo', 'oversizedVideo'] as const;
 const PERMISSION_NAMES = [
   'location',
   'backgroundLocation',
@@ -80,6 +81,16 @@ export function ControlPanel({
       <Toggle label="GPS signal" onChange={(isOn) => (phone.location.hasSignal = isOn)} />
       <button onClick={() => phone.location.moveNorth(60)}>Walk 60 m north</button>
       <button onClick={() => (phone.device.batteryLevel = 0.1)}>Drain battery</button>
+      <h2>The library picker returns</h2>
+      {LIBRARY_SAMPLES.map((sample) => (
+        <button key={sample} onClick={() => (phone.mediaCapture.librarySample = sample)}>
+          {sample}
+        </button>
+      ))}
+      <h2>Notifications</h2>
+      <button onClick={() => phone.notifications.pressLatestNotification()}>
+        Press the latest
+      </button>
       <h2>Permissions</h2>
       {PERMISSION_NAMES.map((name) => (
         <Toggle

@@ -8,6 +8,7 @@ import { createNetworkTransport } from '@/sockets/networkTransport';
 import { createEventSocketPushGateway } from '@/sockets/pushGateway';
 
 import { FakePhone } from '../fakes/FakePhone';
+import { browserMediaSource } from './browserMediaSource';
 import { ControlPanel } from './ControlPanel';
 
 declare global {
@@ -27,6 +28,7 @@ const tabStore: TextStore = {
 };
 
 const phone = new FakePhone(tabStore);
+phone.mediaCapture.source = browserMediaSource;
 const transport = createNetworkTransport(`${location.origin}/api`);
 const manager = new AccountManager(phone.buildAdapters(transport, createEventSocketPushGateway));
 Object.assign(window, { accountManager: manager, phone });

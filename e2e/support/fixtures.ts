@@ -21,10 +21,12 @@ export const test = base.extend({
     provide(await createUser(admin, 'guard', 'Amara Okafor', [site.id])),
 
   /** Opens a new phone, signed in as `user` if given. The test fails on any console error. */
-  openPhone: async ({ context }, provide) => {
+  openPhone: async ({ browser }, provide) => {
+    const pages = [];
     const problems = [];
     await provide(async (user?) => {
-      const page = await context.newPage();
+      const page = await (await browser.newContext()).newPage();
+      pages.push(page);
       page.on('pageerror', (error) => problems.push(error.stack));
       page.on('console', (message) => {
         const isProblem = ['error', 'warning'].includes(message.type());
@@ -41,6 +43,7 @@ export const test = base.extend({
       }
       return page;
     });
+    await Promise.all(pages.map((page) => page.context().close()));
     expect(problems).toEqual([]);
   },
 

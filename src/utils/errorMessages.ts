@@ -9,6 +9,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   body_too_large: 'It is too large to send.',
   closing_note_required: 'Write a closing note.',
   email_in_use: 'This e-mail address already has an account.',
+  file_missing: 'The file is no longer on this phone.',
   file_too_large: 'File max 100 MB',
   forbidden: 'Your role does not allow this.',
   invalid_code: 'This code is wrong or has expired. Check the code and the e-mail address.',

@@ -6,6 +6,7 @@ from night_patrol.event_stream.client_socket import CloseCode
 from night_patrol.shifts.models import Shift
 from night_patrol.users.models import Role
 from tests.auth.requests import post_login
+from tests.incidents.requests import build_declaration, insert_incident
 from tests.support.live_server import wait_for_close_code
 
 
@@ -33,7 +34,7 @@ async def test_sign_in_is_refused(client, admin, guard):
     assert (await post_login(client, guard.email)).status_code == 401
 
 
-@pytest.mark.parametrize("path", ["/events"])
+@pytest.mark.parametrize("path", ["/events", "/talk/{site_id}"])
 async def test_open_socket_is_closed(start_worker, client, admin, guard, site, path):
     worker = await start_worker()
 
@@ -94,3 +95,9 @@ async def test_invited_users_pass_to_the_deactivating_admin(client, factory, adm
     await set_active(client, admin, colleague, False)
 
     assert (await client.get(f"/users/{user.id}", auth=admin)).status_code == 200
+
+
+async def test_detail_warns_of_pending_media(client, context, admin, guard, site):
+    await insert_incident(context, guard, site, attachments=[build_declaration("photo")])
+
+    assert (await client.get(f"/users/{guard.id}", auth=admin)).json()["hasPendingMedia"]

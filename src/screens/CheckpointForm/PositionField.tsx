@@ -2,23 +2,17 @@ import type { ReactElement } from 'react';
 
 import LocateFixedIcon from 'lucide-react-native/icons/locate-fixed';
 import MapPinIcon from 'lucide-react-native/icons/map-pin';
-import MapPinOffIcon from 'lucide-react-native/icons/map-pin-off';
 import XIcon from 'lucide-react-native/icons/x';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/assets/theme';
 import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
 import { IconTile } from '@/components/atoms/IconTile';
-import { InlineError } from '@/components/atoms/InlineError';
 import { Surface } from '@/components/atoms/Surface';
 import { ListRow } from '@/components/molecules/ListRow';
-import { NoticeBanner } from '@/components/molecules/NoticeBanner';
-import { useAccount } from '@/hooks/account/contexts';
-import { useGrantedPermission } from '@/hooks/permissions/useGrantedPermission';
-
-const FIX_TIMEOUT_MS = 20_000;
+import { PositionRequestNotice } from '@/components/molecules/PositionRequestNotice';
+import { usePositionRequest } from '@/hooks/location/usePositionRequest';
 
 interface CheckpointPosition {
   lat: null | number;
@@ -31,23 +25,10 @@ interface Props {
 }
 
 export function PositionField({ onChange, position: { lat, lng } }: Props): ReactElement {
-  const { location } = useAccount();
-  const permission = useGrantedPermission('location');
-  const [status, setStatus] = useState<'denied' | 'idle' | 'locating' | 'noFix'>('idle');
+  const { requestPosition, status } = usePositionRequest((fix) =>
+    onChange({ lat: fix.lat, lng: fix.lng }),
+  );
   const isSet = lat !== null && lng !== null;
-
-  async function readPosition(): Promise<void> {
-    if (!(await permission.requestPermission())) {
-      setStatus('denied');
-      return;
-    }
-    setStatus('locating');
-    const fix = await location.waitForFix(FIX_TIMEOUT_MS);
-    setStatus(fix ? 'idle' : 'noFix');
-    if (fix) {
-      onChange({ lat: fix.lat, lng: fix.lng });
-    }
-  }
 
   return (
     <Surface style={styles.field}>
@@ -70,21 +51,12 @@ export function PositionField({ onChange, position: { lat, lng } }: Props): Reac
           )
         }
       />
-      {status === 'noFix' && (
-        <InlineError message="No GPS signal. Check that location is on, and try again outside." />
-      )}
-      {status === 'denied' && (
-        <NoticeBanner
-          icon={MapPinOffIcon}
-          message="Location is not allowed. Open settings."
-          onPress={permission.openSettings}
-        />
-      )}
+      <PositionRequestNotice status={status} />
       <Button
         icon={LocateFixedIcon}
         isBusy={status === 'locating'}
         label="Use my position"
-        onPress={readPosition}
+        onPress={requestPosition}
         variant="secondary"
       />
     </Surface>

@@ -17,5 +17,7 @@ export async function listDeletedAccounts(
 }
 
 export async function eraseAccountData(adapters: Adapters, userId: string): Promise<void> {
+  // The files go first: the stored keys are what brings a failed attempt back.
+  await adapters.mediaCapture.files.deletePath(userId);
   await new AccountStorage(adapters.storage, userId, () => undefined).removeValuesByPrefix('');
 }

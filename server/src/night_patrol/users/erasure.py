@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select
+from sqlalchemy import delete, or_, select, update
 
 from night_patrol.core.context import Transaction
 from night_patrol.mail.delivery import finish_mail
@@ -8,6 +8,7 @@ from night_patrol.mail.models import MailState, OutboxMail
 from night_patrol.pings.models import LocationPing
 from night_patrol.shifts.models import Shift
 from night_patrol.sites.membership_changes import end_memberships
+from night_patrol.sos.models import SosAlert
 from night_patrol.users.deactivation import deactivate_user
 from night_patrol.users.models import User
 from night_patrol.users.scope import list_site_ids
@@ -30,6 +31,10 @@ async def erase_user(transaction: Transaction, user: User, successor_id: UUID | 
 
     shift_ids = select(Shift.id).where(Shift.guard_id == user.id)
     await session.execute(delete(LocationPing).where(LocationPing.shift_id.in_(shift_ids)))
+    # An SOS follows the guard's position as pings do, off shift too.
+    await session.execute(
+        update(SosAlert).filter_by(guard_id=user.id).values(lat=None, lng=None, position_at=None)
+    )
     queued_mails = await session.scalars(
         select(OutboxMail)
         .where(

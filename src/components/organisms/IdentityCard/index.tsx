@@ -21,8 +21,10 @@ export function IdentityCard({ children, user }: Props): ReactElement {
     <Surface style={styles.card}>
       <InitialsAvatar name={user.name} size={72} />
       <View style={styles.texts}>
-        <AppText variant="heading">{user.name}</AppText>
-        <AppText color="textSecondary" variant="caption">
+        <AppText isCentered variant="heading">
+          {user.name}
+        </AppText>
+        <AppText color="textSecondary" isCentered variant="caption">
           {user.email}
         </AppText>
         <View style={styles.pills}>
@@ -35,7 +37,13 @@ export function IdentityCard({ children, user }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', flexDirection: 'row', gap: spacing.large },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.tiny },
-  texts: { flex: 1, gap: 2 },
+  card: { alignItems: 'center', gap: spacing.medium },
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 6,
+    justifyContent: 'center',
+    marginTop: spacing.tiny,
+  },
+  texts: { alignSelf: 'stretch', gap: 2 },
 });
