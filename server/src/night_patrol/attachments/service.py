@@ -7,7 +7,7 @@ from fastapi import Request
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from night_patrol.attachments.inspection import inspect_file
+from night_patrol.attachments.inspection import MediaProperties, inspect_file
 from night_patrol.attachments.limits import FileRefusedError
 from night_patrol.attachments.models import Attachment, UploadState
 from night_patrol.attachments.storage import IncomingFile, build_file_key
@@ -53,16 +53,21 @@ async def store_file(
         # A concurrent attempt may have finished during the inspection.
         if check_replay(attachment, file):
             return attachment
-        attachment.file_key = build_file_key(attachment.id)
-        await to_thread.run_sync(file.move_to_key, attachment.file_key)
-        attachment.upload_state = UploadState.DONE
-        attachment.failure_code = None
-        attachment.mime = properties.mime
-        attachment.duration_s = properties.duration_s
-        attachment.size_bytes = file.size_bytes
-        attachment.sha256 = file.sha256
+        await to_thread.run_sync(keep_file, attachment, file, properties)
         await push_incident_change(transaction, incident)
     return attachment
+
+
+def keep_file(attachment: Attachment, file: IncomingFile, properties: MediaProperties) -> None:
+    """Move `file` to its permanent name, which blocks, and describe it in `attachment`."""
+    attachment.file_key = build_file_key(attachment.id)
+    file.move_to_key(attachment.file_key)
+    attachment.upload_state = UploadState.DONE
+    attachment.failure_code = None
+    attachment.mime = properties.mime
+    attachment.duration_s = properties.duration_s
+    attachment.size_bytes = file.size_bytes
+    attachment.sha256 = file.sha256
 
 
 def check_replay(attachment: Attachment, file: IncomingFile) -> bool:
