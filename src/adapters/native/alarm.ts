@@ -30,7 +30,7 @@ function loopSiren(): () => void {
       sound.setNumberOfLoops(LOOP_FOREVER).play();
     }
   });
-  // A call or Siri pauses the player with no event, and isPlaying() then stays true.
+  // A call or another app can pause the player while isPlaying() stays true.
   const timer = setInterval(() => {
     sound.getCurrentTime((seconds) => {
       if (seconds === previousSeconds && !isStopped) {

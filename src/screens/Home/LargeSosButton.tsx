@@ -1,5 +1,66 @@
 import type { ReactElement } from 'react';
 
-export function LargeSosButton(): null | ReactElement {
-  return null;
+import SirenIcon from 'lucide-react-native/icons/siren';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { colors, radii, spacing, tintColor } from '@/assets/theme';
+import { AppText } from '@/components/atoms/AppText';
+import { GradientFill } from '@/components/atoms/GradientFill';
+import { HoldFill } from '@/components/atoms/HoldFill';
+import { HoldRing } from '@/components/atoms/HoldRing';
+import { HoldControl } from '@/components/molecules/HoldControl';
+import { useAccount } from '@/hooks/account/contexts';
+
+const MIN_TALL_WINDOW_HEIGHT = 700;
+
+export function LargeSosButton(): ReactElement {
+  const { sos } = useAccount();
+  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const ringSize = isTall ? 64 : 48;
+  return (
+    <HoldControl
+      actionLabel="Send SOS"
+      label="SOS"
+      onComplete={() => sos.raiseSos()}
+      style={[styles.button, { padding: isTall ? spacing.large : spacing.medium }]}
+    >
+      {(progress) => (
+        <>
+          <GradientFill from="danger" to="dangerDark" />
+          <HoldFill color={colors.dangerDeep} progress={progress} />
+          <View style={[styles.icon, { height: ringSize, width: ringSize }]}>
+            <HoldRing
+              progress={progress}
+              size={ringSize}
+              strokeWidth={4}
+              trackColor={tintColor('white', 0.35)}
+            />
+            <SirenIcon color={colors.white} size={ringSize * 0.44} />
+          </View>
+          <View style={styles.texts}>
+            <AppText color="white" style={styles.title} variant="title">
+              SOS
+            </AppText>
+            <AppText color="white" variant="captionStrong">
+              Press and hold for 2 seconds
+            </AppText>
+          </View>
+        </>
+      )}
+    </HoldControl>
+  );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    backgroundColor: colors.danger,
+    borderRadius: radii.sheet,
+    flexDirection: 'row',
+    gap: spacing.medium,
+    overflow: 'hidden',
+  },
+  icon: { alignItems: 'center', justifyContent: 'center' },
+  texts: { flex: 1 },
+  title: { letterSpacing: 1.5 },
+});

@@ -1,5 +1,10 @@
 import type { ReactElement } from 'react';
 
-export function FloatingSosButton(): null | ReactElement {
-  return null;
+import { useIsFocused } from '@react-navigation/native';
+
+import { RoundSosButton } from '@/components/molecules/RoundSosButton';
+
+/** Ripples each time that its tab is opened. */
+export function FloatingSosButton(): ReactElement {
+  return <RoundSosButton hasRipples={useIsFocused()} />;
 }

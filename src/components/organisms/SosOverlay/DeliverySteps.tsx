@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import type { SosAlert } from '@/data/sos';
+import type { OpenSos } from '@/store/sos';
+
+import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
+import CircleDashedIcon from 'lucide-react-native/icons/circle-dashed';
+import CloudOffIcon from 'lucide-react-native/icons/cloud-off';
+import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing, tintColor } from '@/assets/theme';
+import { AppText } from '@/components/atoms/AppText';
+import { useAccount, useAccountState } from '@/hooks/account/contexts';
+import { useSite } from '@/hooks/sites';
+import { useQueueValue } from '@/hooks/sync';
+import { describeSentSos, describeUnsentSos } from '@/utils/sosSteps';
+import { formatTime } from '@/utils/timeFormats';
+
+const STEP_ICONS = {
+  blocked: CloudOffIcon,
+  done: CircleCheckIcon,
+  failed: TriangleAlertIcon,
+  waiting: CircleDashedIcon,
+};
+
+interface Props {
+  alert: SosAlert | undefined;
+  sos: OpenSos;
+}
+
+export function DeliverySteps({ alert, sos }: Props): ReactElement {
+  const isExpired = useAccountState((state) => state.session.isExpired);
+  const isOnline = useAccountState((state) => state.sync.isOnline);
+  const isStalled = useQueueValue(useAccount().queues.sos, (queue) => queue.isStalled);
+  const timezone = useSite(sos.siteId)?.timezone;
+  const steps = sos.sentAt
+    ? describeSentSos(sos.sentAt, alert)
+    : [describeUnsentSos({ isExpired, isOnline, isStalled })];
+
+  return (
+    <View aria-live="polite" style={styles.card}>
+      {steps.map(({ label, status, time }) => {
+        const Icon = STEP_ICONS[status];
+        return (
+          <View accessible key={label} style={styles.step}>
+            <Icon color={colors.white} size={22} />
+            <AppText color="white" style={styles.label} variant="bodyStrong">
+              {label}
+            </AppText>
+            {time ? (
+              <AppText color="white" variant="caption">
+                {formatTime(time, timezone)}
+              </AppText>
+            ) : null}
+          </View>
+        );
+      })}
+      {steps[0]?.status === 'blocked' && (
+        <AppText color="white" variant="caption">
+          Your admins do not know yet. It goes as soon as it can, so call if you are able to.
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    backgroundColor: tintColor('black', 0.28),
+    borderRadius: radii.card,
+    gap: spacing.medium,
+    padding: spacing.large,
+  },
+  label: { flex: 1 },
+  step: { alignItems: 'center', flexDirection: 'row', gap: spacing.medium },
+});

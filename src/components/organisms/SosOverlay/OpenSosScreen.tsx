@@ -1,0 +1,135 @@
+import type { ReactElement } from 'react';
+import type { OpenSos } from '@/store/sos';
+
+import { useQuery } from '@tanstack/react-query';
+import LogInIcon from 'lucide-react-native/icons/log-in';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
+import { useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, spacing, tintColor } from '@/assets/theme';
+import { AppText } from '@/components/atoms/AppText';
+import { GradientFill } from '@/components/atoms/GradientFill';
+import { HoldFill } from '@/components/atoms/HoldFill';
+import { HoldControl } from '@/components/molecules/HoldControl';
+import { showSuccessToast } from '@/components/molecules/toast';
+import { defineSosQuery } from '@/data/sos';
+import { useAccount, useAccountState } from '@/hooks/account/contexts';
+import { setOverlayMinimized } from '@/store/sos';
+
+import { AlarmHeader } from './AlarmHeader';
+import { CallAdminButton } from './CallAdminButton';
+import { DeliverySteps } from './DeliverySteps';
+import { OverlayButton } from './OverlayButton';
+import { ShareLocationButton } from './ShareLocationButton';
+
+/** The screens below get neither the keyboard nor Android's back button. */
+function useExclusiveInput(): void {
+  useEffect(() => {
+    Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility('SOS active');
+    const subscription =
+      Platform.OS === 'android'
+        ? BackHandler.addEventListener('hardwareBackPress', () => true)
+        : undefined;
+    return () => subscription?.remove();
+  }, []);
+}
+
+interface Props {
+  sos: OpenSos;
+}
+
+export function OpenSosScreen({ sos }: Props): ReactElement {
+  const account = useAccount();
+  const insets = useSafeAreaInsets();
+  const isExpired = useAccountState((state) => state.session.isExpired);
+  const { data: alert } = useQuery({
+    ...defineSosQuery(account.apiClient, sos.id),
+    enabled: Boolean(sos.sentAt),
+  });
+  useExclusiveInput();
+
+  function confirmSafety(): void {
+    account.sos.resolveSos();
+    showSuccessToast("SOS ended. Your admins will see that you're safe.");
+  }
+
+  return (
+    <View
+      aria-label="SOS active"
+      aria-modal
+      role="alertdialog"
+      style={[styles.screen, { paddingBottom: insets.bottom, paddingTop: insets.top }]}
+    >
+      <GradientFill from="danger" to="dangerDeep" />
+      <ScrollView contentContainerStyle={styles.status} tabIndex={0}>
+        <AlarmHeader sos={sos} />
+        <DeliverySteps alert={alert} sos={sos} />
+        {sos.isRaisedHere && <ShareLocationButton />}
+      </ScrollView>
+      <View style={styles.actions}>
+        {isExpired && (
+          <OverlayButton
+            icon={LogInIcon}
+            label="Sign in again"
+            onPress={() => account.store.dispatch(setOverlayMinimized(true))}
+          />
+        )}
+        <CallAdminButton acknowledgedBy={alert?.ackBy} siteId={alert?.siteId ?? sos.siteId} />
+        <HoldControl
+          actionLabel="End the SOS"
+          label="Hold: I'm safe"
+          onComplete={confirmSafety}
+          style={styles.safeButton}
+        >
+          {(progress) => (
+            <>
+              <HoldFill color={tintColor('success', 0.5)} progress={progress} />
+              <ShieldCheckIcon color={colors.background} size={22} />
+              <AppText color="background" variant="heading">
+                {"Hold: I'm safe"}
+              </AppText>
+            </>
+          )}
+        </HoldControl>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: {
+    gap: spacing.medium,
+    paddingBottom: spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.small,
+  },
+  safeButton: {
+    alignItems: 'center',
+    backgroundColor: colors.white,
+    borderRadius: radii.card,
+    flexDirection: 'row',
+    gap: spacing.small,
+    justifyContent: 'center',
+    minHeight: 72,
+    overflow: 'hidden',
+  },
+  screen: { backgroundColor: colors.dangerDark, inset: 0, position: 'absolute' },
+  status: {
+    flexGrow: 1,
+    gap: spacing.large,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.small,
+  },
+});
