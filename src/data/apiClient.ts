@@ -59,6 +59,9 @@ export function createApiClient(
   function handleResponse(response: AxiosResponse<Schemas['ErrorResponse']>): AxiosResponse {
     const { data, headers, status } = response;
     const serverTime = Number(headers[SERVER_TIME_HEADER]);
+    if (!serverTime && status >= 500) {
+      throw new ApiError('internal_error', `The server or its proxy replied ${status}`, status);
+    }
     if (!serverTime) {
       throw new ApiError(UNREACHABLE, `Reply ${status} has no ${SERVER_TIME_HEADER} header`);
     }

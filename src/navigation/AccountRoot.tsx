@@ -2,19 +2,27 @@ import type { ReactElement } from 'react';
 import type { Account } from '@/services/account/Account';
 
 import { QueryClientProvider } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { SosOverlay } from '@/components/organisms/SosOverlay';
 import { AccountContext, useAccount, useAccountState } from '@/hooks/account/contexts';
+import { selectIsOverlayVisible } from '@/store/sos';
 
 import { RootNavigator } from './RootNavigator';
 
 function AccountScreens(): ReactElement {
   const { role } = useAccount();
   const isExpired = useAccountState((state) => state.session.isExpired);
+  const isCovered = useAccountState(selectIsOverlayVisible);
   return (
     <>
-      <RootNavigator role={isExpired ? undefined : role} />
+      <View
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+        style={styles.screens}
+      >
+        <RootNavigator role={isExpired ? undefined : role} />
+      </View>
       {role === 'guard' && <SosOverlay />}
     </>
   );
@@ -35,3 +43,7 @@ export function AccountRoot({ account }: Props): ReactElement {
     </AccountContext>
   );
 }
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});
