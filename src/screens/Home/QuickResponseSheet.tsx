@@ -1,10 +1,126 @@
 import type { ReactElement } from 'react';
+import type { Schemas } from '@/data/types';
+
+import { zodResolver } from '@hookform/resolvers/zod';
+import SendIcon from 'lucide-react-native/icons/send';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import * as z from 'zod';
+
+import { colors, radii, spacing } from '@/assets/theme';
+import { AppText } from '@/components/atoms/AppText';
+import { Button } from '@/components/atoms/Button';
+import { IconTile } from '@/components/atoms/IconTile';
+import { InlineError } from '@/components/atoms/InlineError';
+import { Touchable } from '@/components/atoms/Touchable';
+import { FormField } from '@/components/molecules/FormField';
+import { Sheet } from '@/components/organisms/Sheet';
+import { fieldRules } from '@/data/generated/fieldRules';
+import { useAccount } from '@/hooks/account/contexts';
+import { useActiveShift } from '@/hooks/shift';
+import { defineTextField } from '@/utils/formFields';
+import { RESPONSE_PRESETS } from '@/utils/responsePresets';
+
+type Preset = Schemas['ResponsePreset'];
+
+const PRESET_ORDER: Preset[] = ['intruder', 'fire', 'medical', 'all_clear'];
+const NOTE_RULE = fieldRules.EmergencyResponseCreate.note;
+
+const schema = z.object({
+  // Pasted or dictated text can hold line breaks, which the server refuses in a one-line note.
+  note: defineTextField(NOTE_RULE).overwrite((text) => text.replace(/[\p{Cc}\s]+/gu, ' ')),
+});
+
+interface TileProps {
+  isSelected: boolean;
+  onPress: () => void;
+  preset: Preset;
+}
+
+function PresetTile({ isSelected, onPress, preset }: TileProps): ReactElement {
+  const { icon, label, tone } = RESPONSE_PRESETS[preset];
+  return (
+    <Touchable
+      aria-checked={isSelected}
+      onPress={onPress}
+      role="radio"
+      style={[styles.tile, isSelected && { borderColor: colors[tone] }]}
+    >
+      <IconTile icon={icon} tone={tone} />
+      <AppText variant="bodyStrong">{label}</AppText>
+    </Touchable>
+  );
+}
 
 interface Props {
   isVisible: boolean;
   onClose: () => void;
 }
 
-export function QuickResponseSheet(_props: Props): null | ReactElement {
-  return null;
+/** Closing it without sending keeps the choice and the note. */
+export function QuickResponseSheet({ isVisible, onClose }: Props): ReactElement {
+  const { adapters, quickResponses } = useAccount();
+  const isOnShift = Boolean(useActiveShift());
+  const [preset, setPreset] = useState<Preset>();
+  const { control, formState, handleSubmit, reset } = useForm({
+    defaultValues: { note: '' },
+    resolver: zodResolver(schema),
+  });
+
+  const submitResponse = handleSubmit(async ({ note }) => {
+    if (preset) {
+      await quickResponses.sendResponse(preset, note);
+      adapters.device.vibrate('impact');
+      onClose();
+      setPreset(undefined);
+      reset();
+    }
+  });
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      subtitle="Goes to your admins with your location."
+      title="Quick response"
+    >
+      <View aria-label="What is happening" role="radiogroup" style={styles.tiles}>
+        {PRESET_ORDER.map((option) => (
+          <PresetTile isSelected={option === preset} key={option} onPress={() => setPreset(option)} preset={option} />
+        ))}
+      </View>
+      <FormField
+        characterLimit={NOTE_RULE.maxLength}
+        control={control}
+        label="Note (optional)"
+        name="note"
+        placeholder="Where, and what you see"
+        returnKeyType="done"
+      />
+      {!isOnShift && <InlineError message="Your shift has ended. Start a shift, or use SOS." />}
+      <Button
+        icon={preset && SendIcon}
+        isBusy={formState.isSubmitting}
+        isDisabled={!preset || !isOnShift}
+        label={preset ? `Send “${RESPONSE_PRESETS[preset].label}”` : 'Choose what to send'}
+        onPress={submitResponse}
+      />
+    </Sheet>
+  );
 }
+
+const styles = StyleSheet.create({
+  tile: {
+    backgroundColor: colors.surfaceRaised,
+    borderColor: colors.surfaceRaised,
+    borderRadius: radii.card,
+    borderWidth: 2,
+    flexBasis: '40%',
+    flexGrow: 1,
+    gap: spacing.small,
+    justifyContent: 'space-between',
+    padding: spacing.medium,
+  },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
+});

@@ -1,9 +1,59 @@
+import type { Schemas } from '@/data/types';
 import type { AccountCore, AccountService } from '@/services/account/AccountCore';
+import type { QueueItem, QueueWriter } from '@/services/sync/types';
 
+import { v4 as generateUuid } from 'uuid';
+
+import { createResponse, defineLatestResponseQuery } from '@/data/responses';
+import { getShiftTime } from '@/services/shift/shiftTime';
+import { selectActiveShift } from '@/store/shift';
+import { RESPONSE_PRESETS } from '@/utils/responsePresets';
+
+export type QueuedResponse = QueueItem<Schemas['EmergencyResponseCreate']>;
+
+/** Queues a guard's quick response with the last known position. It never waits for a fix. */
 export class QuickResponseService implements AccountService {
-  constructor(private readonly core: AccountCore) {}
+  private readonly responses: QueueWriter<QueuedResponse['body']>;
+
+  constructor(private readonly core: AccountCore) {
+    const { apiClient, queryClient, queues } = core;
+    const latestQuery = defineLatestResponseQuery(apiClient);
+    this.responses = queues.records.register('quickResponse', {
+      async send([{ body, offline }]) {
+        const response = await createResponse(apiClient, { ...body, offline });
+        // Cached before the item leaves the queue, so Home goes straight from queued to sent.
+        queryClient.setQueryData(latestQuery.queryKey, response);
+        void queryClient.invalidateQueries({ queryKey: latestQuery.queryKey });
+      },
+    });
+  }
 
   start(): (() => void)[] {
     return [];
+  }
+
+  /** Waiting and failed responses, oldest first. */
+  getUnsentResponses(): QueuedResponse[] {
+    return this.responses.getItems();
+  }
+
+  /** Queues nothing when there is no active shift. */
+  async sendResponse(preset: Schemas['ResponsePreset'], note: string): Promise<void> {
+    const { clock, location, store } = this.core;
+    const shift = selectActiveShift(store.getState());
+    if (!shift) {
+      return;
+    }
+    const body = {
+      id: generateUuid(),
+      lat: location.lastFix?.lat ?? null,
+      lng: location.lastFix?.lng ?? null,
+      note: note || null,
+      preset,
+      sentAt: getShiftTime(shift, clock),
+      shiftId: shift.id,
+    };
+    const label = `Quick response: ${RESPONSE_PRESETS[preset].label}`;
+    await this.responses.enqueue({ body, dependsOn: shift.id, id: body.id, label });
   }
 }
