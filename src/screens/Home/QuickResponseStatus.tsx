@@ -3,6 +3,7 @@ import type { Tone } from '@/assets/theme';
 import type { EmergencyResponse } from '@/data/responses';
 import type { Schemas } from '@/data/types';
 import type { QueuedResponse } from '@/services/responses/QuickResponseService';
+import type { SyncQueue } from '@/services/sync/SyncQueue';
 
 import { useNavigation } from '@react-navigation/native';
 
@@ -10,6 +11,7 @@ import { IconTile } from '@/components/atoms/IconTile';
 import { Pill } from '@/components/atoms/Pill';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
+import { useAccount } from '@/hooks/account/contexts';
 import { useCurrentTime } from '@/hooks/account/useCurrentTime';
 import { useLatestResponse, useUnsentResponses } from '@/hooks/responses';
 import { useActiveShift } from '@/hooks/shift';
@@ -28,13 +30,16 @@ interface DeliveryStatus {
   tone: Tone;
 }
 
-function describeUnsent({ body, failureCode, id, offline }: QueuedResponse): DeliveryStatus {
-  const { preset } = body;
+function describeUnsent(item: QueuedResponse, queue: SyncQueue): DeliveryStatus {
+  const { id } = item;
+  const { preset, shiftId } = item.body;
+  // A response waits for its shift's start, so a refused start blocks it too.
+  const failureCode = item.failureCode ?? queue.getItem(shiftId)?.failureCode;
   if (failureCode) {
     const detail = `${describeErrorCode(failureCode)} Tap to retry or discard.`;
     return { detail, id, isFailed: true, label: 'Failed', preset, tone: 'dangerText' };
   }
-  return offline
+  return item.offline || queue.isStalled
     ? { detail: 'Not sent yet. It goes when the network is back.', id, label: 'Queued', preset, tone: 'warning' }
     : { detail: 'On its way to your admins', id, label: 'Sending', preset, tone: 'accentText' };
 }
@@ -51,12 +56,13 @@ function describeSent(response: EmergencyResponse): DeliveryStatus {
 /** Every unsent response, and this shift's latest until a while after its acknowledgement. */
 export function QuickResponseStatus(): null | ReactElement {
   const navigation = useNavigation();
+  const { queues } = useAccount();
   const shift = useActiveShift();
   const latestResponse = useLatestResponse();
   const now = useCurrentTime(60_000);
   const statuses = useUnsentResponses()
     .filter(({ id }) => id !== latestResponse?.id)
-    .map(describeUnsent)
+    .map((item) => describeUnsent(item, queues.records))
     .reverse();
 
   if (latestResponse && latestResponse.shiftId === shift?.id) {

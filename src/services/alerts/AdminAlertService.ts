@@ -62,8 +62,8 @@ export class AdminAlertService implements AccountService {
       ),
       () => this.stopWatching(),
       // The next user of this phone must not read this account's alerts.
-      () => this.patrolAlertNotifier.setAlerts([]),
-      () => this.responseNotifier.setAlerts([]),
+      () => this.patrolAlertNotifier.withdrawNotifications(),
+      () => this.responseNotifier.withdrawNotifications(),
     ];
   }
 

@@ -50,4 +50,10 @@ export class ShiftAlertNotifier {
     this.knownIds = nextIds;
     void storage.writeValue(this.storageKey, nextIds);
   }
+
+  withdrawNotifications(): void {
+    for (const id of this.knownIds.slice(0, MAX_NOTIFICATION_COUNT)) {
+      void this.core.adapters.notifications.cancelNotification(id);
+    }
+  }
 }

@@ -1,0 +1,105 @@
+import type { PatrolAlert, SosAlert } from '@/data/alerts';
+import type { EmergencyResponse } from '@/data/responses';
+import type { Schemas } from '@/data/types';
+
+import { SITE_ID } from './records';
+import { advanceTime, TestRig } from './TestRig';
+
+const START_TIME = '2027-01-08T22:00:00Z';
+
+const COMMON_FIELDS = {
+  ackAt: null,
+  ackBy: null,
+  guardId: 'guard-1',
+  guardName: 'Amara Okafor',
+  guardPhone: '+44 7700 900102',
+  shiftId: 'shift-1',
+  siteId: SITE_ID,
+  siteName: 'Harbour Yard',
+  siteTimezone: 'Europe/London',
+};
+
+export function buildOpenSos(fields: Partial<SosAlert> = {}): SosAlert {
+  return {
+    ...COMMON_FIELDS,
+    ackByName: null,
+    closedByAdmin: false,
+    emailSentAt: null,
+    emailState: 'queued',
+    id: 'sos-1',
+    lat: 51.5,
+    lng: 0.02,
+    nearestCheckpointName: 'Loading dock',
+    offline: false,
+    positionAt: START_TIME,
+    receivedAt: START_TIME,
+    resolvedAt: null,
+    startedAt: START_TIME,
+    state: 'active',
+    ...fields,
+  };
+}
+
+export function buildResponse(fields: Partial<EmergencyResponse> = {}): EmergencyResponse {
+  return {
+    ...COMMON_FIELDS,
+    ackByName: null,
+    afterShiftEnd: false,
+    id: 'response-1',
+    lat: 51.5,
+    lng: 0.02,
+    note: null,
+    offline: false,
+    preset: 'intruder',
+    receivedAt: START_TIME,
+    sentAt: START_TIME,
+    ...fields,
+  };
+}
+
+export function buildPatrolAlert(fields: Partial<PatrolAlert> = {}): PatrolAlert {
+  return {
+    ...COMMON_FIELDS,
+    battery: 0.4,
+    id: 'patrol-alert-1',
+    kind: 'ping_timeout',
+    raisedAt: START_TIME,
+    startedAt: '2027-01-08T21:50:00Z',
+    ...fields,
+  };
+}
+
+/** An admin's phone. The server lists the records in these fields as open. */
+export class AdminRig extends TestRig {
+  patrolAlerts: PatrolAlert[] = [];
+  responses: EmergencyResponse[] = [];
+  sosAlerts: SosAlert[] = [];
+
+  constructor() {
+    super('admin');
+    const { server } = this;
+    server.setHandler('GET /sos', () => ({ items: this.sosAlerts, nextCursor: null }));
+    server.setHandler('GET /responses', () => ({ items: this.responses, nextCursor: null }));
+    server.setHandler('GET /patrol-alerts', () => ({ items: this.patrolAlerts, nextCursor: null }));
+  }
+
+  get notificationTitles(): string[] {
+    return this.phone.notifications.visibleNotifications.map(({ title }) => title);
+  }
+
+  async sendPush(topic: Schemas['PushTopic'], isAlert = true): Promise<void> {
+    this.push.send([this.user.id], { isAlert, recordId: 'record-1', topic, type: 'push' });
+    await advanceTime();
+  }
+
+  async pushSosAlerts(...alerts: SosAlert[]): Promise<void> {
+    this.sosAlerts = alerts;
+    await this.sendPush('sos');
+  }
+}
+
+export async function createAdminRig(fields: Partial<AdminRig> = {}): Promise<AdminRig> {
+  const rig = Object.assign(new AdminRig(), fields);
+  await rig.signIn();
+  return rig;
+}

@@ -1,0 +1,158 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildOpenSos, buildPatrolAlert, buildResponse, createAdminRig } from '../../../../dev/testing/alerts';
+import { buildSite, buildUser } from '../../../../dev/testing/records';
+import { performAction, pressControl, renderApp } from '../../../../dev/testing/renderApp';
+
+async function openDashboard(fields) {
+  const rig = await createAdminRig(fields);
+  rig.server.setHandler('GET /sos/{alert_id}', () => rig.sosAlerts[0]);
+  await renderApp(rig);
+  return rig;
+}
+
+function openDashboardWithSos(fields?) {
+  return openDashboard({ sosAlerts: [buildOpenSos(fields)] });
+}
+
+describe("an admin's SOS", () => {
+  it('stops ringing and stays on the dashboard after Acknowledge', async () => {
+    const rig = await openDashboardWithSos();
+    rig.server.setHandler('POST /sos/{alert_id}/acknowledge', () => {
+      rig.sosAlerts = [buildOpenSos({ ackByName: 'Daniel Reyes', state: 'acknowledged' })];
+      return rig.sosAlerts[0];
+    });
+
+    await pressControl('Acknowledge');
+
+    expect(rig.phone.alarm.isRinging).toBe(false);
+    expect(screen.getByText('Acknowledged by Daniel Reyes')).toBeOnTheScreen();
+  });
+
+  it('can be silenced when Acknowledge cannot reach the server', async () => {
+    const rig = await openDashboardWithSos();
+    await performAction(() => rig.phone.device.setOnline(false));
+    await pressControl('Acknowledge');
+
+    await pressControl('Silence for 1 minute');
+
+    expect(rig.phone.alarm.isRinging).toBe(false);
+    expect(screen.getByText(/^Not acknowledged\. No connection/)).toBeOnTheScreen();
+  });
+
+  it('says when its e-mail failed', async () => {
+    await openDashboardWithSos({ emailState: 'failed' });
+
+    expect(screen.getByText(/^E-mail failed/)).toBeOnTheScreen();
+  });
+
+  it('calls the guard', async () => {
+    const rig = await openDashboardWithSos();
+
+    await pressControl('Call');
+
+    expect(rig.phone.device.dialedNumbers).toEqual(['+44 7700 900102']);
+  });
+
+  it('shows the number and keeps ringing on a device that cannot call', async () => {
+    const rig = await openDashboardWithSos();
+    jest.spyOn(rig.phone.device, 'callPhoneNumber').mockRejectedValue(new Error('No dialer'));
+
+    await pressControl('Call');
+
+    expect(screen.getByText('Dial +44 7700 900102')).toBeOnTheScreen();
+    expect(rig.phone.alarm.isRinging).toBe(true);
+  });
+
+  it('shows to an admin who has no site', async () => {
+    await openDashboard({ sites: [], sosAlerts: [buildOpenSos({ siteId: null, siteName: null })] });
+
+    expect(screen.getByText('SOS: Amara Okafor')).toBeOnTheScreen();
+  });
+
+  it('opens from the banner of another tab', async () => {
+    await openDashboardWithSos();
+    await pressControl('Profile', 'tab');
+
+    await pressControl(/Respond/);
+
+    expect(screen.getByText('SOS raised')).toBeOnTheScreen();
+  });
+
+  it("opens from its notification, with the position's age", async () => {
+    const rig = await openDashboardWithSos({ positionAt: '2027-01-08T21:53:00Z' });
+
+    await performAction(() => rig.phone.notifications.pressLatestNotification());
+
+    expect(screen.getByText('Position taken 7 min ago')).toBeOnTheScreen();
+  });
+
+  it('says when the position is unknown', async () => {
+    await openDashboardWithSos({ lat: null, lng: null, positionAt: null });
+
+    await pressControl(/^SOS: Amara/);
+
+    expect(screen.getByText('Position unknown')).toBeOnTheScreen();
+  });
+
+  it('warns when alerts cannot be checked', async () => {
+    const rig = await openDashboard();
+    rig.server.setFault(500, 'GET /sos');
+
+    await performAction(() => rig.sendPush('sos'), 2000);
+
+    expect(screen.getByText(/^Could not check for SOS alerts/)).toBeOnTheScreen();
+  });
+});
+
+describe('quick responses and patrol alerts', () => {
+  it('removes an acknowledged patrol alert', async () => {
+    const rig = await openDashboard({ patrolAlerts: [buildPatrolAlert()] });
+    rig.server.setHandler('POST /patrol-alerts/{alert_id}/acknowledge', () => {
+      rig.patrolAlerts = [];
+      return buildPatrolAlert();
+    });
+
+    await pressControl('Acknowledge No signal from Amara Okafor');
+
+    expect(screen.queryByText('No signal: Amara Okafor')).not.toBeOnTheScreen();
+  });
+
+  it("opens a response's position from its notification", async () => {
+    const rig = await openDashboard({ responses: [buildResponse()] });
+
+    await performAction(() => rig.phone.notifications.pressLatestNotification());
+
+    expect(screen.getByText('51.50000, 0.02000')).toBeOnTheScreen();
+  });
+
+  it('follows the site filter, which never hides an SOS', async () => {
+    await openDashboard({
+      responses: [buildResponse()],
+      sites: [buildSite(), buildSite({ id: 'site-2', name: 'Mill Court' })],
+      sosAlerts: [buildOpenSos()],
+    });
+
+    await pressControl(/All sites/);
+    await pressControl(/Mill Court/, 'radio');
+
+    expect(screen.queryByText('Intruder seen: Amara Okafor')).not.toBeOnTheScreen();
+    expect(screen.getByText('SOS: Amara Okafor')).toBeOnTheScreen();
+  });
+});
+
+describe('alert setup', () => {
+  it('asks an admin with no phone number for one', async () => {
+    await openDashboard({ user: buildUser('admin', { phone: null }) });
+
+    await pressControl(/^Add your phone number/);
+
+    expect(screen.getByLabelText('Phone number')).toBeOnTheScreen();
+  });
+
+  it('asks for the notification permission', async () => {
+    const rig = await openDashboard();
+
+    expect(rig.phone.permissions.requestedNames).toContain('notifications');
+  });
+});

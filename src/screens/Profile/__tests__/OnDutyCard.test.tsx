@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { createAdminRig } from '../../../../dev/testing/alerts';
+import { pressControl, renderApp } from '../../../../dev/testing/renderApp';
+
+async function openProfile(platformName) {
+  const rig = await createAdminRig();
+  await renderApp(rig);
+  jest.replaceProperty(Platform, 'OS', platformName);
+  await pressControl('Profile', 'tab');
+  return rig;
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('OnDutyCard', () => {
+  it('stops the foreground service on Android', async () => {
+    const rig = await openProfile('android');
+
+    await pressControl('On duty', 'switch');
+
+    expect(rig.phone.notifications.ongoingNotification).toBeNull();
+  });
+
+  it('says on iPhone that e-mail is the alert, and has no switch', async () => {
+    await openProfile('ios');
+
+    expect(screen.getByText('On iPhone, e-mail is the alert')).toBeOnTheScreen();
+    expect(screen.queryByRole('switch', { name: 'On duty' })).not.toBeOnTheScreen();
+  });
+});

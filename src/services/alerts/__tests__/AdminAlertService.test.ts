@@ -1,0 +1,282 @@
+import { AppState } from 'react-native';
+
+import { AdminRig, buildOpenSos, buildPatrolAlert, buildResponse, createAdminRig } from '../../../../dev/testing/alerts';
+import { advanceTime, createSignedInRig } from '../../../../dev/testing/TestRig';
+
+function createRingingRig() {
+  return createAdminRig({ sosAlerts: [buildOpenSos()] });
+}
+
+function bringAppToFront() {
+  for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
+    if (eventName === 'change') {
+      listener('active');
+    }
+  }
+}
+
+beforeEach(() => AppState.addEventListener.mockClear());
+
+describe('an SOS', () => {
+  it('rings after a push', async () => {
+    const rig = await createAdminRig();
+
+    await rig.pushSosAlerts(buildOpenSos());
+
+    expect(rig.phone.alarm.isRinging).toBe(true);
+  });
+
+  it('shows a full-screen notification that links to the alert', async () => {
+    const rig = await createRingingRig();
+
+    expect(rig.phone.notifications.visibleNotifications).toMatchObject([
+      {
+        body: 'Harbour Yard, near Loading dock',
+        kind: 'alarm',
+        link: { recordId: 'sos-1', topic: 'sos' },
+        title: 'SOS: Amara Okafor',
+      },
+    ]);
+  });
+
+  it('rings after a reconnect when the push was missed', async () => {
+    const rig = await createAdminRig();
+    rig.sosAlerts = [buildOpenSos()];
+
+    rig.push.emitReconnect();
+    await advanceTime();
+
+    expect(rig.phone.alarm.isRinging).toBe(true);
+  });
+
+  it('rings within 30 s with no push connection', async () => {
+    const rig = await createAdminRig();
+    rig.sosAlerts = [buildOpenSos()];
+
+    await advanceTime(30_000);
+
+    expect(rig.phone.alarm.isRinging).toBe(true);
+  });
+
+  it('rings at once when the push arrives during a hanging first fetch', async () => {
+    const rig = new AdminRig();
+    rig.server.setFault('hang', 'GET /sos');
+    await rig.signIn();
+    rig.server.setFault(undefined);
+
+    await rig.pushSosAlerts(buildOpenSos());
+
+    expect(rig.phone.alarm.isRinging).toBe(true);
+  });
+
+  it('rings for an alert on a later page', async () => {
+    const rig = await createAdminRig();
+    rig.server.setHandler('GET /sos', ({ params }) =>
+      params.cursor
+        ? { items: [buildOpenSos({ id: 'sos-2' })], nextCursor: null }
+        : { items: [buildOpenSos({ state: 'acknowledged' })], nextCursor: 'page-2' },
+    );
+
+    await rig.sendPush('sos');
+
+    expect(rig.phone.alarm.isRinging).toBe(true);
+  });
+
+  it('takes the audio session from quick talk', async () => {
+    const rig = await createAdminRig();
+    const onLost = jest.fn();
+    rig.account.audioFocus.acquireFocus('talk', onLost);
+
+    await rig.pushSosAlerts(buildOpenSos());
+
+    expect(onLost).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    ['any admin acknowledges', [buildOpenSos({ state: 'acknowledged' })]],
+    ['the guard resolves', []],
+  ])('stops when %s', async (_description, alerts) => {
+    const rig = await createRingingRig();
+
+    await rig.pushSosAlerts(...alerts);
+
+    expect(rig.phone.alarm.isRinging).toBe(false);
+    expect(rig.notificationTitles).toEqual([]);
+    expect(rig.account.audioFocus.acquireFocus('talk', jest.fn())).not.toBeNull();
+  });
+
+  it('keeps ringing while a second alert is unacknowledged', async () => {
+    const rig = await createRingingRig();
+
+    await rig.pushSosAlerts(buildOpenSos({ id: 'sos-2' }), buildOpenSos({ state: 'acknowledged' }));
+
+    expect(rig.phone.alarm.isRinging).toBe(true);
+  });
+
+  it('keeps ringing when the network is lost', async () => {
+    const rig = await createRingingRig();
+
+    rig.phone.device.setOnline(false);
+    await advanceTime(120_000);
+
+    expect(rig.phone.alarm.isRinging).toBe(true);
+  });
+
+  it('is silent during a call, through a reminder push', async () => {
+    const rig = await createRingingRig();
+
+    await rig.account.adminAlerts.callGuard('+44 7700 900102');
+    await rig.pushSosAlerts(buildOpenSos({ lat: 51.6 }));
+
+    expect(rig.phone.alarm.isRinging).toBe(false);
+  });
+
+  it('rings again when the admin returns from a call', async () => {
+    const rig = await createRingingRig();
+    await rig.account.adminAlerts.callGuard('+44 7700 900102');
+
+    bringAppToFront();
+
+    expect(rig.phone.alarm.isRinging).toBe(true);
+  });
+
+  it('rings through a pause for a new alert', async () => {
+    const rig = await createRingingRig();
+    rig.account.adminAlerts.silenceAlarm();
+
+    await rig.pushSosAlerts(buildOpenSos({ id: 'sos-2' }), buildOpenSos());
+
+    expect(rig.phone.alarm.isRinging).toBe(true);
+  });
+
+  it('rings again a minute after it was silenced', async () => {
+    const rig = await createRingingRig();
+    rig.account.adminAlerts.silenceAlarm();
+
+    await advanceTime(60_000);
+
+    expect(rig.phone.alarm.isRinging).toBe(true);
+  });
+
+  it('stops at sign-out', async () => {
+    const rig = await createRingingRig();
+
+    await rig.manager.signOut();
+
+    expect(rig.phone.alarm.isRinging).toBe(false);
+    expect(rig.notificationTitles).toEqual([]);
+  });
+
+  it('gives way to a sign-in notice when the session is revoked', async () => {
+    const rig = await createRingingRig();
+    rig.server.setFault(401);
+
+    await rig.sendPush('sos');
+
+    expect(rig.phone.alarm.isRinging).toBe(false);
+    expect(rig.notificationTitles).toEqual(['You were signed out']);
+  });
+
+  it('rings again after the admin signs back in', async () => {
+    const rig = await createRingingRig();
+    rig.account.session.setTokens(null);
+
+    await rig.signIn();
+
+    expect(rig.phone.alarm.isRinging).toBe(true);
+  });
+
+  it('is not watched for a secretary', async () => {
+    const rig = await createSignedInRig('secretary');
+
+    expect(rig.server.getRequests('GET /sos')).toEqual([]);
+  });
+});
+
+describe('other alerts', () => {
+  it('notifies of a quick response without ringing', async () => {
+    const rig = await createAdminRig();
+    rig.responses = [buildResponse()];
+
+    await rig.sendPush('emergency_response');
+
+    expect(rig.notificationTitles).toEqual(['Intruder seen: Amara Okafor']);
+    expect(rig.phone.alarm.isRinging).toBe(false);
+  });
+
+  it('notifies of a patrol alert', async () => {
+    const rig = await createAdminRig();
+    rig.patrolAlerts = [buildPatrolAlert()];
+
+    await rig.sendPush('patrol_alert');
+
+    expect(rig.phone.notifications.visibleNotifications).toMatchObject([
+      { body: 'Harbour Yard: Phone silent since 21:50', title: 'No signal: Amara Okafor' },
+    ]);
+  });
+
+  it('withdraws the notification of an acknowledged response', async () => {
+    const rig = await createAdminRig({ responses: [buildResponse()] });
+    rig.responses = [];
+
+    await rig.sendPush('emergency_response', false);
+
+    expect(rig.notificationTitles).toEqual([]);
+  });
+
+  it('does not notify again after a restart', async () => {
+    const rig = await createAdminRig({ responses: [buildResponse()] });
+    const showNotification = jest.spyOn(rig.phone.notifications, 'showNotification');
+
+    await rig.launchApp();
+
+    expect(showNotification).not.toHaveBeenCalled();
+  });
+
+  it('keeps five notifications, including the latest to arrive', async () => {
+    const responses = Array.from({ length: 30 }, (_, index) => buildResponse({ id: `id-${index}` }));
+    const rig = await createAdminRig({ responses });
+    rig.responses = [...responses, buildResponse({ preset: 'fire' })];
+
+    await rig.sendPush('emergency_response');
+
+    expect(rig.notificationTitles).toHaveLength(5);
+    expect(rig.notificationTitles).toContain('Fire/smoke: Amara Okafor');
+  });
+
+  it.each([
+    [true, ['High-severity incident']],
+    [false, []],
+  ])('handles an incident push with isAlert %s', async (isAlert, expectedTitles) => {
+    const rig = await createAdminRig();
+
+    await rig.sendPush('incident', isAlert);
+
+    expect(rig.notificationTitles).toEqual(expectedTitles);
+  });
+});
+
+describe('On duty', () => {
+  it('runs the foreground service by default', async () => {
+    const rig = await createAdminRig();
+
+    expect(rig.phone.notifications.ongoingNotification).toMatchObject({ title: 'On duty', usesLocation: false });
+  });
+
+  it('stays off after a restart', async () => {
+    const rig = await createAdminRig();
+    rig.account.adminAlerts.setOnDuty(false);
+
+    await rig.launchApp();
+
+    expect(rig.phone.notifications.ongoingNotification).toBeNull();
+  });
+
+  it('stops the foreground service at sign-out', async () => {
+    const rig = await createAdminRig();
+
+    await rig.manager.signOut();
+
+    expect(rig.phone.notifications.ongoingNotification).toBeNull();
+  });
+});
