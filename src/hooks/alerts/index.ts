@@ -25,6 +25,7 @@ interface OpenShiftAlerts {
   /** Newest first. */
   alerts: ShiftAlert[];
   error: Error | null;
+  isFetched: boolean;
   isFetching: boolean;
   refetch: () => Promise<unknown>;
 }
@@ -58,6 +59,7 @@ export function useOpenShiftAlerts(): OpenShiftAlerts {
       ...(patrolAlerts.data ?? []).map(describePatrolAlert),
     ].sort((a, b) => Date.parse(b.occurredAt) - Date.parse(a.occurredAt)),
     error: responses.error ?? patrolAlerts.error,
+    isFetched: responses.isFetched && patrolAlerts.isFetched,
     isFetching: responses.isFetching || patrolAlerts.isFetching,
     refetch: () => Promise.all([responses.refetch(), patrolAlerts.refetch()]),
   };
