@@ -40,7 +40,11 @@ export function AttentionSection({ siteId }: Props): ReactElement {
               <ShiftAlertRow alert={alert} key={alert.record.id} now={now} />
             ))}
             {siteAlerts.length > rowCount && (
-              <Button label="Show more" onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)} variant="link" />
+              <Button
+                label="Show more"
+                onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)}
+                variant="link"
+              />
             )}
           </RowGroup>
         </>

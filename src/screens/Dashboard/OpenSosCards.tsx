@@ -36,7 +36,11 @@ function OpenSosCard({ alert }: { alert: SosAlert }): ReactElement {
           style={styles.mainAction}
           variant="onDangerPrimary"
         />
-        <CallGuardButton phoneNumber={alert.guardPhone} style={styles.call} variant="onDangerSecondary" />
+        <CallGuardButton
+          phoneNumber={alert.guardPhone}
+          style={styles.call}
+          variant="onDangerSecondary"
+        />
       </View>
     </SosSurface>
   );
@@ -47,7 +51,9 @@ export function OpenSosCards(): ReactElement {
   const query = useOpenSosQuery();
   return (
     <>
-      {query.data?.map((alert) => <OpenSosCard alert={alert} key={alert.id} />)}
+      {query.data?.map((alert) => (
+        <OpenSosCard alert={alert} key={alert.id} />
+      ))}
       {query.isError && (
         <NoticeBanner
           icon={CloudOffIcon}

@@ -87,7 +87,12 @@ export function QuickResponseSheet({ isVisible, onClose }: Props): ReactElement 
     >
       <View aria-label="What is happening" role="radiogroup" style={styles.tiles}>
         {PRESET_ORDER.map((option) => (
-          <PresetTile isSelected={option === preset} key={option} onPress={() => setPreset(option)} preset={option} />
+          <PresetTile
+            isSelected={option === preset}
+            key={option}
+            onPress={() => setPreset(option)}
+            preset={option}
+          />
         ))}
       </View>
       <FormField

@@ -40,7 +40,13 @@ function describeUnsent(item: QueuedResponse, queue: SyncQueue): DeliveryStatus 
     return { detail, id, isFailed: true, label: 'Failed', preset, tone: 'dangerText' };
   }
   return item.offline || queue.isStalled
-    ? { detail: 'Not sent yet. It goes when the network is back.', id, label: 'Queued', preset, tone: 'warning' }
+    ? {
+        detail: 'Not sent yet. It goes when the network is back.',
+        id,
+        label: 'Queued',
+        preset,
+        tone: 'warning',
+      }
     : { detail: 'On its way to your admins', id, label: 'Sending', preset, tone: 'accentText' };
 }
 
@@ -79,7 +85,9 @@ export function QuickResponseStatus(): null | ReactElement {
       {statuses.map(({ detail, id, isFailed, label, preset, tone }) => (
         <ListRow
           key={id}
-          leading={<IconTile icon={RESPONSE_PRESETS[preset].icon} tone={RESPONSE_PRESETS[preset].tone} />}
+          leading={
+            <IconTile icon={RESPONSE_PRESETS[preset].icon} tone={RESPONSE_PRESETS[preset].tone} />
+          }
           onPress={isFailed ? () => navigation.navigate('UnsentItems') : undefined}
           subtitle={detail}
           title={RESPONSE_PRESETS[preset].label}

@@ -60,7 +60,10 @@ export function OpenShiftAlert({ alert }: { alert: ShiftAlert }): ReactElement {
           />
         )}
         {isResponse && record.afterShiftEnd && (
-          <NoticeBanner icon={ClockIcon} message="Made after the shift had been ended automatically." />
+          <NoticeBanner
+            icon={ClockIcon}
+            message="Made after the shift had been ended automatically."
+          />
         )}
         {isResponse && (
           <GuardPositionMap

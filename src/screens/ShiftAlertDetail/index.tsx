@@ -11,7 +11,10 @@ import { useOpenShiftAlerts } from '@/hooks/alerts';
 
 import { OpenShiftAlert } from './OpenShiftAlert';
 
-export function ShiftAlertDetailScreen({ navigation, route }: StackScreenProps<'ShiftAlertDetail'>): ReactElement {
+export function ShiftAlertDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ShiftAlertDetail'>): ReactElement {
   const { alerts, ...query } = useOpenShiftAlerts();
   const alert = alerts.find(({ record }) => record.id === route.params.alertId);
 
@@ -23,10 +26,10 @@ export function ShiftAlertDetailScreen({ navigation, route }: StackScreenProps<'
       <ScrollBody>
         {query.isFetched && !query.error ? (
           <StateMessage
+            action={{ label: 'Done', onPress: navigation.goBack }}
             icon={CircleCheckIcon}
             message="An admin acknowledged this alert, or the guard's phone recovered."
             title="No longer open"
- action={{ label: "Done", onPress: navigation.goBack }}
             tone="success"
           />
         ) : (

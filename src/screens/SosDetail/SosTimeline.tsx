@@ -74,7 +74,12 @@ export function SosTimeline({ alert }: { alert: SosAlert }): ReactElement {
   return (
     <RowGroup>
       {steps.map(({ detail, icon: Icon, title, tone }) => (
-        <ListRow key={title} leading={<Icon color={colors[tone]} size={22} />} subtitle={detail} title={title} />
+        <ListRow
+          key={title}
+          leading={<Icon color={colors[tone]} size={22} />}
+          subtitle={detail}
+          title={title}
+        />
       ))}
     </RowGroup>
   );

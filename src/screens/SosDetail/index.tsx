@@ -35,7 +35,13 @@ function SosPosition({ alert }: { alert: SosAlert }): ReactElement {
     ? `Last position, ${formatDateTime(positionAt, alert.siteTimezone ?? undefined)}`
     : `Position taken ${formatAge(now - Date.parse(positionAt))}`;
   return (
-    <GuardPositionMap caption={caption} color="danger" guardName={alert.guardName} lat={alert.lat} lng={alert.lng} />
+    <GuardPositionMap
+      caption={caption}
+      color="danger"
+      guardName={alert.guardName}
+      lat={alert.lat}
+      lng={alert.lng}
+    />
   );
 }
 

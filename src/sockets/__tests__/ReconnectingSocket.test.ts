@@ -28,7 +28,9 @@ describe('ReconnectingSocket', () => {
   it('sends the access token in the first frame', () => {
     const { sockets } = connectReadySocket();
 
-    expect(sockets[0].receivedFrames.map(JSON.parse)).toEqual([{ accessToken: 'first', type: 'authenticate' }]);
+    expect(sockets[0].receivedFrames.map(JSON.parse)).toEqual([
+      { accessToken: 'first', type: 'authenticate' },
+    ]);
   });
 
   it('drops a frame that is sent before the server is ready', () => {

@@ -11,7 +11,9 @@ async function connectGateway() {
   const rig = new AdminRig();
   const { openSocket, sockets } = new ScriptedSocketServer();
   const transport = { apiUrl: 'https://api.test', openSocket, sendRequest: rig.server.sendRequest };
-  rig.manager = new AccountManager(rig.phone.buildAdapters(transport, createEventSocketPushGateway));
+  rig.manager = new AccountManager(
+    rig.phone.buildAdapters(transport, createEventSocketPushGateway),
+  );
   await rig.manager.signIn(buildTokens(rig.user));
   const getSocket = () => sockets.findLast(({ path }) => path === '/events');
   getSocket().acceptConnection();
@@ -53,7 +55,9 @@ describe('the event socket push gateway', () => {
 
     await reconnectSocket(getSocket);
 
-    expect(rig.server.getRequests('PATCH /me')).toMatchObject([{ body: { pushToken: expect.any(String) } }]);
+    expect(rig.server.getRequests('PATCH /me')).toMatchObject([
+      { body: { pushToken: expect.any(String) } },
+    ]);
   });
 
   it('closes the socket at sign-out', async () => {

@@ -18,7 +18,13 @@ export function CallGuardButton({ phoneNumber, ...buttonProps }: Props): ReactEl
 
   if (!phoneNumber) {
     return (
-      <Button {...buttonProps} icon={PhoneOffIcon} isDisabled label="No number" onPress={() => undefined} />
+      <Button
+        {...buttonProps}
+        icon={PhoneOffIcon}
+        isDisabled
+        label="No number"
+        onPress={() => undefined}
+      />
     );
   }
   return (

@@ -17,7 +17,12 @@ export function AlertFooter({ isBusy, onAcknowledge, phoneNumber }: Props): Reac
   return (
     <View style={styles.actions}>
       {onAcknowledge && (
-        <Button isBusy={isBusy} label="Acknowledge" onPress={onAcknowledge} style={styles.mainAction} />
+        <Button
+          isBusy={isBusy}
+          label="Acknowledge"
+          onPress={onAcknowledge}
+          style={styles.mainAction}
+        />
       )}
       <CallGuardButton
         phoneNumber={phoneNumber}

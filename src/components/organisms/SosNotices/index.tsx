@@ -43,10 +43,18 @@ export function SosNotices({ acknowledgeError, alert }: Props): ReactElement {
   return (
     <>
       {alert.emailState === 'failed' && (
-        <Notice color="dangerText" icon={MailXIcon} message="E-mail failed. Other admins may not know." />
+        <Notice
+          color="dangerText"
+          icon={MailXIcon}
+          message="E-mail failed. Other admins may not know."
+        />
       )}
       {alert.ackByName !== null && (
-        <Notice color="success" icon={CircleCheckIcon} message={`Acknowledged by ${alert.ackByName}`} />
+        <Notice
+          color="success"
+          icon={CircleCheckIcon}
+          message={`Acknowledged by ${alert.ackByName}`}
+        />
       )}
       {acknowledgeError && checkUnacknowledged(alert) && (
         <>

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildOpenSos, buildPatrolAlert, buildResponse, createAdminRig } from '../../../../dev/testing/alerts';
+import {
+  buildOpenSos,
+  buildPatrolAlert,
+  buildResponse,
+  createAdminRig,
+} from '../../../../dev/testing/alerts';
 import { buildSite, buildUser } from '../../../../dev/testing/records';
 import { performAction, pressControl, renderApp } from '../../../../dev/testing/renderApp';
 

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildResponse } from '../../../../dev/testing/alerts';
-import { fillField, performAction, pressControl, renderApp } from '../../../../dev/testing/renderApp';
+import {
+  fillField,
+  performAction,
+  pressControl,
+  renderApp,
+} from '../../../../dev/testing/renderApp';
 import { createOnShiftRig, createSignedInRig } from '../../../../dev/testing/TestRig';
 
 const NOTE_LABEL = 'Note (optional)';

@@ -1,6 +1,12 @@
 import { AppState } from 'react-native';
 
-import { AdminRig, buildOpenSos, buildPatrolAlert, buildResponse, createAdminRig } from '../../../../dev/testing/alerts';
+import {
+  AdminRig,
+  buildOpenSos,
+  buildPatrolAlert,
+  buildResponse,
+  createAdminRig,
+} from '../../../../dev/testing/alerts';
 import { advanceTime, createSignedInRig } from '../../../../dev/testing/TestRig';
 
 function createRingingRig() {
@@ -234,7 +240,9 @@ describe('other alerts', () => {
   });
 
   it('keeps five notifications, including the latest to arrive', async () => {
-    const responses = Array.from({ length: 30 }, (_, index) => buildResponse({ id: `id-${index}` }));
+    const responses = Array.from({ length: 30 }, (_, index) =>
+      buildResponse({ id: `id-${index}` }),
+    );
     const rig = await createAdminRig({ responses });
     rig.responses = [...responses, buildResponse({ preset: 'fire' })];
 
@@ -260,7 +268,10 @@ describe('On duty', () => {
   it('runs the foreground service by default', async () => {
     const rig = await createAdminRig();
 
-    expect(rig.phone.notifications.ongoingNotification).toMatchObject({ title: 'On duty', usesLocation: false });
+    expect(rig.phone.notifications.ongoingNotification).toMatchObject({
+      title: 'On duty',
+      usesLocation: false,
+    });
   });
 
   it('stays off after a restart', async () => {
