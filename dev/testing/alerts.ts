@@ -1,4 +1,5 @@
-import type { PatrolAlert, SosAlert } from '@/data/alerts';
+import type { PatrolAlert } from '@/data/alerts';
+import type { SosAlert } from '@/data/sos';
 import type { EmergencyResponse } from '@/data/responses';
 import type { Schemas } from '@/data/types';
 

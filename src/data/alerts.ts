@@ -2,12 +2,12 @@ import type { AxiosInstance } from 'axios';
 import type { Page } from './pagination';
 import type { QueryDefinition } from './queries';
 import type { EmergencyResponse } from './responses';
+import type { SosAlert } from './sos';
 import type { Schemas } from './types';
 
 const PAGE_SIZE = 200;
 
 export type PatrolAlert = Schemas['PatrolAlertDetail'];
-export type SosAlert = Schemas['SosResponse'];
 
 async function fetchAllPages<Item>(
   client: AxiosInstance,
@@ -55,16 +55,6 @@ export function defineOpenResponsesQuery(
 
 export function defineOpenPatrolAlertsQuery(client: AxiosInstance): QueryDefinition<PatrolAlert[]> {
   return defineOpenQuery(client, 'patrol_alert', '/patrol-alerts');
-}
-
-export function defineSosAlertQuery(
-  client: AxiosInstance,
-  alertId: string,
-): QueryDefinition<SosAlert> {
-  return {
-    queryFn: async () => (await client.get(`/sos/${alertId}`)).data,
-    queryKey: ['sos', 'detail', alertId],
-  };
 }
 
 export async function acknowledgeSosAlert(client: AxiosInstance, alertId: string): Promise<void> {

@@ -1,4 +1,4 @@
-import type { SosAlert } from '@/data/alerts';
+import type { SosAlert } from '@/data/sos';
 
 import { formatDuration, formatStopwatch } from './timeFormats';
 

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { SosAlert } from '@/data/alerts';
+import type { SosAlert } from '@/data/sos';
 import type { ApiMutation } from '@/hooks/account/useApiMutation';
 import type { ShiftAlert } from '@/utils/shiftAlerts';
 
@@ -11,9 +11,9 @@ import {
   defineOpenPatrolAlertsQuery,
   defineOpenResponsesQuery,
   defineOpenSosQuery,
-  defineSosAlertQuery,
 } from '@/data/alerts';
 import { acknowledgeResponse } from '@/data/responses';
+import { defineSosQuery } from '@/data/sos';
 import { useAccount } from '@/hooks/account/contexts';
 import { useApiMutation } from '@/hooks/account/useApiMutation';
 import { describePatrolAlert, describeResponse } from '@/utils/shiftAlerts';
@@ -38,7 +38,7 @@ export function useOpenSosQuery(): UseQueryResult<SosAlert[]> {
 export function useSosAlertQuery(alertId: string): UseQueryResult<SosAlert> {
   const openQuery = useOpenSosQuery();
   return useQuery({
-    ...defineSosAlertQuery(useAccount().apiClient, alertId),
+    ...defineSosQuery(useAccount().apiClient, alertId),
     initialData: openQuery.data?.find(({ id }) => id === alertId),
     initialDataUpdatedAt: openQuery.dataUpdatedAt,
     refetchInterval: DETAIL_POLL_INTERVAL_MS,

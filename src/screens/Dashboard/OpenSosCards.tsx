@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { SosAlert } from '@/data/alerts';
+import type { SosAlert } from '@/data/sos';
 
 import { useNavigation } from '@react-navigation/native';
 import CloudOffIcon from 'lucide-react-native/icons/cloud-off';

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import type { Tone } from '@/assets/theme';
-import type { SosAlert } from '@/data/alerts';
+import type { SosAlert } from '@/data/sos';
 
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import CircleDashedIcon from 'lucide-react-native/icons/circle-dashed';

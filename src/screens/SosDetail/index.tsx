@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { SosAlert } from '@/data/alerts';
+import type { SosAlert } from '@/data/sos';
 import type { StackScreenProps } from '@/navigation/types';
 
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';

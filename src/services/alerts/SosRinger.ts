@@ -1,4 +1,4 @@
-import type { SosAlert } from '@/data/alerts';
+import type { SosAlert } from '@/data/sos';
 import type { AccountCore } from '@/services/account/AccountCore';
 
 import { formatSosLocation } from '@/utils/sosAlerts';

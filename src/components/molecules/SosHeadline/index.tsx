@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { SosAlert } from '@/data/alerts';
+import type { SosAlert } from '@/data/sos';
 
 import SirenIcon from 'lucide-react-native/icons/siren';
 import { StyleSheet, View } from 'react-native';

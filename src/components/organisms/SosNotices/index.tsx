@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import type { SosAlert } from '@/data/alerts';
+import type { SosAlert } from '@/data/sos';
 
 import BellOffIcon from 'lucide-react-native/icons/bell-off';
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
