@@ -1,4 +1,4 @@
-"""Finished shifts on the past nights, with a lap of the checkpoints every two hours."""
+"""Shifts on the past nights and one active shift, with a lap of the checkpoints every two hours."""
 
 import random
 from dataclasses import dataclass
@@ -16,6 +16,7 @@ from night_patrol.users.models import User
 NIGHT_COUNT = 4
 LAP_COUNT = 5
 LAP_INTERVAL = timedelta(hours=2)
+ACTIVE_SHIFT_AGE = timedelta(minutes=25)
 GUARD_BY_SITE = {"Harbour Yard": "amara", "Mill Court": "jas"}
 
 
@@ -42,6 +43,23 @@ async def seed_past_nights(transaction: Transaction, firm: DemoFirm) -> list[Dem
             transaction.session.add_all(scans)
             demo_shifts.append(DemoShift(shift, scans))
     return demo_shifts
+
+
+async def seed_active_shift(transaction: Transaction, firm: DemoFirm) -> DemoShift:
+    started_at = transaction.now - ACTIVE_SHIFT_AGE
+    shift = Shift(
+        guard_id=firm.users["tomas"].id,
+        site_id=firm.sites["Harbour Yard"].id,
+        status=ShiftStatus.ACTIVE,
+        started_at=started_at,
+        received_at=started_at,
+    )
+    transaction.session.add(shift)
+    await transaction.session.flush()
+    planned_scans = build_scans(shift, firm.checkpoints["Harbour Yard"], random.Random(1))
+    scans = [scan for scan in planned_scans if scan.scanned_at <= transaction.now]
+    transaction.session.add_all(scans)
+    return DemoShift(shift, scans)
 
 
 def build_shift(site: Site, guard: User, night: date, generator: random.Random) -> Shift:

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import Computed, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from night_patrol.core.guard_records import GuardRecord
@@ -11,10 +11,12 @@ class LocationPing(GuardRecord):
     """A ping with no position is a heartbeat: the phone is alive and has no current fix."""
 
     __tablename__ = "location_pings"
-    __table_args__ = (Index(None, "shift_id", "at"),)
+    __table_args__ = (Index(None, "shift_id", "at"), Index(None, "shift_id", "seen_at"))
 
     shift_id: Mapped[UUID] = mapped_column(ForeignKey("shifts.id"))
     at: Mapped[datetime]
+    # When the phone was last known to be alive. It is earlier than `at` only for a future time.
+    seen_at: Mapped[datetime] = mapped_column(Computed("LEAST(at, received_at)", persisted=True))
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     accuracy_m: Mapped[float | None]

@@ -15,6 +15,9 @@ from night_patrol.sites.members import check_member_at, push_to_members
 from night_patrol.users.locks import lock_user
 from night_patrol.users.models import Role
 
+# A start stamped in the future by a wrong clock must not end the shifts that really follow it.
+EFFECTIVE_START: ColumnElement[datetime] = func.least(Shift.started_at, Shift.received_at)
+
 
 def select_visible_shifts(caller: Caller) -> Select[Shift]:
     if caller.role == Role.GUARD:
@@ -46,7 +49,7 @@ async def start_shift(
     await auto_end_shifts(
         transaction,
         Shift.guard_id == guard_id,
-        Shift.started_at <= request.started_at,
+        request.started_at >= EFFECTIVE_START,
         ended_at=request.started_at,
     )
     shift = Shift(
@@ -62,8 +65,8 @@ async def start_shift(
 async def find_imposed_end(transaction: Transaction, shift: Shift) -> datetime | None:
     """A start that arrives late may precede a newer shift, or the guard's removal from the site."""
     next_start = await transaction.session.scalar(
-        select(func.min(Shift.started_at)).where(
-            Shift.guard_id == shift.guard_id, Shift.started_at > shift.started_at
+        select(func.min(EFFECTIVE_START)).where(
+            Shift.guard_id == shift.guard_id, shift.started_at < EFFECTIVE_START
         )
     )
     if next_start:
