@@ -52,11 +52,19 @@ export class FakeApiServer {
   clockOffsetMs = 0;
   /** Decides each request's fault. Undefined handles it normally. */
   getFault: (request: ReceivedRequest) => Fault | undefined = () => undefined;
+  /** The attempts that reached a handler, in order. */
+  readonly handledRequests: ReceivedRequest[] = [];
   /** Every attempt, in order. */
   readonly requests: ReceivedRequest[] = [];
 
-  private readonly handledRequests: ReceivedRequest[] = [];
   private readonly handlers = new Map<string, (request: never) => unknown>();
+
+  constructor() {
+    this.setHandler('POST /pings', ({ body }) => ({
+      rejected: [],
+      storedCount: body.pings.length,
+    }));
+  }
 
   /** Without a handler, a write is kept and echoed, and a read is a 404. */
   setHandler<Name extends Route>(
@@ -81,6 +89,12 @@ export class FakeApiServer {
       records.set(key, records.get(key) ?? body);
     }
     return [...records.values()] as RequestBody<Name>[];
+  }
+
+  /** The distinct pings of all batches, in order of arrival. */
+  getPings(): RequestBody<'POST /pings'>['pings'] {
+    const pings = this.getRecords('POST /pings').flatMap((body) => body.pings);
+    return [...new Map(pings.map((ping) => [ping.id, ping])).values()];
   }
 
   getRequests(route: Route): ReceivedRequest[] {

@@ -3,9 +3,12 @@ import type { LocationAdapter, PositionFix } from '@/adapters/location';
 const FIX_INTERVAL_MS = 10_000;
 
 export class FakeLocation implements LocationAdapter {
+  /** How far the fixes' timestamps are ahead of the phone's clock. */
+  clockOffsetMs = 0;
   /** False is a basement: the watch runs and reports nothing. */
   hasSignal = true;
   isEnabled = true;
+  watchStartCount = 0;
   private onFix: ((fix: PositionFix) => void) | undefined;
   private position = { accuracyM: 8, isMocked: false, lat: 51.5062, lng: 0.0201 };
 
@@ -19,6 +22,7 @@ export class FakeLocation implements LocationAdapter {
 
   watchPosition(onFix: (fix: PositionFix) => void): () => void {
     this.onFix = onFix;
+    this.watchStartCount += 1;
     const timer = setInterval(() => this.emitFix(), FIX_INTERVAL_MS);
     void Promise.resolve().then(() => this.emitFix());
     return () => {
@@ -38,7 +42,7 @@ export class FakeLocation implements LocationAdapter {
 
   emitFix(): void {
     if (this.isEnabled && this.hasSignal) {
-      this.onFix?.({ ...this.position, timestamp: Date.now() });
+      this.onFix?.({ ...this.position, timestamp: Date.now() + this.clockOffsetMs });
     }
   }
 }

@@ -43,3 +43,10 @@ export function computeMapRegion(points: MapPoint[]): MapRegion {
     longitudeDelta: Math.max(lng.span * SPAN_FACTOR, minDelta),
   };
 }
+
+export function checkInRegion({ lat, lng }: MapPoint, region: MapRegion): boolean {
+  return (
+    Math.abs(lat - region.latitude) <= region.latitudeDelta / 2 &&
+    Math.abs(lng - region.longitude) <= region.longitudeDelta / 2
+  );
+}

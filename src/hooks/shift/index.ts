@@ -1,10 +1,15 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { GuardOnShift } from '@/data/pings';
 import type { Site } from '@/data/sites';
 import type { GuardShift } from '@/store/shift';
 import type { PatrolProgress } from '@/utils/patrolProgress';
 
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { useAccountState } from '@/hooks/account/contexts';
+import { defineGuardsOnShiftQuery } from '@/data/pings';
+import { useAccount, useAccountState } from '@/hooks/account/contexts';
 import { useCheckpointsQuery } from '@/hooks/checkpoints';
 import { useSitesQuery } from '@/hooks/sites';
 import { selectActiveShift } from '@/store/shift';
@@ -27,4 +32,10 @@ export function usePatrolProgress(siteId: string, shift: GuardShift | null): Pat
   const checkpoints = useCheckpointsQuery(siteId).data;
   const scans = shift?.scans;
   return useMemo(() => computePatrolProgress(checkpoints ?? [], scans ?? []), [checkpoints, scans]);
+}
+
+/** Polls only while its screen is in front. */
+export function useGuardsOnShiftQuery(siteId: string | undefined): UseQueryResult<GuardOnShift[]> {
+  const query = defineGuardsOnShiftQuery(useAccount().apiClient, siteId);
+  return useQuery({ ...query, subscribed: useIsFocused() });
 }

@@ -2,11 +2,21 @@ import type { KeyValueStorage } from '@/adapters/storage';
 
 /** Raise it, with a migration, when the shape of a stored value changes. */
 const FORMAT_VERSION = 1;
+/** Each key is an SQL parameter, and SQLite before Android 12 allows 999 in a statement. */
+const MAX_KEYS_PER_CALL = 500;
+
+function splitKeys(keys: string[]): string[][] {
+  return Array.from({ length: Math.ceil(keys.length / MAX_KEYS_PER_CALL) }, (_, index) =>
+    keys.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
+  );
+}
 
 /** One account's JSON values. Phones are shared, so every key starts with the user's id. */
 export class AccountStorage {
   private lastWrite: Promise<unknown> = Promise.resolve();
   private readonly prefix: string;
+  /** By full key. A text whose write failed stays here, and each later change tries it again. */
+  private readonly unsavedTexts = new Map<string, string>();
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -25,40 +35,59 @@ export class AccountStorage {
 
   async readValues<Value>(keyPrefix: string): Promise<Value[]> {
     await this.lastWrite;
-    const texts = Object.values(await this.storage.getMany(await this.listKeys(keyPrefix)));
+    const chunks = splitKeys(await this.listKeys(keyPrefix));
+    const textsByChunk = await Promise.all(chunks.map((keys) => this.storage.getMany(keys)));
+    const texts = textsByChunk.flatMap((textsByKey) => Object.values(textsByKey));
     return texts.flatMap((text) => (text === null ? [] : [JSON.parse(text)]));
   }
 
   /** Resolves to false when the write failed, as it does on a full phone. Never rejects. */
   writeValue(key: string, value: unknown): Promise<boolean> {
-    return this.runWrite(() => this.storage.setItem(this.prefix + key, JSON.stringify(value)));
+    return this.runChange(() => this.unsavedTexts.set(this.prefix + key, JSON.stringify(value)));
   }
 
   removeValues(keys: string[]): Promise<boolean> {
-    return this.runWrite(() => this.storage.removeMany(keys.map((key) => this.prefix + key)));
+    return this.runChange(() => this.removeKeys(keys.map((key) => this.prefix + key)));
   }
 
   removeValuesByPrefix(keyPrefix: string): Promise<boolean> {
-    return this.runWrite(async () => this.storage.removeMany(await this.listKeys(keyPrefix)));
+    return this.runChange(async () => this.removeKeys(await this.listKeys(keyPrefix)));
   }
 
   private async listKeys(keyPrefix: string): Promise<string[]> {
-    const keys = await this.storage.getAllKeys();
+    const keys = [...(await this.storage.getAllKeys()), ...this.unsavedTexts.keys()];
     return keys.filter((key) => key.startsWith(this.prefix + keyPrefix));
   }
 
-  /** Writes run in call order, so a removal cannot overtake the write that it undoes. */
-  private runWrite(write: () => Promise<void>): Promise<boolean> {
-    const result = this.lastWrite.then(write).then(
-      () => {
-        this.onWriteSettled();
-        return true;
-      },
-      (error) => {
-        this.onWriteSettled(error);
-        return false;
-      },
-    );
+  private async removeKeys(keys: string[]): Promise<void> {
+    keys.forEach((key) => this.unsavedTexts.delete(key));
+    for (const chunk of splitKeys(keys)) {
+      await this.storage.removeMany(chunk);
+    }
+  }
+
+  private async saveTexts(): Promise<void> {
+    for (const [key, text] of this.unsavedTexts) {
+      await this.storage.setItem(key, text);
+      this.unsavedTexts.delete(key);
+    }
+  }
+
+  /** Changes run in call order, so a removal cannot overtake the write that it undoes. */
+  private runChange(applyChange: () => unknown): Promise<boolean> {
+    const result = this.lastWrite
+      .then(applyChange)
+      .then(() => this.saveTexts())
+      .then(
+        () => {
+          this.onWriteSettled();
+          return true;
+        },
+        (error) => {
+          this.onWriteSettled(error);
+          return false;
+        },
+      );
     this.lastWrite = result;
     return result;
   }

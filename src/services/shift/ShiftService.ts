@@ -25,12 +25,15 @@ const STORAGE_KEY = 'shift';
 /** Starts and ends a guard's shift with or without a network, and follows the server's changes. */
 export class ShiftService implements AccountService {
   private readonly ends: QueueWriter<{ endedAt: string; shiftId: string }>;
+  /** A refresh came while a start or an end was unsent, so the server's shift was not read. */
+  private isAdoptionDeferred = false;
   private releaseWatch?: () => void;
   private readonly starts: QueueWriter<Schemas['ShiftCreate']>;
 
   constructor(private readonly core: AccountCore) {
     const { apiClient, queues, store } = core;
     this.starts = queues.records.register('shiftStart', {
+      onDelivered: () => this.runDeferredAdoption(),
       onDiscarded({ id }) {
         if (store.getState().shift.latestShift?.id === id) {
           store.dispatch(setLatestShift(null));
@@ -39,6 +42,7 @@ export class ShiftService implements AccountService {
       send: ([{ body, offline }]) => startShift(apiClient, { ...body, offline }),
     });
     this.ends = queues.records.register('shiftEnd', {
+      onDelivered: () => this.runDeferredAdoption(),
       send: ([{ body }]) => endShift(apiClient, body.shiftId, body.endedAt),
     });
   }
@@ -104,6 +108,14 @@ export class ShiftService implements AccountService {
     await write;
   }
 
+  /** Ends the active shift, if there is one, and starts another at the latest shift's site. */
+  async startNextShift(): Promise<void> {
+    const shift = this.core.store.getState().shift.latestShift;
+    if (shift) {
+      await Promise.all([this.endShift(), this.startShift(shift.siteId)]);
+    }
+  }
+
   /** A failure leaves the saved state in place until the next refresh request. */
   async refresh(): Promise<void> {
     await Promise.allSettled([this.prefetchCheckpoints(), this.adoptServerShift()]);
@@ -118,11 +130,18 @@ export class ShiftService implements AccountService {
     );
   }
 
+  private runDeferredAdoption(): void {
+    if (this.isAdoptionDeferred) {
+      void this.refresh();
+    }
+  }
+
   /** Resumes a shift started on another phone, and follows an end that the server imposed. */
   private async adoptServerShift(): Promise<void> {
-    const { apiClient, store } = this.core;
+    const { apiClient, clock, store } = this.core;
     const localShift = store.getState().shift.latestShift;
-    if (this.starts.getItems().length > 0 || this.ends.getItems().length > 0) {
+    this.isAdoptionDeferred = this.starts.getItems().length + this.ends.getItems().length > 0;
+    if (this.isAdoptionDeferred) {
       return;
     }
     const serverShift = await fetchLatestShift(apiClient);
@@ -130,6 +149,10 @@ export class ShiftService implements AccountService {
       return;
     }
     const { endedAt, id, siteId, startedAt } = serverShift;
+    if (id !== localShift?.id && endedAt && Date.parse(startedAt) > clock.getTime()) {
+      // A wrong clock stamped its start, so it only sorts as the latest.
+      return;
+    }
     const scans = await fetchShiftScans(apiClient, id);
     if (store.getState().shift.latestShift?.id !== localShift?.id) {
       return;

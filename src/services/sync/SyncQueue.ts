@@ -3,10 +3,12 @@ import type { AccountStorage } from '@/services/account/AccountStorage';
 import type { ServerClock } from '@/services/account/ServerClock';
 import type { NewQueueItem, QueueBatch, QueueItem, QueueItemHandler, QueueWriter } from './types';
 
-import { ApiError, checkRefused } from '@/data/ApiError';
+import { ApiError, checkRefused, getErrorCode, UNREACHABLE } from '@/data/ApiError';
 import { computeBackoffMs } from '@/utils/backoff';
 import { Emitter } from '@/utils/Emitter';
 import { waitAtMost } from '@/utils/timeouts';
+
+import { QueueStore } from './QueueStore';
 
 const DEFAULT_MAX_RETRY_DELAY_MS = 60_000;
 
@@ -32,34 +34,34 @@ export class SyncQueue {
   readonly changes = new Emitter();
 
   private currentDrain: null | Promise<void> = null;
-  private readonly failedIds = new Set<string>();
   private failureCount = 0;
   private readonly handlers = new Map<string, QueueItemHandler<unknown>>();
   private readonly heldIds = new Set<string>();
   private isRunning = false;
-  /** In sending order. */
-  private readonly items = new Map<string, QueueItem>();
-  private nextSequence = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  private snapshot: null | QueueItem[] = null;
+  private readonly store: QueueStore;
 
   constructor(
     private readonly options: QueueOptions,
     private readonly dependencies: QueueDependencies,
-  ) {}
-
-  get failedCount(): number {
-    return this.failedIds.size;
+  ) {
+    this.store = new QueueStore(dependencies.storage, `queue/${options.name}/`, () =>
+      this.changes.emit(),
+    );
   }
 
-  /** The last attempt did not reach the server. */
+  get failedCount(): number {
+    return this.store.failedCount;
+  }
+
+  /** The last attempt did not deliver, and another is scheduled. */
   get isStalled(): boolean {
     return this.failureCount > 0;
   }
 
   /** Waiting and failed items. */
   get itemCount(): number {
-    return this.items.size;
+    return this.store.itemCount;
   }
 
   /** Call it before `start`, so that restored items find their handler. */
@@ -71,12 +73,8 @@ export class SyncQueue {
     };
   }
 
-  async restore(): Promise<void> {
-    const items = await this.dependencies.storage.readValues<QueueItem>(this.buildKey(''));
-    for (const item of items.sort((a, b) => a.sequence - b.sequence)) {
-      this.setItem({ ...item, offline: true });
-      this.nextSequence = item.sequence + 1;
-    }
+  restore(): Promise<void> {
+    return this.store.restore();
   }
 
   start(): (() => void)[] {
@@ -89,11 +87,11 @@ export class SyncQueue {
   }
 
   getItem(id: string): QueueItem | undefined {
-    return this.items.get(id);
+    return this.store.getItem(id);
   }
 
   /** Returns the same array until the queue changes. */
-  readonly getItems = (): QueueItem[] => (this.snapshot ??= [...this.items.values()]);
+  readonly getItems = (): QueueItem[] => this.store.getItems();
 
   /** Sends now, skipping any backoff. */
   flush(): void {
@@ -108,14 +106,15 @@ export class SyncQueue {
   }
 
   async retryItem(id: string): Promise<void> {
-    await this.updateItem(id, { failureCode: undefined });
+    const write = this.store.updateItem(id, { failureCode: undefined });
     this.flush();
+    await write;
   }
 
   /** Also discards the items that depend on it. */
   async discardItem(id: string): Promise<void> {
     const items = this.getItems().filter((item) => item.id === id || item.dependsOn === id);
-    await this.removeItems(items);
+    await this.store.removeItems(items);
     items.forEach((item) => this.getHandler(item).onDiscarded?.(item));
   }
 
@@ -124,89 +123,106 @@ export class SyncQueue {
     newItem: NewQueueItem<unknown>,
     finalBody?: Promise<unknown>,
   ): Promise<void> {
-    const { checkOnline, clock } = this.dependencies;
+    const { checkOnline, clock, crashReports } = this.dependencies;
     if (finalBody) {
-      void this.holdItem(newItem.id, finalBody);
+      this.holdItem(newItem.id, finalBody).catch(crashReports.reportError);
     }
-    await this.saveItem({
-      ...newItem,
-      createdAt: clock.getIsoTime(),
-      offline: this.isStalled || !checkOnline(),
-      sequence: this.nextSequence++,
-      type,
-    });
-    this.flush();
+    const offline = this.isStalled || !checkOnline();
+    await this.store.addItem({ ...newItem, createdAt: clock.getIsoTime(), offline, type });
+    if (!(this.isStalled && this.getHandler({ type }).waitsForBackoff)) {
+      this.flush();
+    }
   }
 
   private async holdItem(id: string, finalBody: Promise<unknown>): Promise<void> {
     this.heldIds.add(id);
-    await this.updateItem(id, { body: await finalBody });
-    this.heldIds.delete(id);
-    this.flush();
+    try {
+      await this.store.updateItem(id, { body: await finalBody });
+    } finally {
+      this.heldIds.delete(id);
+      this.flush();
+    }
   }
 
   private async drainItems(): Promise<void> {
-    let batch = this.findNextBatch();
-    while (batch && this.isRunning && (await this.sendBatch(batch))) {
-      batch = this.findNextBatch();
+    // The items whose attempt in this drain must be repeated later.
+    const postponedIds = new Set<string>();
+    let batch = this.findNextBatch(postponedIds);
+    while (batch && this.isRunning) {
+      try {
+        await this.sendBatch(batch);
+      } catch (error) {
+        if (!(error instanceof ApiError)) {
+          this.dependencies.crashReports.reportError(error);
+        }
+        batch.forEach(({ id }) => postponedIds.add(id));
+        if (!this.options.neverFails) {
+          break;
+        }
+        batch.forEach(({ id }) => this.store.moveToEnd(id));
+        if (getErrorCode(error) === UNREACHABLE) {
+          break;
+        }
+      }
+      batch = this.findNextBatch(postponedIds);
     }
+    // No await may separate these steps: a flush in between would cancel the only retry.
     this.currentDrain = null;
+    if (postponedIds.size > 0) {
+      this.scheduleRetry();
+    } else if (this.isStalled) {
+      this.failureCount = 0;
+      this.changes.emit();
+    }
   }
 
-  private findNextBatch(): QueueBatch<unknown> | undefined {
+  private findNextBatch(postponedIds: Set<string>): QueueBatch<unknown> | undefined {
     let batch: QueueBatch<unknown> | undefined;
-    for (const item of this.items.values()) {
-      if (item.failureCode || (item.dependsOn && this.items.has(item.dependsOn))) {
+    for (const item of this.store.iterateItems()) {
+      const isBlocked = item.dependsOn && this.store.getItem(item.dependsOn);
+      if (item.failureCode || isBlocked || postponedIds.has(item.id)) {
         continue;
       }
-      if (this.heldIds.has(item.id)) {
+      if (this.heldIds.has(item.id) || (batch && item.type !== batch[0].type)) {
         break;
       }
-      if (!batch) {
-        batch = [item];
-      } else if (
-        item.type === batch[0].type &&
-        batch.length < (this.getHandler(item).maxBatchSize ?? 1)
-      ) {
-        batch.push(item);
-      } else {
+      batch?.push(item);
+      batch ??= [item];
+      if (batch.length >= (this.getHandler(item).maxBatchSize ?? 1)) {
         break;
       }
     }
     return batch;
   }
 
-  /** Returns whether the queue can go on to the next batch. */
-  private async sendBatch(batch: QueueBatch<unknown>): Promise<boolean> {
+  /** Removes what was delivered and marks what was refused. Rejects when it must be repeated. */
+  private async sendBatch(batch: QueueBatch<unknown>): Promise<void> {
+    const handler = this.getHandler(batch[0]);
+    const failureCodes = new Map<string, string>();
     try {
-      await this.getHandler(batch[0]).send(batch);
-      this.failureCount = 0;
-      await this.removeItems(batch);
+      await handler.send(batch, (id, failureCode) => failureCodes.set(id, failureCode));
     } catch (error) {
       if (!checkRefused(error) || this.options.neverFails) {
-        this.scheduleRetry(batch, error);
-        return false;
+        throw error;
       }
-      this.failureCount = 0;
-      await this.failItems(batch, error.errorCode);
+      const { errorCode } = error;
+      batch.forEach(({ id }) => failureCodes.set(id, errorCode));
     }
-    return true;
+    this.failureCount = 0;
+    await this.store.removeItems(batch.filter(({ id }) => !failureCodes.has(id)));
+    for (const item of batch) {
+      const failureCode = failureCodes.get(item.id);
+      if (failureCode) {
+        await this.store.updateItem(item.id, { failureCode });
+        handler.onFailed?.({ ...item, failureCode });
+      } else {
+        handler.onDelivered?.(item);
+      }
+    }
   }
 
-  private scheduleRetry(batch: QueueItem[], error: unknown): void {
-    if (!(error instanceof ApiError)) {
-      this.dependencies.crashReports.reportError(error);
-    }
+  private scheduleRetry(): void {
     this.failureCount += 1;
-    for (const { id } of batch) {
-      const item = this.items.get(id);
-      if (item && this.options.neverFails) {
-        this.items.delete(id);
-      }
-      if (item) {
-        this.setItem({ ...item, offline: true });
-      }
-    }
     if (this.isRunning) {
       const maxDelayMs = this.options.maxRetryDelayMs ?? DEFAULT_MAX_RETRY_DELAY_MS;
       this.retryTimer = setTimeout(
@@ -214,61 +230,14 @@ export class SyncQueue {
         computeBackoffMs(this.failureCount, maxDelayMs),
       );
     }
+    this.store.markAllOffline();
   }
 
-  private async failItems(batch: QueueItem[], failureCode: string): Promise<void> {
-    for (const item of batch) {
-      await this.updateItem(item.id, { failureCode });
-      this.getHandler(item).onFailed?.({ ...item, failureCode });
-    }
-  }
-
-  private async updateItem(id: string, changes: Partial<QueueItem>): Promise<void> {
-    const item = this.items.get(id);
-    if (item) {
-      await this.saveItem({ ...item, ...changes });
-    }
-  }
-
-  /** When the write fails, the item is still sent from memory. */
-  private async saveItem(item: QueueItem): Promise<void> {
-    this.setItem(item);
-    await this.dependencies.storage.writeValue(this.buildKey(item.id), item);
-  }
-
-  private setItem(item: QueueItem): void {
-    this.items.set(item.id, item);
-    if (item.failureCode) {
-      this.failedIds.add(item.id);
-    } else {
-      this.failedIds.delete(item.id);
-    }
-    this.publishChange();
-  }
-
-  private async removeItems(items: QueueItem[]): Promise<void> {
-    for (const { id } of items) {
-      this.items.delete(id);
-      this.failedIds.delete(id);
-    }
-    this.publishChange();
-    await this.dependencies.storage.removeValues(items.map(({ id }) => this.buildKey(id)));
-  }
-
-  private publishChange(): void {
-    this.snapshot = null;
-    this.changes.emit();
-  }
-
-  private getHandler({ type }: QueueItem): QueueItemHandler<unknown> {
+  private getHandler({ type }: { type: string }): QueueItemHandler<unknown> {
     const handler = this.handlers.get(type);
     if (!handler) {
       throw new Error(`Queue "${this.options.name}" has no handler for type "${type}"`);
     }
     return handler;
-  }
-
-  private buildKey(id: string): string {
-    return `queue/${this.options.name}/${id}`;
   }
 }

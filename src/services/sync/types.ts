@@ -23,10 +23,20 @@ export type QueueBatch<Body> = [QueueItem<Body>, ...QueueItem<Body>[]];
 export interface QueueItemHandler<Body> {
   /** Consecutive items of the type go in one request, up to this many. The default is 1. */
   maxBatchSize?: number;
+  /** Called once the item has left the queue. */
+  onDelivered?(item: QueueItem<Body>): void;
   onDiscarded?(item: QueueItem<Body>): void;
   onFailed?(item: QueueItem<Body>): void;
-  /** Resolves when the server has the items. It must be safe to repeat. */
-  send(items: QueueBatch<Body>): Promise<void>;
+  /**
+   * Resolves when the server has the items, except those passed to `markFailed`. It must be safe
+   * to repeat.
+   */
+  send(
+    items: QueueBatch<Body>,
+    markFailed: (id: string, failureCode: string) => void,
+  ): Promise<void>;
+  /** A new item of this type does not cut a backoff short, as any other does. */
+  waitsForBackoff?: boolean;
 }
 
 /** A typed view of the items of one type. */

@@ -40,6 +40,14 @@ export class LocationWatcher {
     };
   }
 
+  /** A watch that began without location, or lost it, may stay silent after it returns. */
+  restartWatch(): void {
+    if (this.stopWatch) {
+      this.stopWatch();
+      this.stopWatch = this.adapter.watchPosition((fix) => this.handleFix(fix));
+    }
+  }
+
   /** The next fix, or undefined after `timeoutMs`. */
   async waitForFix(timeoutMs: number): Promise<PositionFix | undefined> {
     let unsubscribe: (() => void) | undefined;
@@ -54,8 +62,10 @@ export class LocationWatcher {
   }
 
   private handleFix(fix: PositionFix): void {
-    const ageMs = Math.max(0, Date.now() - fix.timestamp);
-    this.lastFix = { ...fix, timestamp: this.clock.getTime() - ageMs };
+    // Android stamps a fix with the phone's clock or with satellite time, depending on its source.
+    const now = this.clock.getTime();
+    const ageMs = Math.min(Math.abs(Date.now() - fix.timestamp), Math.abs(now - fix.timestamp));
+    this.lastFix = { ...fix, timestamp: now - ageMs };
     void this.storage.writeValue(STORAGE_KEY, this.lastFix);
     this.fixes.emit(this.lastFix);
   }

@@ -1,15 +1,19 @@
 import { buildQrPayload } from '../../../../dev/testing/records';
-import { advanceTime, createOnShiftRig } from '../../../../dev/testing/TestRig';
+import {
+  getDeliveredPayloads,
+  HOUR_MS,
+  MINUTE_MS,
+  reconnectPhone,
+  scanCheckpoints,
+} from '../../../../dev/testing/sync';
+import { advanceTime, createOnShiftRig, createSignedInRig } from '../../../../dev/testing/TestRig';
 
-async function scanCheckpoints(rig, orders) {
-  for (const order of orders) {
-    await rig.account.scans.recordScan(buildQrPayload(order));
-  }
-  await advanceTime();
-}
-
-function getDeliveredPayloads(rig) {
-  return rig.server.getRecords('POST /scans').map((scan) => scan.qrPayload);
+async function createRigWithRefusedStart() {
+  const rig = await createSignedInRig();
+  rig.server.setFault({ errorCode: 'not_found', status: 404 }, 'POST /shifts');
+  await rig.startShift();
+  await scanCheckpoints(rig, [1]);
+  return rig;
 }
 
 describe('SyncQueue', () => {
@@ -63,5 +67,112 @@ describe('SyncQueue', () => {
     await scanCheckpoints(rig, [1]);
 
     expect(getDeliveredPayloads(rig)).toEqual([buildQrPayload(1)]);
+  });
+
+  it('stores such an item once the phone has space again', async () => {
+    const rig = await createOnShiftRig();
+    rig.phone.device.setOnline(false);
+    rig.phone.storage.isFull = true;
+    await scanCheckpoints(rig, [1]);
+    rig.phone.storage.isFull = false;
+    await advanceTime(10_000);
+
+    await rig.launchApp();
+    await reconnectPhone(rig);
+
+    expect(getDeliveredPayloads(rig)).toEqual([buildQrPayload(1)]);
+  });
+
+  it('retries within 60 s after an hour of failures', async () => {
+    const rig = await createOnShiftRig();
+    rig.server.setFault(500);
+    await scanCheckpoints(rig, [1]);
+    await advanceTime(HOUR_MS);
+
+    rig.server.setFault(undefined);
+    await advanceTime(MINUTE_MS);
+
+    expect(getDeliveredPayloads(rig)).toEqual([buildQrPayload(1)]);
+  });
+
+  it('marks as offline an item that waited behind a timeout', async () => {
+    const rig = await createOnShiftRig();
+    rig.server.setFault('hang');
+    await scanCheckpoints(rig, [1, 2]);
+
+    rig.server.setFault(undefined);
+    await advanceTime(20_000);
+
+    expect(rig.server.getRecords('POST /scans')).toMatchObject([
+      { offline: true },
+      { offline: true },
+    ]);
+  });
+
+  it('holds back the items of a refused shift', async () => {
+    const rig = await createRigWithRefusedStart();
+
+    expect(rig.server.getRequests('POST /scans')).toEqual([]);
+  });
+
+  it('sends the items of a refused shift after Retry', async () => {
+    const rig = await createRigWithRefusedStart();
+    const { records } = rig.account.queues;
+    rig.server.setFault(undefined);
+
+    await records.retryItem(records.getItems()[0].id);
+    await advanceTime();
+
+    expect(getDeliveredPayloads(rig)).toEqual([buildQrPayload(1)]);
+  });
+
+  it('discards the items of a discarded shift', async () => {
+    const rig = await createRigWithRefusedStart();
+    const { records } = rig.account.queues;
+
+    await records.discardItem(records.getItems()[0].id);
+    await rig.launchApp();
+
+    expect(rig.account.queues.records.getItems()).toEqual([]);
+  });
+
+  it('keeps an item failed across a restart', async () => {
+    const rig = await createRigWithRefusedStart();
+
+    await rig.launchApp();
+
+    expect(rig.server.getRequests('POST /shifts')).toHaveLength(1);
+    expect(rig.account.queues.records.failedCount).toBe(1);
+  });
+
+  it('reads a large backlog in calls that SQLite accepts', async () => {
+    const rig = await createOnShiftRig();
+    rig.phone.device.setOnline(false);
+    for (let index = 0; index < 1000; index += 1) {
+      rig.phone.location.moveNorth(60);
+    }
+    await advanceTime();
+    const getMany = jest.spyOn(rig.phone.storage, 'getMany');
+
+    await rig.launchApp();
+
+    expect(rig.account.queues.records.itemCount).toBeGreaterThanOrEqual(1000);
+    expect(Math.max(...getMany.mock.calls.map(([keys]) => keys.length))).toBeLessThan(1000);
+  });
+
+  it('sends the next item of the SOS queue at once when one is refused', async () => {
+    const rig = await createSignedInRig();
+    rig.server.getFault = ({ body }) => (body?.id === 'first' ? 422 : undefined);
+    const writer = rig.account.queues.sos.register('test', {
+      send: ([{ body }]) => rig.account.apiClient.post('/sos', body),
+    });
+
+    await Promise.all(
+      ['first', 'second'].map((id) => writer.enqueue({ body: { id }, id, label: id })),
+    );
+    await advanceTime();
+
+    expect(rig.account.queues.sos.getItems()).toMatchObject([{ id: 'first' }]);
+    expect(rig.account.queues.sos.failedCount).toBe(0);
   });
 });

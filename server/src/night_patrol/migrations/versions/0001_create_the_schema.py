@@ -393,6 +393,12 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("shift_id", sa.Uuid(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "seen_at",
+            sa.DateTime(timezone=True),
+            sa.Computed("LEAST(at, received_at)", persisted=True),
+            nullable=False,
+        ),
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lng", sa.Double(), nullable=True),
         sa.Column("accuracy_m", sa.Double(), nullable=True),
@@ -410,6 +416,12 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_location_pings_shift_id_at"), "location_pings", ["shift_id", "at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_location_pings_shift_id_seen_at"),
+        "location_pings",
+        ["shift_id", "seen_at"],
+        unique=False,
     )
     op.create_table(
         "patrol_alerts",
@@ -772,6 +784,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("cleared_at IS NULL"),
     )
     op.drop_table("patrol_alerts")
+    op.drop_index(op.f("ix_location_pings_shift_id_seen_at"), table_name="location_pings")
     op.drop_index(op.f("ix_location_pings_shift_id_at"), table_name="location_pings")
     op.drop_table("location_pings")
     op.drop_index(op.f("ix_incidents_site_id_occurred_at"), table_name="incidents")

@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+
+const MINUTE_MS = 60_000;
+
+function formatPastTime(ageMinutes) {
+  return new Date(Date.now() - ageMinutes * MINUTE_MS).toISOString();
+}
+
+/** Starts a shift an hour ago through the API, and posts `pings`, each `ageMinutes` old. */
+export async function createTrackedShift(guard, site, pings) {
+  const shiftId = randomUUID();
+  await guard.callApi('POST', '/shifts', {
+    id: shiftId,
+    siteId: site.id,
+    startedAt: formatPastTime(60),
+  });
+  await guard.callApi('POST', '/pings', {
+    pings: pings.map(({ ageMinutes = 0, ...fields }) => ({
+      at: formatPastTime(ageMinutes),
+      battery: 0.8,
+      id: randomUUID(),
+      shiftId,
+      ...fields,
+    })),
+  });
+}
+
+export async function moveNorth(page, meters) {
+  await page.evaluate((value) => window.phone.location.moveNorth(value), meters);
+}
+
+export function getQueuedItems(page) {
+  return page.evaluate(() => window.accountManager.account.queues.records.getItems());
+}

@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildQrPayload } from '../../../../../dev/testing/records';
+import { performAction, renderApp } from '../../../../../dev/testing/renderApp';
+import { scanCheckpoints } from '../../../../../dev/testing/sync';
+import { createOnShiftRig, createSignedInRig } from '../../../../../dev/testing/TestRig';
+
+describe('SyncBanner', () => {
+  it('counts the items of every queue while offline', async () => {
+    const rig = await createOnShiftRig();
+    rig.phone.device.setOnline(false);
+    await scanCheckpoints(rig, [1, 2]);
+    const uploads = rig.account.queues.uploads.register('test', {
+      send: () => rig.account.apiClient.get('/me'),
+    });
+    await uploads.enqueue({ body: {}, id: 'upload', label: 'Upload' });
+
+    await renderApp(rig);
+
+    expect(screen.getByText('No network. 3 items saved to send.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [3000, 0],
+    [5000, 1],
+  ])('after %i ms of sending shows %i banners', async (durationMs, expectedCount) => {
+    const rig = await createOnShiftRig();
+    await renderApp(rig);
+    rig.server.setFault('hang');
+
+    await performAction(() => rig.account.scans.recordScan(buildQrPayload(1)), durationMs);
+
+    expect(screen.queryAllByText(/1 item/)).toHaveLength(expectedCount);
+  });
+
+  it('says when the phone cannot save', async () => {
+    const rig = await createOnShiftRig();
+    rig.phone.storage.isFull = true;
+    await scanCheckpoints(rig, [1]);
+
+    await renderApp(rig);
+
+    expect(screen.getByText(/^This phone cannot save/)).toBeOnTheScreen();
+  });
+
+  it('tells an offline admin that alerts cannot arrive', async () => {
+    const rig = await createSignedInRig('admin');
+    rig.phone.device.setOnline(false);
+
+    await renderApp(rig);
+
+    expect(screen.getByText('No network. Alerts cannot reach this phone.')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,126 @@
+import { screen } from '@testing-library/react-native';
+
+import { SITE_ID } from '../../../../dev/testing/records';
+import { performAction, pressControl, renderApp } from '../../../../dev/testing/renderApp';
+import { listOrders, MINUTE_MS } from '../../../../dev/testing/sync';
+import { TestRig } from '../../../../dev/testing/TestRig';
+import { buildGuardPins, buildTrackedGuards } from '../guardPositions';
+
+function formatPastTime(ageMs) {
+  return new Date(Date.now() - ageMs).toISOString();
+}
+
+function buildGuard(name, ageMs = 0) {
+  return {
+    battery: 0.42,
+    guardId: name,
+    lastSeenAt: formatPastTime(ageMs),
+    lat: 51.5,
+    lng: 0.02,
+    name,
+    phone: '+44 7700 900103',
+    positionAt: formatPastTime(ageMs),
+    scannedCount: 2,
+    shiftId: name,
+    siteId: SITE_ID,
+    startedAt: formatPastTime(60 * MINUTE_MS),
+    totalCount: 3,
+  };
+}
+
+async function openDashboard(guards, rig = new TestRig('admin')) {
+  rig.server.setHandler('GET /guards-on-shift', () => guards);
+  await rig.signIn();
+  await renderApp(rig);
+  await performAction(() => undefined);
+  return rig;
+}
+
+describe('GuardsOnShift', () => {
+  it('shows last seen, battery and progress', async () => {
+    await openDashboard([buildGuard('Tomas Berg', 2 * MINUTE_MS)]);
+
+    expect(screen.getByText('Live, seen 2 min ago')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Battery 42%')).toBeOnTheScreen();
+    expect(screen.getByLabelText('2 of 3 checkpoints')).toBeOnTheScreen();
+  });
+
+  it('turns a position stale after 5 minutes, also while the server is unreachable', async () => {
+    const rig = await openDashboard([buildGuard('Tomas Berg', 295_000)]);
+    expect(screen.getByText('1 live')).toBeOnTheScreen();
+
+    await performAction(() => rig.server.setFault(500), 12_000);
+
+    expect(screen.getByText('1 stale, 5 min')).toBeOnTheScreen();
+  });
+
+  it('polls every 10 s', async () => {
+    const rig = await openDashboard([]);
+
+    await performAction(
+      () => rig.server.setHandler('GET /guards-on-shift', () => [buildGuard('Tomas Berg')]),
+      10_100,
+    );
+
+    expect(screen.getByLabelText('Tomas Berg, live')).toBeOnTheScreen();
+  });
+
+  it('keeps the list usable in a build with no map', async () => {
+    const rig = new TestRig('admin');
+    rig.phone.MapCanvas = null;
+    await openDashboard([buildGuard('Tomas Berg')], rig);
+
+    await pressControl('Call Tomas Berg');
+
+    expect(screen.getByText('The map is not available.')).toBeOnTheScreen();
+    expect(rig.phone.device.dialedNumbers).toEqual(['+44 7700 900103']);
+  });
+
+  it('shows a notice when the tiles do not load', async () => {
+    const rig = new TestRig('admin');
+    rig.phone.MapCanvas = () => null;
+    await openDashboard([buildGuard('Tomas Berg')], rig);
+
+    await performAction(() => undefined, 15_000);
+
+    expect(screen.getByText('The map could not be loaded.')).toBeOnTheScreen();
+  });
+
+  it('offers the guards beyond the first three in a full list', async () => {
+    await openDashboard(listOrders(5).map((order) => buildGuard(`Guard ${order}`)));
+    expect(screen.queryByText('Guard 4')).toBeNull();
+
+    await pressControl('See all 5 guards');
+
+    expect(screen.getByText('Guard 5')).toBeOnTheScreen();
+  });
+});
+
+describe('guard positions', () => {
+  function buildPins(guards, alertAgeMs) {
+    const positionAt = formatPastTime(alertAgeMs);
+    const alerts = [{ guardId: 'Amara', guardName: 'Amara', lat: 52, lng: 1, positionAt }];
+    return buildGuardPins(buildTrackedGuards(guards, alerts, Date.now()), alerts);
+  }
+
+  it('lists an SOS first, then stale guards', () => {
+    const guards = [buildGuard('Live'), buildGuard('Stale', 6 * MINUTE_MS), buildGuard('Amara')];
+
+    const trackedGuards = buildTrackedGuards(guards, [{ guardId: 'Amara' }], Date.now());
+
+    expect(trackedGuards.map(({ name }) => name)).toEqual(['Amara', 'Stale', 'Live']);
+  });
+
+  it.each([
+    [0, 52],
+    [2 * MINUTE_MS, 51.5],
+  ])('puts one red pin at the newer position when the alert is %i ms old', (ageMs, lat) => {
+    expect(buildPins([buildGuard('Amara', MINUTE_MS)], ageMs)).toMatchObject([
+      { color: 'danger', lat },
+    ]);
+  });
+
+  it('gives a red pin to a guard with an SOS and no shift', () => {
+    expect(buildPins([], 0)).toMatchObject([{ color: 'danger', label: 'Amara, SOS' }]);
+  });
+});

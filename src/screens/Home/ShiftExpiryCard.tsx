@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import HourglassIcon from 'lucide-react-native/icons/hourglass';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/assets/theme';
+import { Button } from '@/components/atoms/Button';
+import { IconTile } from '@/components/atoms/IconTile';
+import { Surface } from '@/components/atoms/Surface';
+import { ListRow } from '@/components/molecules/ListRow';
+import { useAccount, useAccountState } from '@/hooks/account/contexts';
+import { useCurrentTime } from '@/hooks/account/useCurrentTime';
+import { useGrantedPermission } from '@/hooks/permissions/useGrantedPermission';
+import { useSite } from '@/hooks/sites';
+import { EXPIRY_WARNING_MS, getShiftExpiry } from '@/services/shift/shiftTime';
+
+/** How long the card stays after the automatic end. */
+const ENDED_NOTICE_MS = 3_600_000;
+
+/** Shown around the 14-hour end, with a way to carry on in one tap. */
+export function ShiftExpiryCard(): null | ReactElement {
+  const { shifts } = useAccount();
+  const shift = useAccountState((state) => state.shift.latestShift);
+  const site = useSite(shift?.siteId);
+  const location = useGrantedPermission('location');
+  const now = useCurrentTime(10_000);
+  if (!shift) {
+    return null;
+  }
+  const expiry = getShiftExpiry(shift);
+  const isVisible = shift.endedAt
+    ? Date.parse(shift.endedAt) === expiry && now < expiry + ENDED_NOTICE_MS
+    : now >= expiry - EXPIRY_WARNING_MS;
+  if (!isVisible) {
+    return null;
+  }
+  const remainingMinutes = Math.max(1, Math.ceil((expiry - now) / 60_000));
+  return (
+    <Surface style={styles.card}>
+      <ListRow
+        leading={<IconTile icon={HourglassIcon} tone="warning" />}
+        subtitle="A shift lasts 14 hours at most."
+        title={
+          shift.endedAt ? 'Your shift has ended' : `Your shift ends in ${remainingMinutes} min`
+        }
+        titleColor="warning"
+      />
+      <Button
+        isDisabled={!site || !location.isGranted}
+        label="Start a new shift"
+        onPress={() => shifts.startNextShift()}
+        variant="secondary"
+      />
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: spacing.tiny },
+});

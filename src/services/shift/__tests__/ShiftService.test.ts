@@ -1,0 +1,72 @@
+import { selectActiveShift } from '@/store/shift';
+
+import { buildQrPayload, SITE_ID } from '../../../../dev/testing/records';
+import {
+  getDeliveredPayloads,
+  HOUR_MS,
+  MINUTE_MS,
+  reconnectPhone,
+  scanCheckpoints,
+} from '../../../../dev/testing/sync';
+import { advanceTime, createOnShiftRig, createSignedInRig } from '../../../../dev/testing/TestRig';
+
+function getActiveShift(rig) {
+  return selectActiveShift(rig.account.store.getState());
+}
+
+function setServerShift(rig, shift) {
+  rig.server.setHandler('GET /shifts', () => ({ items: [shift], nextCursor: null }));
+  rig.server.setHandler('GET /shifts/{shift_id}/scans', () => []);
+}
+
+/** A shift made offline, during which the admin removed the guard from the site. */
+async function createUnassignedRig() {
+  const rig = await createSignedInRig();
+  rig.phone.device.setOnline(false);
+  await rig.startShift();
+  await scanCheckpoints(rig, [1, 2]);
+  await advanceTime(5 * MINUTE_MS);
+  rig.sites = [];
+  setServerShift(rig, { ...getActiveShift(rig), endedAt: new Date().toISOString() });
+  return rig;
+}
+
+describe('ShiftService', () => {
+  it('opens and starts a shift with no network', async () => {
+    const rig = await createSignedInRig();
+    rig.phone.device.setOnline(false);
+    await rig.launchApp();
+
+    await rig.startShift();
+
+    expect(await rig.account.scans.recordScan(buildQrPayload(1))).toMatchObject({ kind: 'logged' });
+  });
+
+  it('sends everything that a guard unassigned while offline recorded', async () => {
+    const rig = await createUnassignedRig();
+
+    await reconnectPhone(rig);
+
+    expect(getDeliveredPayloads(rig)).toEqual([1, 2].map(buildQrPayload));
+    expect(rig.server.getPings()).toHaveLength(6);
+  });
+
+  it('follows an imposed end once the queued start is delivered', async () => {
+    const rig = await createUnassignedRig();
+
+    await reconnectPhone(rig);
+
+    expect(getActiveShift(rig)).toBeNull();
+  });
+
+  it('keeps the active shift when an ended one has a start in the future', async () => {
+    const rig = await createOnShiftRig();
+    const shift = getActiveShift(rig);
+    const startedAt = new Date(Date.now() + 3 * HOUR_MS).toISOString();
+    setServerShift(rig, { endedAt: startedAt, id: 'other', siteId: SITE_ID, startedAt });
+
+    await rig.account.shifts.refresh();
+
+    expect(getActiveShift(rig)).toEqual(shift);
+  });
+});

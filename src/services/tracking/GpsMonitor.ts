@@ -1,0 +1,101 @@
+import type { AccountCore } from '@/services/account/AccountCore';
+import type { GuardShift } from '@/store/shift';
+import type { GpsStatus } from '@/store/tracking';
+
+import { setGpsStatus } from '@/store/tracking';
+
+const STALE_FIX_AGE_MS = 2 * 60_000;
+const WARNING_NOTIFICATION_ID = 'locationWarning';
+
+const WARNING_TITLES = { denied: 'Location is not allowed', off: 'Location is off' };
+
+type LocationAccess = 'available' | 'denied' | 'off';
+
+interface MonitoredShift {
+  /** Undefined until the first check has finished. */
+  access?: LocationAccess;
+  startTime: number;
+}
+
+/** The switch goes first: while it is off, iOS reports the permission as missing too. */
+function classifyAccess(isEnabled: boolean, isPermitted: boolean): LocationAccess {
+  if (!isEnabled) {
+    return 'off';
+  }
+  return isPermitted ? 'available' : 'denied';
+}
+
+/** Publishes the GPS status, warns when location is lost, and claims the foreground service. */
+export class GpsMonitor {
+  /** Undefined off shift. */
+  private shift?: MonitoredShift;
+
+  constructor(private readonly core: AccountCore) {}
+
+  /** Returns the function that stops monitoring. */
+  start({ startedAt }: GuardShift): () => void {
+    const { adapters, foregroundService, store } = this.core;
+    this.shift = { startTime: Date.parse(startedAt) };
+    store.dispatch(setGpsStatus('searching'));
+    return () => {
+      this.shift = undefined;
+      foregroundService.setClaim('shift', null);
+      void adapters.notifications.cancelNotification(WARNING_NOTIFICATION_ID);
+    };
+  }
+
+  async checkStatus(): Promise<void> {
+    const { adapters, store } = this.core;
+    const { shift } = this;
+    const [isEnabled, isPermitted] = await Promise.all([
+      adapters.location.checkEnabled(),
+      adapters.permissions.checkGranted('location'),
+    ]);
+    if (!shift || shift !== this.shift) {
+      return;
+    }
+    const access = classifyAccess(isEnabled, isPermitted);
+    if (access !== shift.access) {
+      this.applyAccess(shift, access, isPermitted);
+    }
+    const status = access === 'available' ? this.computeFixStatus(shift) : access;
+    if (status !== store.getState().tracking.gpsStatus) {
+      store.dispatch(setGpsStatus(status));
+    }
+  }
+
+  private applyAccess(shift: MonitoredShift, access: LocationAccess, isPermitted: boolean): void {
+    const { adapters, foregroundService, location } = this.core;
+    const hasReturned = access === 'available' && shift.access !== undefined;
+    shift.access = access;
+    foregroundService.setClaim('shift', {
+      body:
+        access === 'available'
+          ? 'Your location is shared with your admins.'
+          : 'Your admins cannot see where you are.',
+      title: 'On shift',
+      // Android crashes an app that claims the location type without the permission.
+      usesLocation: isPermitted,
+    });
+    if (access !== 'available') {
+      void adapters.notifications.showNotification({
+        body: 'Turn it on, so that your team can find you in an emergency.',
+        id: WARNING_NOTIFICATION_ID,
+        kind: 'alert',
+        title: WARNING_TITLES[access],
+      });
+    } else if (hasReturned) {
+      location.restartWatch();
+      void adapters.notifications.cancelNotification(WARNING_NOTIFICATION_ID);
+    }
+  }
+
+  private computeFixStatus({ startTime }: MonitoredShift): GpsStatus {
+    const { clock, location } = this.core;
+    const fixTime = location.lastFix?.timestamp ?? 0;
+    if (clock.getTime() - fixTime <= STALE_FIX_AGE_MS) {
+      return 'good';
+    }
+    return fixTime < startTime ? 'searching' : 'stale';
+  }
+}
