@@ -17,10 +17,3 @@ export async function uploadAttachment(
 ): Promise<void> {
   await client.post(`/incidents/${incidentId}/attachments`, form, { ...options, timeout: 0 });
 }
-
-export async function fetchIncident(
-  client: AxiosInstance,
-  incidentId: string,
-): Promise<Schemas['IncidentResponse']> {
-  return (await client.get(`/incidents/${incidentId}`)).data;
-}

@@ -60,13 +60,6 @@ export const ATTACHMENT_PROBLEMS = {
 
 export type AttachmentProblem = keyof typeof ATTACHMENT_PROBLEMS;
 
-export const ATTACHMENT_LABELS: Record<AttachmentKind, string> = {
-  audio: 'Audio',
-  image_signature: 'Signature',
-  photo: 'Photo',
-  video: 'Video',
-};
-
 export function getFileType({ mime }: CapturedFile): (typeof FILE_TYPES)[string] | undefined {
   return FILE_TYPES[mime];
 }

@@ -3,9 +3,10 @@ import type { QueueWriter } from '@/services/sync/types';
 import type { LocalAttachment } from '@/utils/reportRules';
 
 import { ApiError } from '@/data/ApiError';
-import { fetchIncident, uploadAttachment } from '@/data/reports';
+import { defineIncidentQuery } from '@/data/incidents';
+import { uploadAttachment } from '@/data/reports';
 import { setUploadProgress } from '@/store/drafts';
-import { ATTACHMENT_LABELS } from '@/utils/reportRules';
+import { ATTACHMENT_LABELS } from '@/utils/incidentLabels';
 
 /** Also covers the server's check of the file after the last byte. */
 const STALL_TIMEOUT_MS = 45_000;
@@ -57,7 +58,9 @@ export class AttachmentUploader {
 
   /** The file is absent when the app was killed between deleting it and leaving the queue. */
   private async verifyUploaded({ id, incidentId }: QueuedUpload): Promise<void> {
-    const { attachments } = await fetchIncident(this.core.apiClient, incidentId);
+    const { apiClient, queryClient } = this.core;
+    const query = { ...defineIncidentQuery(apiClient, incidentId), retry: false, staleTime: 0 };
+    const { attachments } = await queryClient.fetchQuery(query);
     if (attachments.find((attachment) => attachment.id === id)?.uploadState !== 'done') {
       throw new ApiError('file_missing', `The file of attachment ${id} is not on the phone`, 410);
     }

@@ -18,7 +18,7 @@ import { useAccount, useAccountState } from '@/hooks/account/contexts';
 import { useQueuedUploads } from '@/hooks/drafts';
 import { useQueueValue } from '@/hooks/sync';
 import { describeErrorCode } from '@/utils/errorMessages';
-import { ATTACHMENT_LABELS } from '@/utils/reportRules';
+import { ATTACHMENT_LABELS } from '@/utils/incidentLabels';
 import { formatCount } from '@/utils/textFormats';
 
 function UploadRow({ item }: { item: QueueItem<QueuedUpload> }): ReactElement {

@@ -1,0 +1,107 @@
+import { denyPermission, fillField, findText, pressButton } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import { fetchIncidents } from '../support/incidents';
+import { drawStroke, pickFromLibrary, recordAudio, startReport } from '../support/reports';
+import { buildLongText, captureScreen } from '../support/screenshots';
+
+const SIGNATURE_POINTS = Array.from({ length: 50 }, (_, index) => [
+  0.12 + index * 0.015 + 0.04 * Math.cos(index * 0.8),
+  0.55 + (0.25 - index * 0.004) * Math.sin(index * 0.8),
+]);
+
+function scrollTo(locator) {
+  return locator.evaluate((element) => element.scrollIntoView());
+}
+
+function refuseRequests(page, url, errorCode) {
+  return page.route(url, (route) =>
+    route.fulfill({
+      headers: { 'x-server-time': String(Date.now()) },
+      json: { errorCode, message: 'Refused by the test' },
+      status: 422,
+    }),
+  );
+}
+
+test('a report', async ({ guard, openPhone }) => {
+  const page = await openPhone(guard);
+  await startReport(page, 'Broken lock on gate 2');
+  await fillField(page, 'What happened', 'Padlock cut and left on the ground. Nobody seen nearby.');
+  await pressButton(page, 'Audio');
+  await captureScreen(page, 'report-audio');
+  await pressButton(page, 'Stop recording');
+  await scrollTo(findText(page, 'Category'));
+  await captureScreen(page, 'report-form');
+  await pressButton(page, 'Video');
+  await pressButton(page, 'Start recording');
+  await captureScreen(page, 'report-video');
+  await pressButton(page, 'Stop recording');
+  await pressButton(page, 'Photo');
+  await pickFromLibrary(page, 'longVideo');
+  await scrollTo(findText(page, 'Evidence'));
+  await captureScreen(page, 'report-evidence');
+});
+
+test('the time and the signature', async ({ guard, openPhone }) => {
+  const page = await openPhone(guard);
+  await pressButton(page, 'Report incident');
+  await pressButton(page, /^When it happened/);
+  await captureScreen(page, 'report-time');
+  await pressButton(page, '15 min ago');
+  await pressButton(page, 'Sign the report');
+  await drawStroke(page, SIGNATURE_POINTS);
+  await captureScreen(page, 'report-signature');
+  await pressButton(page, 'Use this signature');
+  await scrollTo(findText(page, 'When and where'));
+  await captureScreen(page, 'report-signed');
+});
+
+test('errors and denied permissions', async ({ guard, openPhone }) => {
+  const page = await openPhone(guard);
+  await denyPermission(page, 'microphone');
+  await denyPermission(page, 'location');
+  await pressButton(page, 'Report incident');
+  await page.evaluate(() => (window.phone.storage.isFull = true));
+  await fillField(page, 'What happened', buildLongText('The padlock was cut.', 2001));
+  await pressButton(page, 'Submit report');
+  await captureScreen(page, 'report-errors');
+  await pressButton(page, 'Audio');
+  await pressButton(page, 'Use my position');
+  await scrollTo(findText(page, 'Evidence'));
+  await captureScreen(page, 'report-denied');
+});
+
+test('drafts', async ({ guard, openPhone }) => {
+  const page = await openPhone(guard);
+  await startReport(page, buildLongText('Unidentified vehicle parked beside the fuel store', 80));
+  await recordAudio(page);
+  await pressButton(page, 'Back');
+  await refuseRequests(page, '**/api/incidents', 'not_found');
+  await startReport(page, 'Broken lock');
+  await pressButton(page, 'Submit report');
+  await scrollTo(findText(page, '1 report not accepted'));
+  await captureScreen(page, 'home-drafts');
+  await pressButton(page, /^1 report not accepted/);
+  await captureScreen(page, 'drafts');
+  await pressButton(page, /^Broken lock/);
+  await captureScreen(page, 'report-refused');
+  await pressButton(page, 'Delete this draft');
+  await pressButton(page, 'Delete draft');
+  await pressButton(page, /^Delete Unidentified/);
+  await captureScreen(page, 'drafts-delete');
+  await pressButton(page, 'Delete draft');
+  await captureScreen(page, 'drafts-empty');
+});
+
+test('a refused upload', async ({ guard, openPhone }) => {
+  const page = await openPhone(guard);
+  await refuseRequests(page, '**/attachments', 'truncated_file');
+  await startReport(page, 'Broken lock');
+  await recordAudio(page);
+  await pressButton(page, 'Submit report');
+  await expect.poll(() => fetchIncidents(guard)).toHaveLength(1);
+  await page.getByRole('tab', { name: 'History' }).click();
+  await pressButton(page, /^Broken lock/);
+  await scrollTo(findText(page, '1 file to upload'));
+  await captureScreen(page, 'report-upload-failed');
+});

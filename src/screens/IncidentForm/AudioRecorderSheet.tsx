@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import type { RecorderOutcome } from './useRecorder';
+
+import SquareIcon from 'lucide-react-native/icons/square';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '@/assets/theme';
+import { Button } from '@/components/atoms/Button';
+import { Sheet } from '@/components/organisms/Sheet';
+import { useAdapters } from '@/hooks/account/contexts';
+import { MAX_DURATIONS_S } from '@/utils/reportRules';
+
+import { RecordingClock } from './RecordingClock';
+import { useRecorder } from './useRecorder';
+
+const BAR_COUNT = 32;
+const MIN_BAR_HEIGHT = 4;
+const MAX_BAR_HEIGHT = 64;
+
+interface Props {
+  onFinished: (outcome: RecorderOutcome) => void;
+}
+
+/** Records from the moment it opens. However it is closed, the recording is kept. */
+export function AudioRecorderSheet({ onFinished }: Props): ReactElement {
+  const { mediaCapture } = useAdapters();
+  const recorder = useRecorder(onFinished);
+  const [levels, setLevels] = useState(() => Array.from({ length: BAR_COUNT }, () => 0));
+
+  const startRecording = useEffectEvent(() =>
+    recorder.record(() =>
+      mediaCapture.startAudioRecording(MAX_DURATIONS_S.audio, (level) =>
+        setLevels((previousLevels) => [...previousLevels.slice(1), level]),
+      ),
+    ),
+  );
+  useEffect(() => startRecording(), []);
+
+  return (
+    <Sheet
+      isVisible
+      onClose={recorder.finish}
+      subtitle="You can play it back before you submit."
+      title="Recording audio"
+    >
+      <View aria-hidden style={styles.levels}>
+        {levels.map((level, index) => (
+          <View
+            key={index}
+            style={[styles.bar, { height: Math.max(MIN_BAR_HEIGHT, level * MAX_BAR_HEIGHT) }]}
+          />
+        ))}
+      </View>
+      <RecordingClock elapsedMs={recorder.elapsedMs} maxDurationS={MAX_DURATIONS_S.audio} />
+      <Button icon={SquareIcon} label="Stop recording" onPress={recorder.finish} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: colors.accentText, borderRadius: radii.round, width: 4 },
+  levels: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.tiny,
+    height: MAX_BAR_HEIGHT,
+    justifyContent: 'center',
+  },
+});
