@@ -1,12 +1,104 @@
 import type { ReactElement, ReactNode } from 'react';
+import type { DateOption, StatusOption } from './incidentFilters';
 
-import { ScrollBody } from '@/components/templates/ScrollBody';
+import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/assets/theme';
+import { AppText } from '@/components/atoms/AppText';
+import { IconTile } from '@/components/atoms/IconTile';
+import { IncidentRow } from '@/components/molecules/IncidentRow';
+import { ListRow } from '@/components/molecules/ListRow';
+import { RowGroup } from '@/components/molecules/RowGroup';
+import { FilterChip } from '@/components/organisms/FilterChip';
+import { RowList } from '@/components/organisms/RowList';
+import { useAccount } from '@/hooks/account/contexts';
+import { useCurrentTime } from '@/hooks/account/useCurrentTime';
+import { useIncidentsQuery } from '@/hooks/incidents';
+import { useSite, useSitesQuery } from '@/hooks/sites';
+import { getCurrentNight } from '@/utils/nights';
+
+import {
+  buildDateFilter,
+  buildStatusFilter,
+  DATE_OPTIONS,
+  STATUS_OPTIONS,
+} from './incidentFilters';
 
 interface Props {
   header: ReactNode;
+  /** Undefined for all of the admin's sites. */
   siteId: string | undefined;
 }
 
-export function IncidentFeed({ header }: Props): ReactElement {
-  return <ScrollBody>{header}</ScrollBody>;
+/** The dashboard's scrolling list: `header`, then the incidents under their filters. */
+export function IncidentFeed({ header, siteId }: Props): ReactElement {
+  const { queryClient } = useAccount();
+  const sites = useSitesQuery().data ?? [];
+  const timezone = (useSite(siteId) ?? sites[0])?.timezone ?? 'UTC';
+  const currentNight = getCurrentNight(useCurrentTime(60_000), timezone);
+  const [statusOption, setStatusOption] = useState<StatusOption>('open');
+  const [dateOption, setDateOption] = useState<DateOption>('any');
+  const query = useIncidentsQuery({
+    siteId,
+    ...buildStatusFilter(statusOption),
+    ...buildDateFilter(dateOption, currentNight),
+  });
+  const hasDefaultFilters = statusOption === 'open' && dateOption === 'any';
+
+  return (
+    <RowList
+      emptyState={
+        <RowGroup>
+          <ListRow
+            leading={<IconTile icon={ShieldCheckIcon} tone="success" />}
+            subtitle={
+              hasDefaultFilters
+                ? 'Reports appear here as guards submit them.'
+                : 'Try another status or date.'
+            }
+            title={hasDefaultFilters ? 'No open incidents' : 'No incidents match'}
+          />
+        </RowGroup>
+      }
+      getKey={({ id }) => id}
+      header={
+        <>
+          {header}
+          <View style={styles.titleRow}>
+            <AppText role="heading" style={styles.title} variant="heading">
+              Incidents
+            </AppText>
+            <View style={styles.filters}>
+              <FilterChip
+                onChange={setStatusOption}
+                options={STATUS_OPTIONS}
+                title="Status"
+                value={statusOption}
+              />
+              <FilterChip
+                onChange={setDateOption}
+                options={DATE_OPTIONS}
+                title="Date"
+                value={dateOption}
+              />
+            </View>
+          </View>
+        </>
+      }
+      items={query.data}
+      // A pull also refreshes the sections in `header`.
+      query={{ ...query, refetch: () => queryClient.invalidateQueries() }}
+      renderRow={(incident) => (
+        <IncidentRow incident={incident} showsSite={!siteId && sites.length > 1} />
+      )}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  filters: { flexDirection: 'row', gap: spacing.small, maxWidth: '100%' },
+  title: { flexGrow: 1 },
+  titleRow: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+});

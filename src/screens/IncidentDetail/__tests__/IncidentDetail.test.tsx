@@ -1,0 +1,191 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildAttachment,
+  buildIncident,
+  pushIncidentChange,
+  serveIncident,
+} from '../../../../dev/testing/incidents';
+import {
+  fillField,
+  performAction,
+  pressControl,
+  renderApp,
+} from '../../../../dev/testing/renderApp';
+import { createSignedInRig } from '../../../../dev/testing/TestRig';
+
+const STATUS_ROUTE = 'POST /incidents/{incident_id}/status';
+
+async function openIncident(fields = {}) {
+  const rig = await createSignedInRig('admin');
+  serveIncident(rig, buildIncident(fields));
+  await renderApp(rig);
+  await pressControl(/Broken lock on gate 2/);
+  return rig;
+}
+
+function getOutputs(rig) {
+  return [...rig.phone.mediaPlayback.outputs];
+}
+
+describe('Incident detail', () => {
+  it('names the files that are pending', async () => {
+    await openIncident({
+      attachments: [
+        buildAttachment('audio'),
+        buildAttachment('video', { uploadState: 'pending', url: null }),
+      ],
+    });
+
+    expect(screen.getByText('Media pending: video')).toBeOnTheScreen();
+  });
+
+  it('says why a file failed', async () => {
+    await openIncident({
+      attachments: [
+        buildAttachment('video', { failureCode: 'video_too_long', uploadState: 'failed' }),
+      ],
+    });
+
+    expect(screen.getByText('Upload of video failed. Video max 60 s')).toBeOnTheScreen();
+  });
+
+  it('offers to load a photo again when it fails', async () => {
+    await openIncident({ attachments: [buildAttachment('photo')] });
+    await performAction(() => fireEvent(screen.getByLabelText('photo'), 'error'));
+
+    await pressControl('Retry loading photo');
+
+    expect(screen.getByRole('button', { name: 'View photo' })).toBeOnTheScreen();
+  });
+
+  it('hides a loaded incident once access to it is lost', async () => {
+    const rig = await openIncident();
+    rig.server.setFault({ errorCode: 'not_found', status: 404 }, 'GET /incidents/{incident_id}');
+
+    await pushIncidentChange(rig);
+
+    expect(screen.getByText('Not available')).toBeOnTheScreen();
+  });
+
+  it('shares the report as text with no media URL', async () => {
+    const rig = await openIncident({ attachments: [buildAttachment('video')] });
+    const shareText = jest.spyOn(rig.phone.sharing, 'shareText');
+
+    await pressControl('Share incident');
+
+    expect(shareText).toHaveBeenCalledWith(
+      'Incident 1042: Broken lock on gate 2\nHarbour Yard, 8 Jan 2027, 21:30\n' +
+        'Reported by Amara Okafor\nCategory: Damage\nSeverity: Medium\nStatus: Submitted\n\n' +
+        'Padlock cut and left on the ground.',
+    );
+  });
+});
+
+describe('status controls', () => {
+  it('does not close without a note', async () => {
+    const rig = await openIncident({ status: 'under_review' });
+    await pressControl('Close with a note');
+
+    await pressControl('Close incident');
+
+    expect(screen.getByText('Say how this was resolved')).toBeOnTheScreen();
+    expect(rig.server.getRequests(STATUS_ROUTE)).toEqual([]);
+  });
+
+  it('keeps the note when closing fails', async () => {
+    const rig = await openIncident({ status: 'under_review' });
+    rig.server.setFault(500, STATUS_ROUTE);
+    await pressControl('Close with a note');
+    await fillField('Closing note', 'Lock replaced');
+
+    await pressControl('Close incident');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Something went wrong/);
+    expect(screen.getByLabelText('Closing note')).toHaveDisplayValue('Lock replaced');
+  });
+
+  it("follows another admin's change", async () => {
+    const rig = await openIncident();
+    serveIncident(rig, buildIncident({ status: 'under_review' }));
+
+    await pushIncidentChange(rig);
+
+    expect(screen.getByRole('button', { name: 'Close with a note' })).toBeOnTheScreen();
+  });
+});
+
+describe.each(['audio', 'video'] as const)('%s player', (kind) => {
+  const refreshedIncident = buildIncident({
+    attachments: [buildAttachment(kind, { url: '/refreshed' })],
+  });
+
+  async function startPlayback() {
+    const rig = await openIncident({ attachments: [buildAttachment(kind)] });
+    await pressControl(`Play ${kind}`);
+    await performAction(() => getOutputs(rig)[0].onProgress(8));
+    return rig;
+  }
+
+  it('loads nothing until it is played', async () => {
+    const rig = await openIncident({ attachments: [buildAttachment(kind)] });
+
+    expect(getOutputs(rig)).toEqual([]);
+  });
+
+  it('shows the position', async () => {
+    await startPlayback();
+
+    expect(screen.getByText('0:08 / 0:20')).toBeOnTheScreen();
+  });
+
+  it('keeps its URL when a refetch changes it', async () => {
+    const rig = await startPlayback();
+    serveIncident(rig, refreshedIncident);
+
+    await pushIncidentChange(rig);
+
+    expect(getOutputs(rig)).toMatchObject([
+      { isPlaying: true, uri: `https://api.test/attachments/${kind}/content?token=first` },
+    ]);
+  });
+
+  it('resumes from the newest URL after a failure', async () => {
+    const rig = await startPlayback();
+    serveIncident(rig, refreshedIncident);
+    await pushIncidentChange(rig);
+    await performAction(() => getOutputs(rig)[0].onError());
+
+    await pressControl(`Play ${kind}`);
+
+    expect(getOutputs(rig)).toMatchObject([
+      { seekRequest: { positionS: 8 }, uri: 'https://api.test/refreshed' },
+    ]);
+  });
+
+  it('pauses when an alarm takes the audio focus', async () => {
+    const rig = await startPlayback();
+
+    await performAction(() => rig.account.audioFocus.acquireFocus('alarm', jest.fn()));
+
+    expect(getOutputs(rig)).toMatchObject([{ isPlaying: false }]);
+  });
+
+  it('does not start during an alarm', async () => {
+    const rig = await openIncident({ attachments: [buildAttachment(kind)] });
+    rig.account.audioFocus.acquireFocus('alarm', jest.fn());
+
+    await pressControl(`Play ${kind}`);
+
+    expect(getOutputs(rig)).toEqual([]);
+    expect(screen.getByRole('alert')).toHaveTextContent(/during an alarm/);
+  });
+
+  it('releases its file when the screen closes', async () => {
+    const rig = await startPlayback();
+
+    await pressControl('Back');
+
+    expect(getOutputs(rig)).toEqual([]);
+  });
+});
