@@ -37,3 +37,10 @@ export const STATUS_APPEARANCE: Record<Schemas['IncidentStatus'], TonedLabel> = 
   submitted: { label: 'Submitted', tone: 'accentText' },
   under_review: { label: 'Under review', tone: 'warning' },
 };
+
+export const ATTACHMENT_LABELS: Record<Schemas['AttachmentKind'], string> = {
+  audio: 'Audio',
+  image_signature: 'Signature',
+  photo: 'Photo',
+  video: 'Video',
+};

@@ -13,7 +13,7 @@ import { PhotoViewer } from '@/components/organisms/PhotoViewer';
 import { VideoPlayer } from '@/components/organisms/VideoPlayer';
 import { useAdapters } from '@/hooks/account/contexts';
 import { describeErrorCode } from '@/utils/errorMessages';
-import { ATTACHMENT_LABELS } from '@/utils/reportRules';
+import { ATTACHMENT_LABELS } from '@/utils/incidentLabels';
 
 type Attachment = Schemas['AttachmentResponse'];
 
