@@ -1,8 +1,20 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
-const buildVariableNames = require('./buildEnvironment');
+const buildEnvironment = require('./buildEnvironment');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), {
+const defaultConfig = getDefaultConfig(__dirname);
+
+/** Metro calls this once for each bundle, so it stops a release build in Gradle and Xcode alike. */
+async function getTransformOptions(entryFiles, options, getDependencies) {
+  const { API_URL } = buildEnvironment;
+  if (!options.dev && !/^https:\/\/[^\s/]/.test(API_URL)) {
+    throw new Error(`A release build needs an https:// API_URL, but API_URL is "${API_URL}"`);
+  }
+  return defaultConfig.transformer.getTransformOptions(entryFiles, options, getDependencies);
+}
+
+module.exports = mergeConfig(defaultConfig, {
   // Babel compiles these values in, so a change must invalidate Metro's cache.
-  cacheVersion: buildVariableNames.map((name) => process.env[name]).join(),
+  cacheVersion: JSON.stringify(buildEnvironment),
   resolver: { blockList: [/\/server\/\.(venv|media)\//] },
+  transformer: { getTransformOptions },
 });

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">NightPatrolGuard</string>
+    <string name="app_name">Night Patrol</string>
 </resources>
