@@ -9,7 +9,8 @@ import { AccountManager } from '@/services/account/AccountManager';
 
 import { name as appName } from './app.json';
 
-// Created outside React: Android keeps JavaScript running after the activity is gone.
+// Created outside React: Android keeps JavaScript running after the activity is gone, and starts it
+// with no activity for a notification event, whose handler the adapters register here.
 const manager = new AccountManager(createNativeAdapters());
 void manager.restore();
 

@@ -25,7 +25,8 @@ export function createNativeDevice(): DeviceAdapter {
     },
     async getBatteryLevel() {
       const level = await getBatteryLevel();
-      return level < 0 ? null : level;
+      // Both platforms report a 32-bit float, in which 15% is slightly more than 0.15.
+      return level < 0 ? null : Math.round(level * 100) / 100;
     },
     getTimezone: getTimeZone,
     subscribeToNetwork: (listener) =>

@@ -19,22 +19,23 @@ import { nativeSecretStorage, nativeStorage } from './storage';
 import { createNativeTalkAudio } from './talkAudio';
 
 export function createNativeAdapters(): Adapters {
+  const crashReports = createNativeCrashReports(process.env.BUGSNAG_API_KEY);
   return {
     alarm: createNativeAlarm(),
-    crashReports: createNativeCrashReports(process.env.BUGSNAG_API_KEY),
+    crashReports,
     createPushGateway: createEventSocketPushGateway,
     device: createNativeDevice(),
     location: createNativeLocation(),
     MapCanvas: process.env.GOOGLE_MAPS_API_KEY ? NativeMapCanvas : null,
     mediaCapture: createNativeMediaCapture(),
     mediaPlayback: createNativeMediaPlayback(),
-    notifications: createNativeNotifications(),
+    notifications: createNativeNotifications(crashReports.reportError),
     permissions: nativePermissions,
     QrScanner: NativeQrScanner,
     secretStorage: nativeSecretStorage,
     sharing: nativeSharing,
     storage: nativeStorage,
     talkAudio: createNativeTalkAudio(),
-    transport: createNetworkTransport(resolveApiUrl(process.env.API_URL, __DEV__)),
+    transport: createNetworkTransport(resolveApiUrl(process.env.API_URL)),
   };
 }

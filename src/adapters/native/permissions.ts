@@ -10,6 +10,7 @@ import {
   openSettings,
   PERMISSIONS,
   request,
+  requestLocationAccuracy,
   requestMultiple,
   requestNotifications,
 } from 'react-native-permissions';
@@ -33,19 +34,30 @@ const notificationsHandler: PermissionHandler = {
   showPrompt: () => requestNotifications(['alert', 'sound']),
 };
 
+/** Android 12 ignores a request for fine location that does not include coarse. */
+function showAndroidLocationPrompt(): Promise<unknown> {
+  return requestMultiple([ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION]);
+}
+
 const ANDROID_HANDLERS: Record<PermissionName, PermissionHandler> = {
-  backgroundLocation: createHandler(ANDROID.ACCESS_BACKGROUND_LOCATION),
+  backgroundLocation: {
+    ...createHandler(ANDROID.ACCESS_BACKGROUND_LOCATION),
+    // Below Android 10 the permission is "unavailable", and foreground location includes it.
+    checkGranted: async () =>
+      ['granted', 'unavailable'].includes(await check(ANDROID.ACCESS_BACKGROUND_LOCATION)),
+  },
   batteryExemption: { checkGranted: async () => !(await notifee.isBatteryOptimizationEnabled()) },
   camera: createHandler(ANDROID.CAMERA),
   location: {
     ...createHandler(ANDROID.ACCESS_COARSE_LOCATION),
-    // Android 12 ignores a request for fine location that does not include coarse.
-    showPrompt: () =>
-      requestMultiple([ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION]),
+    showPrompt: showAndroidLocationPrompt,
   },
   microphone: createHandler(ANDROID.RECORD_AUDIO),
   notifications: notificationsHandler,
-  preciseLocation: createHandler(ANDROID.ACCESS_FINE_LOCATION),
+  preciseLocation: {
+    ...createHandler(ANDROID.ACCESS_FINE_LOCATION),
+    showPrompt: showAndroidLocationPrompt,
+  },
 };
 
 const IOS_HANDLERS: Record<PermissionName, PermissionHandler> = {
@@ -57,12 +69,13 @@ const IOS_HANDLERS: Record<PermissionName, PermissionHandler> = {
   microphone: createHandler(IOS.MICROPHONE),
   notifications: notificationsHandler,
   preciseLocation: {
-    // checkLocationAccuracy rejects until location is granted.
+    // Both calls reject until location is granted.
     checkGranted: () =>
       checkLocationAccuracy().then(
         (accuracy) => accuracy === 'full',
         () => false,
       ),
+    showPrompt: () => requestLocationAccuracy({ purposeKey: 'patrol' }).catch(() => undefined),
   },
 };
 

@@ -1,5 +1,6 @@
 import type { SharingAdapter } from '@/adapters/sharing';
 
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 
@@ -11,9 +12,11 @@ export const nativeSharing: SharingAdapter = {
     const url = await captureRef(view, { format: 'png', result: 'data-uri' });
     await Share.open({
       failOnCancel: false,
-      filename: fileName,
+      // Android appends the extension, and iOS does not.
+      filename: Platform.OS === 'ios' ? `${fileName}.png` : fileName,
       type: 'image/png',
       url,
+      // The library's file provider cannot serve the external cache, which is the default.
       useInternalStorage: true,
     });
   },

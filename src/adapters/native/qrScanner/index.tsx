@@ -1,10 +1,30 @@
 import type { ReactElement } from 'react';
+import type { CameraDevice } from 'react-native-vision-camera';
 import type { QrScannerProps } from '@/adapters/qrScanner';
 
-import { StyleSheet } from 'react-native';
-import { Camera, useCameraDevice } from 'react-native-vision-camera';
+import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
+import { AppState, StyleSheet } from 'react-native';
+import { Camera, getDefaultCameraDevice } from 'react-native-vision-camera';
 
 import { useQrOutput } from './useQrOutput';
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** `useCameraDevice` cannot tell a device list that is still loading from an empty one. */
+function useBackCamera(onMissing: () => void): CameraDevice | undefined {
+  const [device, setDevice] = useState<CameraDevice>();
+  const reportMissing = useEffectEvent(onMissing);
+  useEffect(() => {
+    getDefaultCameraDevice('back').then(
+      (backCamera) => (backCamera ? setDevice(backCamera) : reportMissing()),
+      () => reportMissing(),
+    );
+  }, []);
+  return device;
+}
 
 export function NativeQrScanner({
   isTorchOn,
@@ -12,21 +32,35 @@ export function NativeQrScanner({
   onError,
   onTorchAvailable,
 }: QrScannerProps): null | ReactElement {
-  const device = useCameraDevice('back');
+  const device = useBackCamera(onError);
   const output = useQrOutput({ onCodeScanned, onError });
+  // The foreground service keeps this mounted in a pocket, where the camera and torch must be off.
+  const isActive = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== 'background',
+  );
+  const [isStarted, setIsStarted] = useState(false);
   if (!device) {
     return null;
   }
+  // Setting a torch mode, even "off", is an error with no torch or before the camera has started.
+  const canSetTorch = device.hasTorch && isActive && isStarted;
   const torchMode = isTorchOn ? 'on' : 'off';
   return (
     <Camera
       device={device}
-      isActive
+      isActive={isActive}
       onError={onError}
-      onStarted={device.hasTorch ? onTorchAvailable : undefined}
+      onStarted={() => {
+        setIsStarted(true);
+        if (device.hasTorch) {
+          onTorchAvailable();
+        }
+      }}
+      onStopped={() => setIsStarted(false)}
       outputs={[output]}
       style={StyleSheet.absoluteFill}
-      torchMode={device.hasTorch ? torchMode : undefined}
+      torchMode={canSetTorch ? torchMode : undefined}
     />
   );
 }
