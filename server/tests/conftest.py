@@ -1,5 +1,6 @@
 import logging
 from contextlib import AsyncExitStack
+from types import SimpleNamespace
 
 import httpx
 import pytest
@@ -130,3 +131,16 @@ async def checkpoint(factory, site):
 async def shift(factory, guard, site):
     """The guard's active shift, started at the clock's initial time."""
     return await factory.create_shift(guard, site)
+
+
+@pytest.fixture
+def scope(factory, clock, site, admin, guard, secretary, shift, checkpoint):
+    """What an AccessCase builds its request from."""
+    return SimpleNamespace(
+        factory=factory,
+        clock=clock,
+        site=site,
+        users={Role.ADMIN: admin, Role.GUARD: guard, Role.SECRETARY: secretary},
+        shift=shift,
+        checkpoint=checkpoint,
+    )

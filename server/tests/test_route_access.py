@@ -1,16 +1,10 @@
-from importlib import import_module
-from pathlib import Path
-from types import SimpleNamespace
 
 import pytest
 
 from night_patrol.users.models import Role
+from tests.support.access import collect_access_cases
 
-CASES = [
-    case
-    for path in sorted(Path(__file__).parent.glob("*/access_cases.py"))
-    for case in import_module(f"tests.{path.parent.name}.access_cases").ACCESS_CASES
-]
+CASES = collect_access_cases()
 PROTECTED_CASES = [case for case in CASES if case.allowed_roles]
 ALLOWED_PAIRS = [(case, role) for case in PROTECTED_CASES for role in case.allowed_roles]
 FORBIDDEN_PAIRS = [
@@ -21,18 +15,6 @@ SITE_SCOPED_PAIRS = [(case, role) for case, role in ALLOWED_PAIRS if case.is_sit
 
 def format_test_id(value):
     return getattr(value, "route", value)
-
-
-@pytest.fixture
-def scope(factory, clock, site, admin, guard, secretary, shift, checkpoint):
-    return SimpleNamespace(
-        factory=factory,
-        clock=clock,
-        site=site,
-        users={Role.ADMIN: admin, Role.GUARD: guard, Role.SECRETARY: secretary},
-        shift=shift,
-        checkpoint=checkpoint,
-    )
 
 
 async def send_request(client, case, scope, user):

@@ -2,6 +2,8 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
+from importlib import import_module
+from pathlib import Path
 
 from night_patrol.users.models import Role
 
@@ -23,3 +25,11 @@ class AccessCase:
     build_request: Callable = build_empty_request
     # False when the request names no record of a site, so another site's user may make it too.
     is_site_scoped: bool = True
+
+
+def collect_access_cases():
+    return [
+        case
+        for path in sorted(Path(__file__).parents[1].glob("*/access_cases.py"))
+        for case in import_module(f"tests.{path.parent.name}.access_cases").ACCESS_CASES
+    ]
