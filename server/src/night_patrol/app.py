@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -133,4 +134,7 @@ def create_default_app(settings: Settings) -> FastAPI:
 def create_worker_app() -> FastAPI:
     """Called by uvicorn in each worker process of `night-patrol serve`."""
     configure_logging()
-    return create_default_app(Settings())
+    app = create_default_app(Settings())
+    # Otherwise each full collection traverses every object made at import and stalls the worker.
+    gc.freeze()
+    return app
