@@ -42,7 +42,7 @@ test('check 8: the admin plays the audio and video of a signed report', async ({
   await openIncident(adminPage, TITLE);
   await expectPlaybackToAdvance(adminPage, 'audio');
   await expectPlaybackToAdvance(adminPage, 'video');
-  await expect(adminPage.getByRole('img', { name: /signature/i }).last()).toBeVisible();
+  await expect(adminPage.getByRole('img', { name: 'Signature of Amara Okafor' }).last()).toBeVisible();
 });
 
 test('the stored signature holds the drawn strokes and nothing else', async ({

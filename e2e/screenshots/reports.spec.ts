@@ -104,4 +104,8 @@ test('a refused upload', async ({ guard, openPhone }) => {
   await pressButton(page, /^Broken lock/);
   await scrollTo(findText(page, '1 file to upload'));
   await captureScreen(page, 'report-upload-failed');
+  // A request that is never answered.
+  await page.route('**/attachments', () => undefined);
+  await pressButton(page, 'Retry upload');
+  await captureScreen(page, 'report-uploading');
 });

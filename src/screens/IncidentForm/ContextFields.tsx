@@ -23,7 +23,7 @@ import { OccurredAtSheet } from './OccurredAtSheet';
 
 function describePosition(position: null | PositionFix, timezone?: string): string {
   return position
-    ? `Within ${Math.ceil(position.accuracyM)} m, taken ${formatDateTime(position.timestamp, timezone)}`
+    ? `Within ${Math.ceil(position.accuracyM)} m · ${formatDateTime(position.timestamp, timezone)}`
     : 'Unknown. You can submit without it.';
 }
 

@@ -16,7 +16,7 @@ import { useAccount } from '@/hooks/account/contexts';
 import { formatAge, formatTime, toZonedTime } from '@/utils/timeFormats';
 import { parseTimeOfDay } from '@/utils/timeOfDay';
 
-const PRESET_AGES_MS = [0, 15, 30, 60].map((minutes) => minutes * 60_000);
+const PRESET_AGES_MS = [0, 15, 60].map((minutes) => minutes * 60_000);
 
 interface Props {
   occurredAt: string;

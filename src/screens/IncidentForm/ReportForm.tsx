@@ -41,6 +41,12 @@ const schema = z.object({
   title: defineTextField(rules.title, 'Enter a title'),
 });
 
+function describeRefusal(errorCode: string): string {
+  return errorCode === 'not_found'
+    ? 'You were not assigned to this site at that time. Check the time and the site.'
+    : describeErrorCode(errorCode);
+}
+
 interface Props {
   initialDraft: ReportDraft;
 }
@@ -72,7 +78,7 @@ export function ReportForm({ initialDraft }: Props): ReactElement {
   const submitForm = handleSubmit(async (fields) => {
     await reports.submitReport(draft, fields);
     showSuccessToast(
-      isOnline ? 'Report submitted' : 'Report saved. It is sent once you are online.',
+      isOnline ? 'Sending your report' : 'Report saved. It is sent once you are online.',
     );
     navigation.goBack();
   });
@@ -98,7 +104,7 @@ export function ReportForm({ initialDraft }: Props): ReactElement {
         {draft.refusalCode !== undefined && (
           <NoticeBanner
             icon={CircleAlertIcon}
-            message={`This report was not accepted. ${describeErrorCode(draft.refusalCode)}`}
+            message={`This report was not accepted. ${describeRefusal(draft.refusalCode)}`}
             tone="dangerText"
           />
         )}
