@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressControl, renderApp } from '../../../../dev/testing/renderApp';
+import { performAction, pressControl, renderApp } from '../../../../dev/testing/renderApp';
 import { createDraft, getDrafts, submitDraft } from '../../../../dev/testing/reports';
 import { createSignedInRig } from '../../../../dev/testing/TestRig';
 
@@ -42,7 +42,7 @@ describe('Drafts', () => {
 
   it('does not list a submitted report that is waiting for a network', async () => {
     const rig = await openDrafts();
-    rig.phone.device.setOnline(false);
+    await performAction(() => rig.phone.device.setOnline(false));
     await pressControl(/^Broken lock/);
 
     await pressControl('Submit report');
