@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/assets/theme';
 import { NoticeBanner } from '@/components/molecules/NoticeBanner';
 import { useAccountState } from '@/hooks/account/contexts';
+import { getFirstName } from '@/utils/textFormats';
 
 /** Names who is speaking, on every tab but Talk, which shows it itself. */
 export function SpeakerBanner(): null | ReactElement {
@@ -20,7 +21,7 @@ export function SpeakerBanner(): null | ReactElement {
     <View style={styles.banner}>
       <NoticeBanner
         icon={AudioLinesIcon}
-        message={`${speaker.name} is speaking`}
+        message={`${getFirstName(speaker.name)} is speaking`}
         onPress={() => navigation.navigate('Tabs', { screen: 'Talk' })}
         tone="success"
       />

@@ -64,6 +64,17 @@ describe('Talk tab', () => {
     expect(screen.getByText('Nobody is listening')).toBeOnTheScreen();
   });
 
+  it('counts down the last seconds of a transmission', async () => {
+    const { audio } = await openTalk();
+    await activateTalkButton();
+
+    for (let step = 0; step < 11; step++) {
+      await performAction(() => audio.emitChunk(buildPcm(100)), 5000);
+    }
+
+    expect(screen.getByText('5 s left')).toBeOnTheScreen();
+  });
+
   it('says "Channel busy" while someone else speaks', async () => {
     const { socket } = await openTalk();
     await performAction(() => socket.setSpeaker(socket.echoSpeaker));
@@ -136,7 +147,7 @@ describe('Speaker banner', () => {
     await renderApp(rig);
     await performAction(() => socket.setSpeaker(socket.echoSpeaker));
 
-    await pressControl('Mei Chen is speaking');
+    await pressControl('Mei is speaking');
 
     expect(screen.getByText('Secretary, speaking')).toBeOnTheScreen();
   });
