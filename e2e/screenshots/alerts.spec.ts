@@ -1,0 +1,113 @@
+import {
+  fillField,
+  findText,
+  openTab,
+  pressButton,
+  setOnline,
+  startShift,
+} from '../support/actions';
+import { postResponse, postShift, postSos } from '../support/alerts';
+import { createSite, createUser } from '../support/api';
+import { expect, test } from '../support/fixtures';
+import { buildLongText, captureScreen } from '../support/screenshots';
+
+const GUARD_PHONE = { phone: '+44 7700 900102' };
+
+/** Edits the real server's list, for states that take minutes to arise. */
+function editListReply(page, pattern, editItems) {
+  return page.route(pattern, async (route) => {
+    const response = await route.fetch();
+    const { items } = await response.json();
+    await route.fulfill({ json: { items: editItems(items), nextCursor: null }, response });
+  });
+}
+
+test.slow();
+test.afterEach(({ context }) =>
+  Promise.all(context.pages().map((page) => page.unrouteAll({ behavior: 'ignoreErrors' }))),
+);
+
+test("an admin's SOS", async ({ admin, guard, openPhone }) => {
+  await admin.callApi('PATCH', '/me', { phone: '+44 7700 900101' });
+  await guard.callApi('PATCH', '/me', GUARD_PHONE);
+  const page = await openPhone(admin);
+  const { id } = await postSos(guard);
+  await expect(findText(page, 'SOS: Amara Okafor')).toBeVisible();
+  await captureScreen(page, 'admin-sos-dashboard');
+  await openTab(page, 'Profile');
+  await captureScreen(page, 'admin-sos-banner-on-duty');
+  await pressButton(page, /Respond/);
+  await captureScreen(page, 'admin-sos-detail');
+  await setOnline(page, false);
+  await pressButton(page, 'Acknowledge');
+  await captureScreen(page, 'admin-sos-detail-offline');
+  await setOnline(page, true);
+  await pressButton(page, 'Acknowledge');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Dashboard');
+  await captureScreen(page, 'admin-sos-acknowledged');
+  await pressButton(page, 'View on map');
+  await guard.callApi('POST', `/sos/${id}/resolve`, {});
+  await expect(findText(page, 'Guard is safe')).toBeVisible();
+  await captureScreen(page, 'admin-sos-resolved');
+});
+
+test('quick responses and patrol alerts', async ({ admin, guard, openPhone, site }) => {
+  await guard.callApi('PATCH', '/me', GUARD_PHONE);
+  const shift = await postShift(guard, site);
+  await postResponse(guard, shift, 'fire');
+  const response = await postResponse(guard, shift, 'intruder', 'Two people at the east fence');
+  const { lat, lng, note, preset, sentAt, ...shiftFields } = response;
+  const patrolAlert = { ...shiftFields, battery: 0.12, raisedAt: sentAt, startedAt: sentAt };
+  const ping = { at: sentAt, id: response.id, lat, lng, shiftId: shift.id };
+  await guard.callApi('POST', '/pings', { pings: [ping] });
+  const page = await openPhone();
+  await editListReply(page, '**/api/patrol-alerts?*', () =>
+    ['ping_timeout', 'low_battery'].map((kind) => ({ ...patrolAlert, id: kind, kind })),
+  );
+  await page.evaluate((tokens) => window.accountManager.signIn(tokens), admin.tokens);
+  await captureScreen(page, 'admin-attention');
+  await pressButton(page, /^No signal/);
+  await captureScreen(page, 'admin-patrol-alert');
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Intruder seen/);
+  await captureScreen(page, 'admin-quick-response');
+  await pressButton(page, 'Acknowledge');
+  await captureScreen(page, 'admin-alert-closed');
+});
+
+test('a failed e-mail, no position and the longest text', async ({ admin, openPhone }) => {
+  const site = await createSite(admin, buildLongText('Consolidated Riverside Distribution', 80));
+  const name = buildLongText('Maximiliane Wolfeschlegelstein', 80);
+  const guard = await createUser(admin, 'guard', name, [site.id]);
+  const page = await openPhone(admin);
+  await editListReply(page, '**/api/sos?*', (items) =>
+    items.map((item) => ({ ...item, emailSentAt: null, emailState: 'failed' })),
+  );
+  const note = buildLongText('A driver has collapsed beside the weighbridge', 140);
+  await postResponse(guard, await postShift(guard, site), 'medical', note);
+  await postSos(guard, { lat: null, lng: null });
+  await expect(findText(page, /^E-mail failed/)).toBeVisible();
+  await captureScreen(page, 'admin-sos-long-text');
+  await pressButton(page, /^SOS: /);
+  await captureScreen(page, 'admin-sos-detail-long-text');
+});
+
+test("a guard's quick response", async ({ admin, guard, openPhone }) => {
+  const page = await openPhone(guard);
+  await startShift(page);
+  await pressButton(page, 'Quick response');
+  await page.getByRole('radio', { name: 'Intruder seen' }).click();
+  await fillField(page, 'Note (optional)', 'Two people at the east fence');
+  await captureScreen(page, 'quick-response-sheet');
+  await setOnline(page, false);
+  await pressButton(page, 'Send “Intruder seen”');
+  await captureScreen(page, 'quick-response-queued');
+  await setOnline(page, true);
+  await expect(findText(page, 'Waiting for an admin')).toBeVisible();
+  await captureScreen(page, 'quick-response-sent');
+  const { items } = await admin.callApi('GET', '/responses');
+  await admin.callApi('POST', `/responses/${items[0].id}/acknowledge`);
+  await expect(findText(page, /^Acknowledged by/)).toBeVisible();
+  await captureScreen(page, 'quick-response-acknowledged');
+});
