@@ -57,8 +57,14 @@ test('quick responses and patrol alerts', async ({ admin, guard, openPhone, site
   const shift = await postShift(guard, site);
   await postResponse(guard, shift, 'fire');
   const response = await postResponse(guard, shift, 'intruder', 'Two people at the east fence');
-  const { lat, lng, note, preset, sentAt, ...shiftFields } = response;
-  const patrolAlert = { ...shiftFields, battery: 0.12, raisedAt: sentAt, startedAt: sentAt };
+  const { lat, lng, sentAt } = response;
+  const patrolAlert = {
+    ...response,
+    battery: 0.12,
+    preset: undefined,
+    raisedAt: sentAt,
+    startedAt: sentAt,
+  };
   const ping = { at: sentAt, id: response.id, lat, lng, shiftId: shift.id };
   await guard.callApi('POST', '/pings', { pings: [ping] });
   const page = await openPhone();

@@ -40,8 +40,8 @@ export function ShiftAlertRow({ alert, now }: Props): ReactElement {
               {detail}
             </AppText>
           )}
-          <AppText color="textSecondary" ellipsizeMode="middle" numberOfLines={1} variant="caption">
-            {record.siteName}, {formatAge(now - Date.parse(occurredAt))}
+          <AppText color="textSecondary" numberOfLines={1} variant="caption">
+            {formatAge(now - Date.parse(occurredAt))}, {record.siteName}
           </AppText>
         </View>
       </Touchable>

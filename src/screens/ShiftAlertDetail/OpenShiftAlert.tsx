@@ -18,6 +18,8 @@ import { useAcknowledgeShiftAlert } from '@/hooks/alerts';
 import { describeError } from '@/utils/errorMessages';
 import { formatDateTime } from '@/utils/timeFormats';
 
+import { LastPosition } from './LastPosition';
+
 export function OpenShiftAlert({ alert }: { alert: ShiftAlert }): ReactElement {
   const acknowledging = useAcknowledgeShiftAlert(alert);
   const { detail, icon, label, occurredAt, record, tone } = alert;
@@ -65,7 +67,7 @@ export function OpenShiftAlert({ alert }: { alert: ShiftAlert }): ReactElement {
             message="Made after the shift had been ended automatically."
           />
         )}
-        {isResponse && (
+        {isResponse ? (
           <GuardPositionMap
             caption="Last known position when it was made"
             color="accent"
@@ -73,6 +75,8 @@ export function OpenShiftAlert({ alert }: { alert: ShiftAlert }): ReactElement {
             lat={record.lat}
             lng={record.lng}
           />
+        ) : (
+          <LastPosition alert={record} />
         )}
       </ScrollBody>
     </StackScreen>
