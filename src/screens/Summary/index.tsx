@@ -1,7 +1,41 @@
 import type { ReactElement } from 'react';
 
+import { useState } from 'react';
+
+import { QueryFallback } from '@/components/molecules/QueryFallback';
+import { NoSitesMessage } from '@/components/organisms/NoSitesMessage';
+import { SitePicker } from '@/components/organisms/SitePicker';
+import { ScrollBody } from '@/components/templates/ScrollBody';
 import { TabScreen } from '@/components/templates/TabScreen';
+import { useSite, useSitesQuery } from '@/hooks/sites';
+
+import { SiteSummary } from './SiteSummary';
 
 export function SummaryTab(): ReactElement {
-  return <TabScreen title="Summary">{null}</TabScreen>;
+  const sitesQuery = useSitesQuery();
+  const [pickedSiteId, setPickedSiteId] = useState<string>();
+  const [pickedNight, setPickedNight] = useState<string>();
+  const site = useSite(pickedSiteId) ?? sitesQuery.data?.[0];
+  const hasSitePicker = (sitesQuery.data?.length ?? 0) > 1;
+
+  return (
+    <TabScreen
+      accessory={<SitePicker onChange={setPickedSiteId} siteId={site?.id} />}
+      overline={hasSitePicker ? undefined : site?.name}
+      title={hasSitePicker ? 'Summary' : 'Night summary'}
+    >
+      {site ? (
+        <SiteSummary
+          key={site.id}
+          onPickNight={setPickedNight}
+          pickedNight={pickedNight}
+          site={site}
+        />
+      ) : (
+        <ScrollBody onRefresh={sitesQuery.refetch}>
+          {sitesQuery.data ? <NoSitesMessage /> : <QueryFallback query={sitesQuery} />}
+        </ScrollBody>
+      )}
+    </TabScreen>
+  );
 }

@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import type { Schemas } from '@/data/types';
+
+import CheckIcon from 'lucide-react-native/icons/check';
+import FlagIcon from 'lucide-react-native/icons/flag';
+import MinusIcon from 'lucide-react-native/icons/minus';
+import XIcon from 'lucide-react-native/icons/x';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { colors, sizes, spacing } from '@/assets/theme';
+import { AppText } from '@/components/atoms/AppText';
+import { Touchable } from '@/components/atoms/Touchable';
+import { formatCount } from '@/utils/textFormats';
+import { formatTime } from '@/utils/timeFormats';
+
+const COLUMN_WIDTH = 54;
+const MAX_FONT_SCALE = 1.3;
+
+const STATUS_MARKS = {
+  flagged: { color: 'warning', icon: FlagIcon },
+  missed: { color: 'dangerText', icon: XIcon },
+  pending: { color: 'textSecondary', icon: MinusIcon },
+  scanned: { color: 'success', icon: CheckIcon },
+} as const;
+
+function getStatus({ isMissed, scans }: Schemas['SummaryCheckpoint']): keyof typeof STATUS_MARKS {
+  if (scans.length === 0) {
+    return isMissed ? 'missed' : 'pending';
+  }
+  return scans.some(({ flags }) => flags.length > 0) ? 'flagged' : 'scanned';
+}
+
+/** The columns after the name grow with the text size, so that they stay aligned. */
+function useColumnStyle(): { width: number } {
+  return { width: COLUMN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE) };
+}
+
+export function CheckpointTableHeader(): ReactElement {
+  const columnStyle = useColumnStyle();
+  const textProps = {
+    color: 'textSecondary',
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    numberOfLines: 1,
+    variant: 'overline',
+  } as const;
+  return (
+    <View style={styles.row}>
+      <AppText {...textProps} style={styles.name}>
+        Checkpoint
+      </AppText>
+      <AppText {...textProps} style={columnStyle}>
+        Scans
+      </AppText>
+      <AppText {...textProps} style={[columnStyle, styles.lastScan]}>
+        Last
+      </AppText>
+    </View>
+  );
+}
+
+interface Props {
+  checkpoint: Schemas['SummaryCheckpoint'];
+  onPress: () => void;
+  timezone: string;
+}
+
+export function CheckpointTableRow({ checkpoint, onPress, timezone }: Props): ReactElement {
+  const columnStyle = useColumnStyle();
+  const { isMissed, name, scans } = checkpoint;
+  const status = getStatus(checkpoint);
+  const { color, icon: Icon } = STATUS_MARKS[status];
+  const lastScan = scans.at(-1);
+  const unscannedText = isMissed ? 'Missed' : 'Not yet';
+  const lastScanText = lastScan ? formatTime(lastScan.scannedAt, timezone) : unscannedText;
+  const spokenParts = [
+    name,
+    lastScan ? `${formatCount(scans.length, 'scan')}, last at ${lastScanText}` : unscannedText,
+    ...(status === 'flagged' ? ['flagged'] : []),
+  ];
+
+  return (
+    <Touchable aria-label={spokenParts.join(', ')} onPress={() => onPress()} style={styles.row}>
+      <AppText style={styles.name} variant="bodyStrong">
+        {name}
+      </AppText>
+      <View style={[columnStyle, styles.scans]}>
+        <Icon color={colors[color]} size={16} />
+        {lastScan && (
+          <AppText color={color} maxFontSizeMultiplier={MAX_FONT_SCALE} variant="captionStrong">
+            {scans.length}
+          </AppText>
+        )}
+      </View>
+      <AppText
+        color={isMissed ? 'dangerText' : 'textSecondary'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[columnStyle, styles.lastScan]}
+        variant="caption"
+      >
+        {lastScanText}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  lastScan: { textAlign: 'right' },
+  name: { flex: 1 },
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.small,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.small,
+  },
+  scans: { alignItems: 'center', flexDirection: 'row', gap: 6 },
+});
