@@ -22,7 +22,12 @@ interface Props {
   onClose: () => void;
 }
 
-export function NightCalendarSheet({ currentNight, night, onChange, onClose }: Props): ReactElement {
+export function NightCalendarSheet({
+  currentNight,
+  night,
+  onChange,
+  onClose,
+}: Props): ReactElement {
   const [month, setMonth] = useState(() => parseNight(night).startOf('month'));
   const weeks = buildCalendarWeeks(month);
 

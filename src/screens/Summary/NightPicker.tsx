@@ -31,7 +31,12 @@ interface Props {
   timezone: string;
 }
 
-export function NightPicker({ night, onChange, state = 'finished', timezone }: Props): ReactElement {
+export function NightPicker({
+  night,
+  onChange,
+  state = 'finished',
+  timezone,
+}: Props): ReactElement {
   const currentNight = getCurrentNight(useCurrentTime(60_000), timezone);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const title = formatNight(night, currentNight);

@@ -9,15 +9,13 @@ import { MapArea } from '@/components/organisms/MapArea';
 export const MAP_HEIGHT = 170;
 
 function buildPins({ incidents, scanPoints }: PeriodSummary): MapPin[] {
-  const scanPins = scanPoints.map(
-    ({ checkpointName, isFlagged, lat, lng, scanId }): MapPin => ({
-      color: isFlagged ? 'warning' : 'success',
-      id: scanId,
-      label: `${isFlagged ? 'Flagged scan' : 'Scan'} of ${checkpointName}`,
-      lat,
-      lng,
-    }),
-  );
+  const scanPins = scanPoints.map(({ checkpointName, isFlagged, lat, lng, scanId }): MapPin => ({
+    color: isFlagged ? 'warning' : 'success',
+    id: scanId,
+    label: `${isFlagged ? 'Flagged scan' : 'Scan'} of ${checkpointName}`,
+    lat,
+    lng,
+  }));
   const incidentPins = incidents.flatMap(({ id, lat, lng, title }): MapPin[] =>
     lat === null || lng === null
       ? []

@@ -15,8 +15,8 @@ import { CheckpointScansSheet } from './CheckpointScansSheet';
 import { NightFigures } from './NightFigures';
 import { NightPicker } from './NightPicker';
 import { MAP_HEIGHT } from './PeriodMap';
-import { SummaryItemView } from './SummaryItemView';
 import { buildSummaryItems } from './summaryItems';
+import { SummaryItemView } from './SummaryItemView';
 
 interface Props {
   onPickNight: (night: string) => void;

@@ -19,7 +19,12 @@ interface Props {
   timezone: string;
 }
 
-export function SummaryItemView({ isFirst, item, onOpenCheckpoint, timezone }: Props): ReactElement {
+export function SummaryItemView({
+  isFirst,
+  item,
+  onOpenCheckpoint,
+  timezone,
+}: Props): ReactElement {
   switch (item.type) {
     case 'checkpoint': {
       return (
