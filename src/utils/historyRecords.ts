@@ -1,12 +1,11 @@
 import type { HistoryEntry } from '@/data/history';
 import type { Schemas } from '@/data/types';
-import type { SubmittedReport } from '@/services/incidents/ReportService';
 
 import { toZonedTime } from './timeFormats';
 
 type UnsentReportEntry = Pick<HistoryEntry, 'at' | 'id' | 'shift' | 'site'> & {
   kind: 'unsent_report';
-  report: SubmittedReport;
+  report: Pick<Schemas['IncidentCreate'], 'category' | 'severity' | 'title'>;
 };
 
 export type SyncState = 'failed' | 'waiting';
@@ -56,15 +55,19 @@ function groupRecords(records: HistoryRecord[]): HistoryGroup[] {
   for (const record of records) {
     const { at, shift, site } = record;
     const key = shift?.id ?? `${toZonedTime(at, site?.timezone).toISODate()}/${site?.name}`;
-    const group = groupsByKey.get(key) ?? { key, records: [], shift, site, startedAt: at };
+    const startedAt = shift?.startedAt ?? at;
+    const group = groupsByKey.get(key) ?? { key, records: [], shift, site, startedAt };
     groupsByKey.set(key, group);
     group.records.push(record);
     group.site ??= site;
-    // The oldest record is read last, and is the likeliest to be the server's.
-    group.startedAt = shift?.startedAt ?? at;
-    group.shift = shift && {
-      ...shift,
-      endedAt: shift.endedAt ?? group.shift?.endedAt ?? null,
+    // An unsent record that lacks its shift's start gives its own time, so the earliest is right.
+    if (Date.parse(startedAt) < Date.parse(group.startedAt)) {
+      group.startedAt = startedAt;
+    }
+    group.shift &&= {
+      endedAt: group.shift.endedAt ?? shift?.endedAt ?? null,
+      id: key,
+      startedAt: group.startedAt,
     };
   }
   return [...groupsByKey.values()].sort(

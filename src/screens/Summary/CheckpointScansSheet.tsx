@@ -28,8 +28,8 @@ export function CheckpointScansSheet({ checkpoint, onClose, timezone }: Props): 
   return (
     <Sheet isVisible onClose={onClose} subtitle={describeScans(checkpoint)} title={checkpoint.name}>
       <View>
-        {checkpoint.scans.map(({ flags, guardName, id, offline, scannedAt }) => (
-          <View key={id}>
+        {checkpoint.scans.map(({ flags, guardName, offline, scannedAt }, index) => (
+          <View key={index}>
             <Separator />
             <ScanRecordRow
               flags={flags}

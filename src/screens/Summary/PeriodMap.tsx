@@ -9,9 +9,9 @@ import { MapArea } from '@/components/organisms/MapArea';
 export const MAP_HEIGHT = 170;
 
 function buildPins({ incidents, scanPoints }: PeriodSummary): MapPin[] {
-  const scanPins = scanPoints.map(({ checkpointName, isFlagged, lat, lng, scanId }): MapPin => ({
+  const scanPins = scanPoints.map(({ checkpointName, isFlagged, lat, lng }, index): MapPin => ({
     color: isFlagged ? 'warning' : 'success',
-    id: scanId,
+    id: `scan/${index}`,
     label: `${isFlagged ? 'Flagged scan' : 'Scan'} of ${checkpointName}`,
     lat,
     lng,

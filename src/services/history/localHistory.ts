@@ -19,7 +19,7 @@ interface QueuedBodies {
   scan: ShiftScan & { shiftId: string };
   shiftEnd: { endedAt: string; shiftId: string };
   shiftStart: Schemas['ShiftCreate'];
-  sos: Schemas['SosCreate'];
+  sos: Schemas['SosCreate'] & { startedAt: string };
   sosResolution: { alertId: string; resolvedAt: string };
 }
 

@@ -3,7 +3,6 @@
 No position from outside a shift leaves this module, so one summary serves every role.
 """
 
-from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
@@ -11,6 +10,7 @@ from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import case, exists, func, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -24,7 +24,7 @@ from night_patrol.shifts.models import MAX_SHIFT_DURATION, Shift
 from night_patrol.sos.models import SosAlert
 from night_patrol.summary.nights import TimeWindow
 from night_patrol.summary.schemas import SummaryQuickResponse, SummaryShift, SummarySosAlert
-from night_patrol.summary.trail import TrailPing
+from night_patrol.summary.trail import ShiftPings
 from night_patrol.users.models import User
 
 SHIFT_END = func.coalesce(Shift.ended_at, Shift.started_at + MAX_SHIFT_DURATION)
@@ -33,8 +33,6 @@ Acknowledger = aliased(User)
 
 
 class ScanRow(NamedTuple):
-    id: UUID
-    shift_id: UUID
     checkpoint_id: UUID
     guard_name: str
     scanned_at: datetime
@@ -50,7 +48,7 @@ class SiteRecords:
 
     shifts: list[SummaryShift]
     scans: list[ScanRow]
-    pings_by_shift_id: dict[UUID, list[TrailPing]]
+    pings_by_shift_id: dict[UUID, ShiftPings]
     incidents: list[IncidentListItem]
     sos_alerts: list[SummarySosAlert]
     quick_responses: list[SummaryQuickResponse]
@@ -96,8 +94,6 @@ async def fetch_scans(session: AsyncSession, site_id: UUID, window: TimeWindow) 
     is_on_shift = PatrolScan.scanned_at <= SHIFT_END
     rows = await session.execute(
         select(
-            PatrolScan.id,
-            PatrolScan.shift_id,
             PatrolScan.checkpoint_id,
             User.name,
             PatrolScan.scanned_at,
@@ -116,14 +112,15 @@ async def fetch_scans(session: AsyncSession, site_id: UUID, window: TimeWindow) 
 
 async def fetch_pings(
     session: AsyncSession, shift_ids: Collection[UUID], window: TimeWindow
-) -> dict[UUID, list[TrailPing]]:
+) -> dict[UUID, ShiftPings]:
+    unix_time = func.date_part("epoch", LocationPing.at)
+    columns = (unix_time, LocationPing.lat, LocationPing.lng, LocationPing.accuracy_m)
+    # The id breaks ties, so that all the arrays have the same order.
+    sort_key = (LocationPing.at, LocationPing.id)
     rows = await session.execute(
         select(
             LocationPing.shift_id,
-            LocationPing.at,
-            LocationPing.lat,
-            LocationPing.lng,
-            LocationPing.accuracy_m,
+            *(func.array_agg(aggregate_order_by(column, *sort_key)) for column in columns),
         )
         .join(Shift, Shift.id == LocationPing.shift_id)
         .where(
@@ -131,12 +128,9 @@ async def fetch_pings(
             LocationPing.at.between(Shift.started_at, SHIFT_END),
             window.match_column(LocationPing.at),
         )
-        .order_by(LocationPing.at)
+        .group_by(LocationPing.shift_id)
     )
-    pings_by_shift_id = defaultdict(list)
-    for shift_id, at, lat, lng, accuracy_m in rows.all():
-        pings_by_shift_id[shift_id].append(TrailPing(at, lat, lng, accuracy_m))
-    return pings_by_shift_id
+    return {shift_id: ShiftPings(*arrays) for shift_id, *arrays in rows}
 
 
 async def fetch_incidents(

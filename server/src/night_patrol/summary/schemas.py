@@ -18,8 +18,6 @@ class Completion(ApiModel):
 
 
 class SummaryScan(ApiModel):
-    id: UUID
-    shift_id: UUID
     guard_name: str
     scanned_at: datetime
     offline: bool
@@ -70,7 +68,6 @@ class TrailPoint(ApiModel):
 
 
 class ScanPoint(TrailPoint):
-    scan_id: UUID
     checkpoint_name: str
     is_flagged: bool
 

@@ -4,7 +4,7 @@ from datetime import date, datetime
 from uuid import UUID
 
 from night_patrol.core.context import Transaction
-from night_patrol.core.geometry import compute_distance_meters
+from night_patrol.summary.local_plane import LocalPlane
 from night_patrol.shifts.models import MAX_SHIFT_DURATION
 from night_patrol.sites.models import Site
 from night_patrol.summary.completion import (
@@ -104,7 +104,7 @@ def build_checkpoint_row(
         name=checkpoint.name,
         is_counted=checkpoint.is_counted,
         is_missed=is_finished and not scans,
-        scans=[SummaryScan.model_validate(scan._asdict()) for scan in scans],
+        scans=[SummaryScan(guard_name=scan.guard_name, scanned_at=scan.scanned_at, offline=scan.offline, flags=scan.flags) for scan in scans],
     )
 
 
@@ -115,25 +115,20 @@ def check_shift_overlap(shift: SummaryShift, window: TimeWindow, now: datetime) 
 
 def build_scan_points(checkpoint_name: str, scans: Sequence[ScanRow]) -> list[ScanPoint]:
     """One point for each location that the checkpoint was scanned from, flagged scans apart."""
-    points: list[ScanPoint] = []
+    plane = LocalPlane(next((scan.lat for scan in scans if scan.lat is not None), 0))
+    points = []
+    positions_by_flag: dict[bool, list[complex]] = {False: [], True: []}
     for scan in scans:
         if scan.lat is None or scan.lng is None:
             continue
         is_flagged = bool(scan.flags)
-        is_merged = any(
-            point.is_flagged == is_flagged
-            and compute_distance_meters((point.lat, point.lng), (scan.lat, scan.lng))
-            <= SCAN_POINT_MERGE_METERS
-            for point in points
-        )
-        if not is_merged:
+        position = plane.project_coordinates(scan.lat, scan.lng)
+        positions = positions_by_flag[is_flagged]
+        if all(abs(position - other) > SCAN_POINT_MERGE_METERS for other in positions):
+            positions.append(position)
             points.append(
                 ScanPoint(
-                    scan_id=scan.id,
-                    checkpoint_name=checkpoint_name,
-                    is_flagged=is_flagged,
-                    lat=scan.lat,
-                    lng=scan.lng,
+                    checkpoint_name=checkpoint_name, is_flagged=is_flagged, lat=scan.lat, lng=scan.lng
                 )
             )
     return points
@@ -145,5 +140,5 @@ def build_trail(records: SiteRecords, window: TimeWindow) -> list[TrailSegment]:
             shift_id=shift_id, points=[TrailPoint(lat=lat, lng=lng) for lat, lng in polyline]
         )
         for shift_id, pings in records.pings_by_shift_id.items()
-        for polyline in build_polylines(ping for ping in pings if ping.at in window)
+        for polyline in build_polylines(pings, window)
     ]

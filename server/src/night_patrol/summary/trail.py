@@ -1,64 +1,79 @@
 """Turns a shift's pings into polylines. A line joins two pings only if the path is known."""
 
-import math
-from collections.abc import Iterable, Iterator, Sequence
-from datetime import datetime, timedelta
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
 from itertools import pairwise
-from typing import NamedTuple
 
-from night_patrol.core.geometry import EARTH_RADIUS_METERS, Coordinates, compute_distance_meters
+from night_patrol.core.geometry import Coordinates
+from night_patrol.summary.local_plane import LocalPlane
+from night_patrol.summary.nights import TimeWindow
 
 # A phone pings every 60 s and after every 50 m, so a much longer step means that fixes are missing.
-MAX_STEP_DURATION = timedelta(seconds=150)
+MAX_STEP_SECONDS = 150
 MAX_STEP_METERS = 250
 MAX_ACCURACY_METERS = 50
 
 TOLERANCE_METERS = 8
 # Douglas-Peucker is quadratic in the worst case, so it runs on spans of at most this many steps.
 MAX_SPAN_STEP_COUNT = 32
-METERS_PER_DEGREE = math.radians(EARTH_RADIUS_METERS)
 
 
-class TrailPing(NamedTuple):
-    at: datetime
-    lat: float | None
-    lng: float | None
-    accuracy_m: float | None
+@dataclass(frozen=True)
+class ShiftPings:
+    """One shift's pings, oldest first, as parallel columns: an object for each is much slower."""
+
+    unix_times: Sequence[float]
+    lats: Sequence[float | None]
+    lngs: Sequence[float | None]
+    accuracies_m: Sequence[float | None]
 
 
-def build_polylines(pings: Iterable[TrailPing]) -> list[list[Coordinates]]:
-    """`pings` are one shift's, oldest first."""
-    return [simplify_polyline(points) for points in split_at_gaps(pings) if len(points) > 1]
+def build_polylines(pings: ShiftPings, window: TimeWindow) -> list[list[Coordinates]]:
+    return [
+        [points[index] for index in find_significant_indexes(positions)]
+        for points, positions in split_at_gaps(pings, window)
+        if len(points) > 1
+    ]
 
 
-def split_at_gaps(pings: Iterable[TrailPing]) -> Iterator[list[Coordinates]]:
-    """Break at a heartbeat, at poor or unknown accuracy, and at a step that is too long."""
+def split_at_gaps(
+    pings: ShiftPings, window: TimeWindow
+) -> Iterator[tuple[list[Coordinates], list[complex]]]:
+    """Yield each unbroken run in `window`, as coordinates and as positions on a LocalPlane.
+
+    A run ends at a heartbeat, at poor or unknown accuracy, and at a step that is too long.
+    """
+    start, end = window.start.timestamp(), window.end.timestamp()
+    plane = LocalPlane(next((lat for lat in pings.lats if lat is not None), 0))
     points: list[Coordinates] = []
+    positions: list[complex] = []
     previous_time = None
-    for at, lat, lng, accuracy_m in pings:
+    for unix_time, lat, lng, accuracy_m in zip(
+        pings.unix_times, pings.lats, pings.lngs, pings.accuracies_m, strict=True
+    ):
+        if not start <= unix_time < end:
+            continue
         if lat is None or lng is None or accuracy_m is None or accuracy_m > MAX_ACCURACY_METERS:
             previous_time = None
             continue
+        position = plane.project_coordinates(lat, lng)
         is_continuous = (
             previous_time is not None
-            and at - previous_time <= MAX_STEP_DURATION
-            and compute_distance_meters(points[-1], (lat, lng)) <= MAX_STEP_METERS
+            and unix_time - previous_time <= MAX_STEP_SECONDS
+            and abs(position - positions[-1]) <= MAX_STEP_METERS
         )
         if points and not is_continuous:
-            yield points
-            points = []
+            yield points, positions
+            points, positions = [], []
         points.append((lat, lng))
-        previous_time = at
-    yield points
+        positions.append(position)
+        previous_time = unix_time
+    yield points, positions
 
 
-def simplify_polyline(points: Sequence[Coordinates]) -> list[Coordinates]:
-    """Douglas-Peucker: every dropped point is within TOLERANCE_METERS of the result."""
-    lng_scale = METERS_PER_DEGREE * math.cos(math.radians(points[0][0]))
-    # Meters on a local plane, with east as the real part and north as the imaginary part.
-    positions = [complex(lng * lng_scale, lat * METERS_PER_DEGREE) for lat, lng in points]
-
-    kept_indexes = [*range(0, len(points) - 1, MAX_SPAN_STEP_COUNT), len(points) - 1]
+def find_significant_indexes(positions: Sequence[complex]) -> list[int]:
+    """Douglas-Peucker: a dropped position is within TOLERANCE_METERS of the kept line."""
+    kept_indexes = [*range(0, len(positions) - 1, MAX_SPAN_STEP_COUNT), len(positions) - 1]
     spans = list(pairwise(kept_indexes))
     while spans:
         first_index, last_index = spans.pop()
@@ -72,7 +87,7 @@ def simplify_polyline(points: Sequence[Coordinates]) -> list[Coordinates]:
             farthest_index = first_index + 1 + distances.index(max_distance)
             kept_indexes.append(farthest_index)
             spans += [(first_index, farthest_index), (farthest_index, last_index)]
-    return [points[index] for index in sorted(kept_indexes)]
+    return sorted(kept_indexes)
 
 
 def compute_segment_distances(
