@@ -24,14 +24,13 @@ export function addNights(night: string, nightCount: number): string {
   return toNight(parseNight(night).plus({ days: nightCount }));
 }
 
-/** Fri 8 to Sat 9 January. The year is added when it is not that of `currentNight`. */
+/** Fri 8 to Sat 9 Jan. The year is added when it is not that of `currentNight`. */
 export function formatNight(night: string, currentNight: string): string {
   const start = parseNight(night);
   const end = start.plus({ days: 1 });
   const year = end.year === parseNight(currentNight).year ? '' : ` ${end.year}`;
-  return start.hasSame(end, 'month')
-    ? `${start.toFormat('ccc d')} to ${end.toFormat('ccc d LLLL')}${year}`
-    : `${start.toFormat('ccc d LLL')} to ${end.toFormat('ccc d LLL')}${year}`;
+  const startFormat = start.hasSame(end, 'month') ? 'ccc d' : 'ccc d LLL';
+  return `${start.toFormat(startFormat)} to ${end.toFormat('ccc d LLL')}${year}`;
 }
 
 /** Six weeks, Monday first, that contain all of `month`. Every month then has the same height. */

@@ -23,7 +23,7 @@ export function GroupHeading({ group: { shift, site, startedAt }, isFirst }: Pro
       isFirst={isFirst}
       subtitle={details.filter(Boolean).join(' · ')}
       title={date.toFormat(isThisYear ? 'cccc d LLLL' : 'ccc d LLLL yyyy')}
-      trailing={shift && !shift.endedAt && <Pill hasDot label="On shift" tone="success" />}
+      trailing={shift && !shift.endedAt && <Pill hasDot label="In progress" tone="success" />}
     />
   );
 }

@@ -50,7 +50,7 @@ export function HistoryTab(): ReactElement {
         emptyState={
           <StateMessage
             icon={HistoryIcon}
-            message="Start a shift from Home. Your scans, reports and SOS alerts will be listed here."
+            message="Start a shift from Home. Your scans, reports and SOS alerts appear here."
             title="Nothing here yet"
           />
         }

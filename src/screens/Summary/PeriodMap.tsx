@@ -16,10 +16,10 @@ function buildPins({ incidents, scanPoints }: PeriodSummary): MapPin[] {
     lat,
     lng,
   }));
-  const incidentPins = incidents.flatMap(({ id, lat, lng, title }): MapPin[] =>
+  const incidentPins = incidents.flatMap(({ id, lat, lng, severity, title }): MapPin[] =>
     lat === null || lng === null
       ? []
-      : [{ color: 'danger', id, initials: '!', label: `Incident: ${title}`, lat, lng }],
+      : [{ color: severity === 'high' ? 'danger' : 'accent', id, initials: '!', label: `Incident: ${title}`, lat, lng }],
   );
   return [...scanPins, ...incidentPins];
 }

@@ -20,9 +20,9 @@ describe('nights', () => {
   });
 
   it.each([
-    ['2027-01-08', 'Fri 8 to Sat 9 January'],
+    ['2027-01-08', 'Fri 8 to Sat 9 Jan'],
     ['2027-01-31', 'Sun 31 Jan to Mon 1 Feb'],
-    ['2026-12-24', 'Thu 24 to Fri 25 December 2026'],
+    ['2026-12-24', 'Thu 24 to Fri 25 Dec 2026'],
   ])('names the night of %s', (night, expectedText) => {
     expect(formatNight(night, '2027-02-10')).toBe(expectedText);
   });

@@ -28,7 +28,7 @@ describe('Summary tab', () => {
   it('opens on the night that the server chooses', async () => {
     await openSummary({ night: '2027-01-07' });
 
-    expect(screen.getByText('Thu 7 to Fri 8 January')).toBeOnTheScreen();
+    expect(screen.getByText('Thu 7 to Fri 8 Jan')).toBeOnTheScreen();
   });
 
   it('steps to the previous night', async () => {
