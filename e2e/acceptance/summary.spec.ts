@@ -31,7 +31,7 @@ test("a secretary reads a past night's scans and opens its incident", async ({
   await openIncident(page, 'Broken lock on gate 2');
 });
 
-test("the summary opens on a scan that was just made, at any hour", async ({
+test('the summary opens on a scan that was just made, at any hour', async ({
   guard,
   openPhone,
   secretary,

@@ -1,4 +1,3 @@
-
 import pytest
 
 from night_patrol.users.models import Role

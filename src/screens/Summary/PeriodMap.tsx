@@ -19,7 +19,16 @@ function buildPins({ incidents, scanPoints }: PeriodSummary): MapPin[] {
   const incidentPins = incidents.flatMap(({ id, lat, lng, severity, title }): MapPin[] =>
     lat === null || lng === null
       ? []
-      : [{ color: severity === 'high' ? 'danger' : 'accent', id, initials: '!', label: `Incident: ${title}`, lat, lng }],
+      : [
+          {
+            color: severity === 'high' ? 'danger' : 'accent',
+            id,
+            initials: '!',
+            label: `Incident: ${title}`,
+            lat,
+            lng,
+          },
+        ],
   );
   return [...scanPins, ...incidentPins];
 }

@@ -4,7 +4,6 @@ from datetime import date, datetime
 from uuid import UUID
 
 from night_patrol.core.context import Transaction
-from night_patrol.summary.local_plane import LocalPlane
 from night_patrol.shifts.models import MAX_SHIFT_DURATION
 from night_patrol.sites.models import Site
 from night_patrol.summary.completion import (
@@ -12,6 +11,7 @@ from night_patrol.summary.completion import (
     compute_completion,
     fetch_checkpoint_states,
 )
+from night_patrol.summary.local_plane import LocalPlane
 from night_patrol.summary.nights import (
     NightState,
     TimeWindow,
@@ -104,7 +104,15 @@ def build_checkpoint_row(
         name=checkpoint.name,
         is_counted=checkpoint.is_counted,
         is_missed=is_finished and not scans,
-        scans=[SummaryScan(guard_name=scan.guard_name, scanned_at=scan.scanned_at, offline=scan.offline, flags=scan.flags) for scan in scans],
+        scans=[
+            SummaryScan(
+                guard_name=scan.guard_name,
+                scanned_at=scan.scanned_at,
+                offline=scan.offline,
+                flags=scan.flags,
+            )
+            for scan in scans
+        ],
     )
 
 
@@ -128,7 +136,10 @@ def build_scan_points(checkpoint_name: str, scans: Sequence[ScanRow]) -> list[Sc
             positions.append(position)
             points.append(
                 ScanPoint(
-                    checkpoint_name=checkpoint_name, is_flagged=is_flagged, lat=scan.lat, lng=scan.lng
+                    checkpoint_name=checkpoint_name,
+                    is_flagged=is_flagged,
+                    lat=scan.lat,
+                    lng=scan.lng,
                 )
             )
     return points
