@@ -60,6 +60,8 @@ def fuzz_route(route, valid_request, base_url, headers):
     return statuses
 
 
+# The server, in the other thread, calls `random` when it builds a mail.
+@pytest.mark.filterwarnings("ignore:Do not use the `random` module")
 @pytest.mark.parametrize("case", collect_access_cases(), ids=lambda case: case.route)
 async def test_generated_requests_get_documented_replies(start_worker, scope, case):
     worker = await start_worker()
