@@ -1,6 +1,7 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -45,17 +46,24 @@ def encode_access_token(
     return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
 
 
-def decode_access_token(token: str, settings: Settings, now: datetime) -> AccessClaims:
+@lru_cache(maxsize=20_000)
+def verify_access_token(token: str, secret: str) -> tuple[AccessClaims, float]:
+    """Return the claims and `exp`. Cached, because a phone repeats its token for 15 minutes."""
     try:
         claims = jwt.decode(
             token,
-            load_signing_key(settings),
+            jwt.Key.load(secret, ALGORITHM),
             algorithms=[ALGORITHM],
-            # PyJWT compares times with the system clock; `exp` is compared with `now` below.
+            # PyJWT compares times with the system clock; the caller compares `exp` with its own.
             options={"require": ["exp", "sid", "sub"], "verify_exp": False, "verify_iat": False},
         )
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("access token is invalid") from error
-    if claims["exp"] <= now.timestamp():
+    return AccessClaims(user_id=UUID(claims["sub"]), session_id=UUID(claims["sid"])), claims["exp"]
+
+
+def decode_access_token(token: str, settings: Settings, now: datetime) -> AccessClaims:
+    claims, expiry = verify_access_token(token, settings.jwt_secret.get_secret_value())
+    if expiry <= now.timestamp():
         raise UnauthenticatedError("access token has expired")
-    return AccessClaims(user_id=UUID(claims["sub"]), session_id=UUID(claims["sid"]))
+    return claims
