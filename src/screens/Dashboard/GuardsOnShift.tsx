@@ -21,6 +21,7 @@ import { MapArea } from '@/components/organisms/MapArea';
 import { RowList } from '@/components/organisms/RowList';
 import { FullScreenModal } from '@/components/templates/FullScreenModal';
 import { useCurrentTime } from '@/hooks/account/useCurrentTime';
+import { useOpenSosQuery } from '@/hooks/alerts';
 import { useGuardsOnShiftQuery } from '@/hooks/shift';
 import { useSitesQuery } from '@/hooks/sites';
 import { formatAge, formatDuration } from '@/utils/timeFormats';
@@ -66,7 +67,7 @@ function StatusPills({ guards }: { guards: TrackedGuard[] }): ReactElement {
 export function GuardsOnShift({ siteId }: Props): ReactElement {
   const query = useGuardsOnShiftQuery(siteId);
   const sites = useSitesQuery().data ?? [];
-  const openAlerts: Parameters<typeof buildGuardPins>[1] = [];
+  const openAlerts = useOpenSosQuery().data ?? [];
   const now = useCurrentTime(10_000);
   const [isListOpen, setIsListOpen] = useState(false);
 
