@@ -3,36 +3,54 @@ import type { MapCanvasProps, MapPoint } from '@/adapters/map';
 
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Polyline, Rect } from 'react-native-svg';
+import Svg, { G, Path, Polyline, Rect } from 'react-native-svg';
 
 import { MAP_COLORS } from '@/adapters/map';
 import { colors } from '@/assets/theme';
 import { computeLongitudeScale, computeMapRegion } from '@/utils/mapRegion';
 
 const PIN_BOX_SIZE = 60;
+const TILE_HEIGHT = 196;
 const BUILDINGS = [
   { height: 48, width: 72, x: 18, y: 14 },
   { height: 38, width: 100, x: 116, y: 14 },
   { height: 66, width: 66, x: 18, y: 90 },
   { height: 52, width: 56, x: 116, y: 86 },
   { height: 60, width: 56, x: 186, y: 80 },
-  { height: 40, width: 110, x: 116, y: 168 },
+  { height: 34, width: 110, x: 116, y: 168 },
 ];
 
-function Backdrop(): ReactElement {
+function Backdrop({ height, width }: { height: number; width: number }): ReactElement {
+  const tileTops = Array.from(
+    { length: Math.ceil(height / TILE_HEIGHT) },
+    (_, row) => row * TILE_HEIGHT,
+  );
+  const shore = width * 0.75;
   return (
-    <Svg height="100%" preserveAspectRatio="xMidYMid slice" viewBox="0 0 350 196" width="100%">
-      <Rect fill={MAP_COLORS.land} height={196} width={350} />
-      {BUILDINGS.map((building) => (
-        <Rect key={`${building.x},${building.y}`} {...building} fill={MAP_COLORS.building} rx={6} />
+    <Svg height="100%" width="100%">
+      <Rect fill={MAP_COLORS.land} height={height} width={width} />
+      {tileTops.map((top) => (
+        <G key={top} transform={`translate(0 ${top})`}>
+          {BUILDINGS.map((building) => (
+            <Rect
+              key={`${building.x},${building.y}`}
+              {...building}
+              fill={MAP_COLORS.building}
+              rx={6}
+            />
+          ))}
+          <Path
+            d={`M0 76L${width} 64M103 0V${TILE_HEIGHT}M103 156H${width}`}
+            fill="none"
+            stroke={MAP_COLORS.road}
+            strokeWidth={7}
+          />
+        </G>
       ))}
       <Path
-        d="M0 76L270 66M103 0V196M103 156H300"
-        fill="none"
-        stroke={MAP_COLORS.road}
-        strokeWidth={7}
+        d={`M${shore} 0C${shore} ${height * 0.4} ${shore + 40} ${height * 0.6} ${shore + 40} ${height}H${width}V0Z`}
+        fill={MAP_COLORS.water}
       />
-      <Path d="M248 0C250 70 290 110 288 196H350V0Z" fill={MAP_COLORS.water} />
     </Svg>
   );
 }
@@ -55,7 +73,7 @@ export function SchematicMap({ onLoaded, PinIcon, pins, trails }: MapCanvasProps
 
   return (
     <View onLayout={(event) => setSize(event.nativeEvent.layout)} style={StyleSheet.absoluteFill}>
-      <Backdrop />
+      <Backdrop height={height} width={width} />
       <Svg height="100%" style={StyleSheet.absoluteFill} width="100%">
         {trails.map((trail, index) => (
           <Polyline

@@ -8,7 +8,7 @@ import {
   setOnline,
   startShift,
 } from '../support/actions';
-import { createSite, createUser } from '../support/api';
+import { createSite, createUser, signInDemoUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { buildLongText, captureScreen } from '../support/screenshots';
 import { createTrackedShift, moveNorth } from '../support/tracking';
@@ -87,8 +87,26 @@ test('guards on shift', async ({ admin, openPhone, site }) => {
   await captureScreen(page, 'guards-list');
   await pressButton(page, 'Close');
   await setOnline(page, false);
-  await expect(findText(page, /^Guards last updated/)).toBeVisible({ timeout: 20_000 });
+  await expect(findText(page, /^Not updating/)).toBeVisible({ timeout: 20_000 });
   await captureScreen(page, 'guards-offline');
+});
+
+test('the demo guard and an SOS on the map', async ({ admin, guard, openPhone, site }) => {
+  const demoPage = await openPhone(await signInDemoUser('daniel'));
+  await expect(demoPage.getByRole('img', { name: /^Tomas Berg/ })).toBeVisible();
+  await captureScreen(demoPage, 'guards-demo');
+  const position = { lat: 51.5068, lng: 0.024 };
+  await createTrackedShift(guard, site, [position]);
+  const startedAt = new Date().toISOString();
+  await guard.callApi('POST', '/sos', {
+    id: randomUUID(),
+    siteId: site.id,
+    startedAt,
+    ...position,
+  });
+  const page = await openPhone(admin);
+  await expect(page.getByRole('img', { name: 'Amara Okafor, SOS' })).toBeVisible();
+  await captureScreen(page, 'guards-sos');
 });
 
 test('guards on shift, loading and failed', async ({ admin, openPhone, site: _site }) => {

@@ -3,8 +3,10 @@ import type { MapPoint } from '@/adapters/map';
 const METERS_PER_DEGREE = 111_195;
 /** One pin alone shows about this much around it. */
 const MIN_SPAN_M = 150;
-/** Leaves room for the pins' size and the map's overlays. */
-const SPAN_FACTOR = 1.7;
+/** Leaves room for the pins' size. */
+const SPAN_FACTOR = 1.9;
+/** Moves the pins down by this fraction of their span, clear of the overlays at the top. */
+const NORTH_OFFSET_FACTOR = 0.12;
 
 export interface MapRegion {
   latitude: number;
@@ -37,10 +39,10 @@ export function computeMapRegion(points: MapPoint[]): MapRegion {
   const lng = computeRange(points.map((point) => point.lng));
   const minDelta = MIN_SPAN_M / METERS_PER_DEGREE;
   return {
-    latitude: lat.center,
+    latitude: lat.center + lat.span * NORTH_OFFSET_FACTOR,
     latitudeDelta: Math.max(lat.span * SPAN_FACTOR, minDelta),
     longitude: lng.center,
-    longitudeDelta: Math.max(lng.span * SPAN_FACTOR, minDelta),
+    longitudeDelta: Math.min(Math.max(lng.span * SPAN_FACTOR, minDelta), 360),
   };
 }
 

@@ -13,7 +13,7 @@ import { AppText } from '@/components/atoms/AppText';
 import { IconButton } from '@/components/atoms/IconButton';
 import { InitialsAvatar } from '@/components/atoms/InitialsAvatar';
 import { showErrorToast } from '@/components/molecules/toast';
-import { useAdapters } from '@/hooks/account/contexts';
+import { useAccount } from '@/hooks/account/contexts';
 import { formatAge, formatDuration } from '@/utils/timeFormats';
 
 const LOW_BATTERY_LEVEL = 0.15;
@@ -43,7 +43,7 @@ function describeStatus(guard: TrackedGuard, now: number): { text: string; tone:
 }
 
 export function GuardRow({ guard, now, siteName }: Props): ReactElement {
-  const { device } = useAdapters();
+  const { adminAlerts } = useAccount();
   const { battery, name, phone, scannedCount, totalCount } = guard;
   const { text, tone } = describeStatus(guard, now);
   const isBatteryLow = battery !== null && battery <= LOW_BATTERY_LEVEL;
@@ -94,7 +94,7 @@ export function GuardRow({ guard, now, siteName }: Props): ReactElement {
           color="accentText"
           icon={PhoneIcon}
           label={`Call ${name}`}
-          onPress={() => device.callPhoneNumber(phone).catch(showErrorToast)}
+          onPress={() => adminAlerts.callGuard(phone).catch(showErrorToast)}
         />
       ) : null}
     </View>

@@ -116,7 +116,7 @@ export function GuardsOnShift({ siteId }: Props): ReactElement {
           icon={CloudOffIcon}
           message={
             query.data
-              ? `Guards last updated ${formatAge(Date.now() - query.dataUpdatedAt)}. Retry`
+              ? `Not updating. Last loaded ${formatAge(Date.now() - query.dataUpdatedAt)}.`
               : 'Could not load the guards. Retry'
           }
           onPress={() => query.refetch()}

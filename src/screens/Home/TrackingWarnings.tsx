@@ -43,7 +43,7 @@ function LocationWarning(): null | ReactElement {
     return (
       <NoticeBanner
         icon={MapPinOffIcon}
-        message="Location is off. Turn it on in your phone’s settings so your team can find you."
+        message="Location is off. Turn it on so your team can find you."
         tone="dangerText"
       />
     );

@@ -10,7 +10,7 @@ import HardDriveIcon from 'lucide-react-native/icons/hard-drive';
 import { formatCount } from '@/utils/textFormats';
 
 const OFFLINE_MESSAGES: Record<Role, string> = {
-  admin: 'No network. Alerts cannot reach this phone.',
+  admin: 'No network. Alerts cannot arrive.',
   guard: 'No network. Your patrol is saved on this phone.',
   secretary: 'No network.',
 };

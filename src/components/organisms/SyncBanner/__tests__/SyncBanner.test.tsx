@@ -49,6 +49,6 @@ describe('SyncBanner', () => {
 
     await renderApp(rig);
 
-    expect(screen.getByText('No network. Alerts cannot reach this phone.')).toBeOnTheScreen();
+    expect(screen.getByText('No network. Alerts cannot arrive.')).toBeOnTheScreen();
   });
 });
