@@ -11,10 +11,9 @@ import { colors, radii, spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { InlineError } from '@/components/atoms/InlineError';
+import { FullScreenModal } from '@/components/templates/FullScreenModal';
 import { useAdapters } from '@/hooks/account/contexts';
 import { ATTACHMENT_PROBLEMS } from '@/utils/reportRules';
-
-import { FullScreenModal } from './FullScreenModal';
 
 const STROKE_WIDTH = 3;
 
@@ -60,55 +59,58 @@ export function SignaturePad({ onClose, onSign }: Props): ReactElement {
   }
 
   return (
-    <FullScreenModal onClose={onClose} title="Signature">
-      <View style={styles.center}>
-        <AppText color="textSecondary" isCentered>
-          Sign with your finger to confirm that this report is true.
-        </AppText>
-        <View
-          accessible
-          aria-label="Signature pad"
-          onResponderGrant={startStroke}
-          onResponderMove={extendStroke}
-          onResponderTerminationRequest={() => false}
-          onStartShouldSetResponder={() => true}
-          role="img"
-          style={styles.pad}
-        >
-          {/* The guide line is outside this view, so that the PNG holds only the strokes. */}
-          <View collapsable={false} ref={paper} style={styles.paper}>
-            <Svg height="100%" width="100%">
-              <Path
-                d={pathData}
-                fill="none"
-                stroke={colors.background}
-                strokeLinecap="round"
-                strokeLinejoin="round"
-                strokeWidth={STROKE_WIDTH}
-              />
-            </Svg>
+    <FullScreenModal isVisible onClose={onClose} title="Signature">
+      <View style={styles.body}>
+        <View style={styles.center}>
+          <AppText color="textSecondary" isCentered>
+            Sign with your finger to confirm that this report is true.
+          </AppText>
+          <View
+            accessible
+            aria-label="Signature pad"
+            onResponderGrant={startStroke}
+            onResponderMove={extendStroke}
+            onResponderTerminationRequest={() => false}
+            onStartShouldSetResponder={() => true}
+            role="img"
+            style={styles.pad}
+          >
+            {/* The guide line is outside this view, so that the PNG holds only the strokes. */}
+            <View collapsable={false} ref={paper} style={styles.paper}>
+              <Svg height="100%" width="100%">
+                <Path
+                  d={pathData}
+                  fill="none"
+                  stroke={colors.background}
+                  strokeLinecap="round"
+                  strokeLinejoin="round"
+                  strokeWidth={STROKE_WIDTH}
+                />
+              </Svg>
+            </View>
+            <View style={styles.guideLine} />
           </View>
-          <View style={styles.guideLine} />
+          <Button
+            isDisabled={!pathData}
+            label="Clear"
+            onPress={() => setPathData('')}
+            variant="link"
+          />
         </View>
+        <InlineError message={problem && ATTACHMENT_PROBLEMS[problem]} />
         <Button
+          isBusy={isSaving}
           isDisabled={!pathData}
-          label="Clear"
-          onPress={() => setPathData('')}
-          variant="link"
+          label="Use this signature"
+          onPress={saveSignature}
         />
       </View>
-      <InlineError message={problem && ATTACHMENT_PROBLEMS[problem]} />
-      <Button
-        isBusy={isSaving}
-        isDisabled={!pathData}
-        label="Use this signature"
-        onPress={saveSignature}
-      />
     </FullScreenModal>
   );
 }
 
 const styles = StyleSheet.create({
+  body: { flex: 1, gap: spacing.medium, padding: spacing.gutter, paddingTop: 0 },
   center: { flex: 1, gap: spacing.large, justifyContent: 'center' },
   guideLine: {
     backgroundColor: colors.textSecondary,

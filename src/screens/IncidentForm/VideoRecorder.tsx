@@ -8,13 +8,13 @@ import VideoIcon from 'lucide-react-native/icons/video';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii } from '@/assets/theme';
+import { colors, radii, spacing, tintColor } from '@/assets/theme';
 import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
+import { FullScreenModal } from '@/components/templates/FullScreenModal';
 import { useAdapters } from '@/hooks/account/contexts';
 import { MAX_DURATIONS_S } from '@/utils/reportRules';
 
-import { FullScreenModal } from './FullScreenModal';
 import { RecordingClock } from './RecordingClock';
 import { useRecorder } from './useRecorder';
 
@@ -29,44 +29,45 @@ export function VideoRecorder({ onFinished }: Props): ReactElement {
   const [isTorchOn, setIsTorchOn] = useState(false);
 
   return (
-    <FullScreenModal
-      accessory={
-        camera?.hasTorch && (
-          <IconButton
-            backgroundColor={isTorchOn ? colors.warning : undefined}
-            color={isTorchOn ? 'background' : 'text'}
-            icon={FlashlightIcon}
-            label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-            onPress={() => setIsTorchOn(!isTorchOn)}
+    <FullScreenModal isVisible onClose={finish} title="Record video">
+      <View style={styles.body}>
+        <View style={styles.viewfinder}>
+          <VideoCamera
+            isTorchOn={isTorchOn}
+            onError={() => onFinished('failed')}
+            onReady={setCamera}
           />
-        )
-      }
-      onClose={finish}
-      title="Record video"
-    >
-      <View style={styles.viewfinder}>
-        <VideoCamera
-          isTorchOn={isTorchOn}
-          onError={() => onFinished('failed')}
-          onReady={setCamera}
-        />
+          {camera?.hasTorch && (
+            <View style={styles.torch}>
+              <IconButton
+                backgroundColor={isTorchOn ? colors.warning : tintColor('black', 0.6)}
+                color={isTorchOn ? 'background' : 'text'}
+                icon={FlashlightIcon}
+                label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
+                onPress={() => setIsTorchOn(!isTorchOn)}
+              />
+            </View>
+          )}
+        </View>
+        <RecordingClock elapsedMs={elapsedMs} maxDurationS={MAX_DURATIONS_S.video} />
+        {elapsedMs === null ? (
+          <Button
+            icon={VideoIcon}
+            isBusy={!camera}
+            label="Start recording"
+            onPress={() => camera && record(() => camera.startRecording(MAX_DURATIONS_S.video))}
+          />
+        ) : (
+          <Button icon={SquareIcon} label="Stop recording" onPress={finish} />
+        )}
       </View>
-      <RecordingClock elapsedMs={elapsedMs} maxDurationS={MAX_DURATIONS_S.video} />
-      {elapsedMs === null ? (
-        <Button
-          icon={VideoIcon}
-          isBusy={!camera}
-          label="Start recording"
-          onPress={() => camera && record(() => camera.startRecording(MAX_DURATIONS_S.video))}
-        />
-      ) : (
-        <Button icon={SquareIcon} label="Stop recording" onPress={finish} />
-      )}
     </FullScreenModal>
   );
 }
 
 const styles = StyleSheet.create({
+  body: { flex: 1, gap: spacing.medium, padding: spacing.gutter, paddingTop: 0 },
+  torch: { position: 'absolute', right: spacing.small, top: spacing.small },
   viewfinder: {
     backgroundColor: colors.black,
     borderRadius: radii.card,
