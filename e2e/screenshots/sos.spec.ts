@@ -1,0 +1,65 @@
+import { denyPermission, findText, openTab, pressButton, setOnline } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import { buildLongText, captureScreen } from '../support/screenshots';
+import { beginHold, fetchSosAlerts, raiseSos } from '../support/sos';
+
+async function captureHold(page, buttonName, screenshotName) {
+  await beginHold(page, buttonName);
+  await page.clock.runFor(1100);
+  await page.screenshot({ path: `screenshots/${screenshotName}-390.png` });
+  await page.mouse.up();
+}
+
+test('an SOS', async ({ admin, guard, openPhone }) => {
+  await admin.callApi('PATCH', '/me', { phone: '+44 7700 900101' });
+  const page = await openPhone(guard);
+  await captureScreen(page, 'sos-home');
+  await openTab(page, 'Profile');
+  await pressButton(page, /^Test the alarm/);
+  await captureScreen(page, 'sos-test-alarm');
+  await setOnline(page, false);
+  await raiseSos(page);
+  await captureScreen(page, 'sos-queued');
+  await setOnline(page, true);
+  await expect(findText(page, 'Admins e-mailed')).toBeVisible();
+  await captureScreen(page, 'sos-sent');
+  const [alert] = await fetchSosAlerts(guard);
+  await admin.callApi('POST', `/sos/${alert.id}/acknowledge`);
+  await captureScreen(page, 'sos-acknowledged');
+  await captureScreen(await openPhone(guard), 'sos-other-phone');
+});
+
+test('the holds', async ({ context, guard, openPhone }) => {
+  await context.clock.install();
+  const page = await openPhone(guard);
+  await expect(findText(page, 'Off shift')).toBeVisible();
+  await page.clock.pauseAt(Date.now() + 5000);
+  await captureHold(page, 'SOS', 'sos-hold-large');
+  await openTab(page, 'Patrol');
+  await page.clock.runFor(1000);
+  await captureHold(page, 'SOS', 'sos-hold-floating');
+  await beginHold(page, 'SOS');
+  await page.clock.runFor(2100);
+  await page.mouse.up();
+  await captureHold(page, "Hold: I'm safe", 'sos-hold-safe');
+});
+
+test('an expired session', async ({ admin, guard, openPhone }) => {
+  const name = buildLongText('Maximiliane Wolfeschlegelstein', 80);
+  await admin.callApi('PATCH', '/me', { name, phone: '+44 7700 900101' });
+  const page = await openPhone(guard);
+  await expect(findText(page, 'Off shift')).toBeVisible();
+  await page.evaluate(() => window.accountManager.account.session.setTokens(null));
+  await captureScreen(page, 'sos-signed-out');
+  await raiseSos(page);
+  await captureScreen(page, 'sos-expired');
+  await pressButton(page, 'Sign in again');
+  await captureScreen(page, 'sos-sign-in');
+});
+
+test('no location and no saved number', async ({ guard, openPhone }) => {
+  const page = await openPhone(guard);
+  await denyPermission(page, 'location');
+  await raiseSos(page);
+  await captureScreen(page, 'sos-no-location');
+});
