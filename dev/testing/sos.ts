@@ -24,7 +24,12 @@ export class SosRoutes {
   /** Changes the alert on the server and pushes the change. */
   async pushChange(fields: Partial<SosAlert>): Promise<void> {
     this.alert = buildSosAlert({ ...this.alert, ...fields });
-    const message = { isAlert: false, recordId: this.alert.id, topic: 'sos', type: 'push' } as const;
+    const message = {
+      isAlert: false,
+      recordId: this.alert.id,
+      topic: 'sos',
+      type: 'push',
+    } as const;
     this.rig.push.send([this.rig.user.id], message);
     await advanceTime();
   }

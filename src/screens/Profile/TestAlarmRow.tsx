@@ -6,7 +6,6 @@ import VolumeOffIcon from 'lucide-react-native/icons/volume-off';
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useAccount, useAccountState } from '@/hooks/account/contexts';
-import { TEST_DURATION_MS } from '@/services/sos/SosAlarm';
 
 export function TestAlarmRow(): ReactElement {
   const { alarm } = useAccount().sos;
@@ -15,7 +14,7 @@ export function TestAlarmRow(): ReactElement {
     <ListRow
       leading={<IconTile icon={isTesting ? VolumeOffIcon : SirenIcon} tone="warning" />}
       onPress={() => (isTesting ? alarm.stopTest() : alarm.startTest())}
-      subtitle={`Loud, for ${TEST_DURATION_MS / 1000} seconds. Nobody is alerted.`}
+      subtitle={'Loud. Nobody is alerted.'}
       title={isTesting ? 'Stop the test' : 'Test the alarm'}
     />
   );

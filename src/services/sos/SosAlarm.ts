@@ -10,7 +10,7 @@ import {
   setTestingAlarm,
 } from '@/store/sos';
 
-export const TEST_DURATION_MS = 5000;
+const TEST_DURATION_MS = 5000;
 /** The app is in front for a moment before the dialer opens, and again after the prompt of iOS. */
 const RESUME_DELAY_MS = 3000;
 const NOTIFICATION_ID = 'ownSos';

@@ -68,11 +68,6 @@ export class SosService implements AccountService {
     return stopFunctions;
   }
 
-  /** The alerts that the server does not have yet. */
-  getUnsentAlerts(): QueueItem<SosRequest>[] {
-    return this.alerts.getItems();
-  }
-
   raiseSos(): void {
     const { clock, store } = this.core;
     const state = store.getState();

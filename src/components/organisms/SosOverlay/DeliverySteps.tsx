@@ -57,7 +57,7 @@ export function DeliverySteps({ alert, sos }: Props): ReactElement {
       })}
       {steps[0]?.status === 'blocked' && (
         <AppText color="white" variant="caption">
-          Your admins do not know yet. It goes as soon as it can, so call if you are able to.
+          It is saved, and goes as soon as it can. Call for help if you are able to.
         </AppText>
       )}
     </View>
