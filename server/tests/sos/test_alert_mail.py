@@ -59,3 +59,9 @@ async def test_guard_name_stays_text_in_html(receive_mail, factory, site):
     message = await receive_mail(await factory.create_user(Role.GUARD, site, name="<b>Jas</b>"))
 
     assert "&lt;b&gt;Jas&lt;/b&gt; needs help" in get_message_body(message, "html")
+
+
+async def test_call_link_holds_only_the_digits_to_dial(receive_mail, factory, site):
+    guard = await factory.create_user(Role.GUARD, site, phone="+44 (0)20 7946-0000")
+
+    assert 'href="tel:+442079460000"' in get_message_body(await receive_mail(guard), "html")
