@@ -1,10 +1,10 @@
-import type { QueryKey } from '@tanstack/react-query';
+import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import type { AccountStorage } from './AccountStorage';
 
 import { QueryClient } from '@tanstack/react-query';
 
 import { checkRefused } from '@/data/ApiError';
-import { PERSISTED } from '@/data/queries';
+import { MAX_STORED_PAGE_COUNT, PERSISTED } from '@/data/queries';
 
 export const QUERY_KEY_PREFIX = 'queries/';
 
@@ -43,13 +43,20 @@ export async function restoreQueries(
   await queryClient.invalidateQueries();
 }
 
+function limitPages({ pageParams, pages }: InfiniteData<unknown>): InfiniteData<unknown> {
+  return {
+    pageParams: pageParams.slice(0, MAX_STORED_PAGE_COUNT),
+    pages: pages.slice(0, MAX_STORED_PAGE_COUNT),
+  };
+}
+
 /** Stores each PERSISTED query under its own key, which keeps every value under the 2 MB limit. */
 export function persistQueries(queryClient: QueryClient, storage: AccountStorage): () => void {
   return queryClient.getQueryCache().subscribe((event) => {
     const { meta, queryHash, queryKey, state } = event.query;
     if (meta?.isPersisted && event.type === 'updated' && event.action.type === 'success') {
       const storedQuery: StoredQuery = {
-        data: state.data,
+        data: meta.isPaged ? limitPages(state.data) : state.data,
         queryKey,
         updatedAt: state.dataUpdatedAt,
       };

@@ -35,7 +35,7 @@ export interface QueueItemHandler<Body> {
     items: QueueBatch<Body>,
     markFailed: (id: string, failureCode: string) => void,
   ): Promise<void>;
-  /** A new item of this type does not cut a backoff short, as any other does. */
+  /** Enqueuing this type keeps a pending retry timer. Any other type triggers an attempt at once. */
   waitsForBackoff?: boolean;
 }
 

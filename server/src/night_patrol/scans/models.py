@@ -19,6 +19,7 @@ class PatrolScan(GuardRecord):
     __tablename__ = "patrol_scans"
     __table_args__ = (
         Index(None, "guard_id", "checkpoint_id", "scanned_at"),
+        Index(None, "guard_id", "scanned_at", "id"),
         Index(None, "site_id", "scanned_at"),
     )
 

@@ -497,6 +497,12 @@ def upgrade() -> None:
         ["guard_id", "checkpoint_id", "scanned_at"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_patrol_scans_guard_id_scanned_at_id"),
+        "patrol_scans",
+        ["guard_id", "scanned_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_patrol_scans_shift_id"), "patrol_scans", ["shift_id"], unique=False)
     op.create_index(
         op.f("ix_patrol_scans_site_id_scanned_at"),
@@ -769,6 +775,7 @@ def downgrade() -> None:
     op.drop_table("replaced_checkpoint_secrets")
     op.drop_index(op.f("ix_patrol_scans_site_id_scanned_at"), table_name="patrol_scans")
     op.drop_index(op.f("ix_patrol_scans_shift_id"), table_name="patrol_scans")
+    op.drop_index(op.f("ix_patrol_scans_guard_id_scanned_at_id"), table_name="patrol_scans")
     op.drop_index(
         op.f("ix_patrol_scans_guard_id_checkpoint_id_scanned_at"), table_name="patrol_scans"
     )
