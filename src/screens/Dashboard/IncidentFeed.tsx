@@ -17,7 +17,8 @@ import { useAccount } from '@/hooks/account/contexts';
 import { useCurrentTime } from '@/hooks/account/useCurrentTime';
 import { useIncidentsQuery } from '@/hooks/incidents';
 import { useSite, useSitesQuery } from '@/hooks/sites';
-import { getCurrentNight } from '@/utils/nights';
+import { NightPicker } from '@/screens/Summary/NightPicker';
+import { addNights, getCurrentNight } from '@/utils/nights';
 
 import {
   buildDateFilter,
@@ -40,10 +41,11 @@ export function IncidentFeed({ header, siteId }: Props): ReactElement {
   const currentNight = getCurrentNight(useCurrentTime(60_000), timezone);
   const [statusOption, setStatusOption] = useState<StatusOption>('open');
   const [dateOption, setDateOption] = useState<DateOption>('any');
+  const [pickedNight, setPickedNight] = useState(() => addNights(currentNight, -1));
   const query = useIncidentsQuery({
     siteId,
     ...buildStatusFilter(statusOption),
-    ...buildDateFilter(dateOption, currentNight),
+    ...buildDateFilter(dateOption, currentNight, pickedNight),
   });
   const hasDefaultFilters = statusOption === 'open' && dateOption === 'any';
 
@@ -85,6 +87,14 @@ export function IncidentFeed({ header, siteId }: Props): ReactElement {
               />
             </View>
           </View>
+          {dateOption === 'pickedNight' && (
+            <NightPicker
+              night={pickedNight}
+              onChange={setPickedNight}
+              state={undefined}
+              timezone={timezone}
+            />
+          )}
         </>
       }
       items={query.data}

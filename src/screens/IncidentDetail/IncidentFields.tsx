@@ -31,9 +31,14 @@ export function IncidentFields({ incident }: Props): ReactElement {
         <Pill {...SEVERITY_APPEARANCE[incident.severity]} hasDot />
         <Pill label={CATEGORY_APPEARANCE[incident.category].label} />
       </View>
-      <AppText color="textSecondary" variant="caption">
-        {`${guardName} at ${siteName}, ${formatDateTime(incident.occurredAt, timezone)}`}
-      </AppText>
+      <View style={styles.source}>
+        <AppText color="textSecondary" variant="caption">
+          {`${guardName} at ${siteName},`}
+        </AppText>
+        <AppText color="textSecondary" variant="caption">
+          {formatDateTime(incident.occurredAt, timezone)}
+        </AppText>
+      </View>
       {incident.futureTime && (
         <NoticeBanner
           icon={ClockAlertIcon}
@@ -48,4 +53,5 @@ export function IncidentFields({ incident }: Props): ReactElement {
 const styles = StyleSheet.create({
   fields: { gap: spacing.small },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  source: { columnGap: spacing.tiny, flexDirection: 'row', flexWrap: 'wrap' },
 });
