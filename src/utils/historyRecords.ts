@@ -8,10 +8,10 @@ type UnsentReportEntry = Pick<HistoryEntry, 'at' | 'id' | 'shift' | 'site'> & {
   report: Pick<Schemas['IncidentCreate'], 'category' | 'severity' | 'title'>;
 };
 
-export type SyncState = 'failed' | 'waiting';
-
 /** `syncState` is set while the record is in a queue and the server is not known to have it. */
-export type HistoryRecord = (HistoryEntry | UnsentReportEntry) & { syncState?: SyncState };
+export type HistoryRecord = (HistoryEntry | UnsentReportEntry) & {
+  syncState?: 'failed' | 'waiting';
+};
 
 /** One shift, or one date's records that were made off shift. */
 export interface HistoryGroup {

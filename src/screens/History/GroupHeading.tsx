@@ -22,7 +22,7 @@ export function GroupHeading({ group: { shift, site, startedAt }, isFirst }: Pro
     <ListHeading
       isFirst={isFirst}
       subtitle={details.filter(Boolean).join(' · ')}
-      title={date.toFormat(isThisYear ? 'cccc d LLLL' : 'ccc d LLLL yyyy')}
+      title={date.toFormat(isThisYear ? 'ccc d LLL' : 'ccc d LLL yyyy')}
       trailing={shift && !shift.endedAt && <Pill hasDot label="In progress" tone="success" />}
     />
   );

@@ -17,29 +17,24 @@ interface Props {
 export function ListHeading({ isFirst, subtitle, title, trailing }: Props): ReactElement {
   return (
     <View style={[styles.heading, isFirst && styles.firstHeading]}>
-      <View style={styles.texts}>
-        <AppText role="heading" variant="heading">
+      <View style={styles.titleRow}>
+        <AppText role="heading" style={styles.title} variant="heading">
           {title}
         </AppText>
-        {subtitle !== undefined && (
-          <AppText color="textSecondary" variant="caption">
-            {subtitle}
-          </AppText>
-        )}
+        {trailing}
       </View>
-      {trailing}
+      {subtitle !== undefined && (
+        <AppText color="textSecondary" variant="caption">
+          {subtitle}
+        </AppText>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   firstHeading: { paddingTop: 0 },
-  heading: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: spacing.medium,
-    paddingBottom: spacing.medium,
-    paddingTop: spacing.section,
-  },
-  texts: { flex: 1, gap: 2 },
+  heading: { gap: 2, paddingBottom: spacing.medium, paddingTop: spacing.section },
+  title: { flex: 1 },
+  titleRow: { alignItems: 'center', flexDirection: 'row', gap: spacing.small },
 });
