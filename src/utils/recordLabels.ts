@@ -27,7 +27,9 @@ export function formatShiftTimes(
   if (!endedAt) {
     return `Since ${start}`;
   }
-  const duration = formatDuration(Date.parse(endedAt) - Date.parse(startedAt));
+  // Whole minutes, so that the duration agrees with the two times beside it.
+  const startMinute = toZonedTime(startedAt).startOf('minute');
+  const duration = formatDuration(Date.parse(endedAt) - startMinute.toMillis());
   return `${start} to ${formatTime(endedAt, timezone)} · ${duration}`;
 }
 
