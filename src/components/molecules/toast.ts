@@ -11,10 +11,10 @@ function showToastMessage(message: string, color: ColorName): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-export function showSuccessToast(message: string): void {
+export function announceSuccess(message: string): void {
   showToastMessage(message, 'success');
 }
 
-export function showErrorToast(error: unknown): void {
+export function announceError(error: unknown): void {
   showToastMessage(describeError(error), 'dangerText');
 }

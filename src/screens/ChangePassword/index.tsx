@@ -7,7 +7,7 @@ import * as z from 'zod';
 
 import { AppText } from '@/components/atoms/AppText';
 import { FormField, PASSWORD_INPUT_PROPS } from '@/components/molecules/FormField';
-import { showSuccessToast } from '@/components/molecules/toast';
+import { announceSuccess } from '@/components/molecules/toast';
 import { FormScreen } from '@/components/templates/FormScreen';
 import { useChangePassword } from '@/hooks/auth';
 import { NEW_PASSWORD_HINT, newPasswordField } from '@/utils/formFields';
@@ -32,7 +32,7 @@ export function ChangePasswordScreen({
       mutation={change}
       onSubmit={handleSubmit((values) => change.mutate(values))}
       onSuccess={() => {
-        showSuccessToast('Password changed');
+        announceSuccess('Password changed');
         navigation.goBack();
       }}
       submitLabel="Save password"

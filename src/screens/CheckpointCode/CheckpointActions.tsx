@@ -10,7 +10,7 @@ import { useState } from 'react';
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
-import { showSuccessToast } from '@/components/molecules/toast';
+import { announceSuccess } from '@/components/molecules/toast';
 import { ConfirmSheet } from '@/components/organisms/ConfirmSheet';
 import { useDeleteCheckpoint, useReplaceCheckpointCode } from '@/hooks/checkpoints';
 
@@ -26,12 +26,12 @@ export function CheckpointActions({ checkpoint }: Props): ReactElement {
 
   function handleReplaced(): void {
     setOpenSheet(null);
-    showSuccessToast('Code replaced. Print the new label.');
+    announceSuccess('Code replaced. Print the new label.');
   }
 
   function handleDeleted(): void {
     setOpenSheet(null);
-    showSuccessToast('Checkpoint deleted');
+    announceSuccess('Checkpoint deleted');
     navigation.goBack();
   }
 

@@ -10,7 +10,7 @@ import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { CheckpointQrCode } from '@/components/atoms/CheckpointQrCode';
 import { Pill } from '@/components/atoms/Pill';
-import { showErrorToast } from '@/components/molecules/toast';
+import { announceError } from '@/components/molecules/toast';
 import { RemovedRecordScreen } from '@/components/templates/RemovedRecordScreen';
 import { ScrollBody } from '@/components/templates/ScrollBody';
 import { StackScreen } from '@/components/templates/StackScreen';
@@ -41,7 +41,7 @@ export function CheckpointCodeScreen({ route }: StackScreenProps<'CheckpointCode
           onPress={() =>
             sharing
               .shareViewAsImage(labelRef, `checkpoint-${checkpoint.order}`)
-              .catch(showErrorToast)
+              .catch(announceError)
           }
         />
       }

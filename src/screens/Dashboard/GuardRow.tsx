@@ -12,7 +12,7 @@ import { colors, spacing, tintColor } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { IconButton } from '@/components/atoms/IconButton';
 import { InitialsAvatar } from '@/components/atoms/InitialsAvatar';
-import { showErrorToast } from '@/components/molecules/toast';
+import { announceError } from '@/components/molecules/toast';
 import { useAccount } from '@/hooks/account/contexts';
 import { formatAge, formatDuration } from '@/utils/timeFormats';
 
@@ -94,7 +94,7 @@ export function GuardRow({ guard, now, siteName }: Props): ReactElement {
           color="accentText"
           icon={PhoneIcon}
           label={`Call ${name}`}
-          onPress={() => adminAlerts.callGuard(phone).catch(showErrorToast)}
+          onPress={() => adminAlerts.callGuard(phone).catch(announceError)}
         />
       ) : null}
     </View>

@@ -12,12 +12,12 @@ import { IncidentRow } from '@/components/molecules/IncidentRow';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { FilterChip } from '@/components/organisms/FilterChip';
+import { NightPicker } from '@/components/organisms/NightPicker';
 import { RowList } from '@/components/organisms/RowList';
 import { useAccount } from '@/hooks/account/contexts';
 import { useCurrentTime } from '@/hooks/account/useCurrentTime';
 import { useIncidentsQuery } from '@/hooks/incidents';
 import { useSite, useSitesQuery } from '@/hooks/sites';
-import { NightPicker } from '@/screens/Summary/NightPicker';
 import { addNights, getCurrentNight } from '@/utils/nights';
 
 import {

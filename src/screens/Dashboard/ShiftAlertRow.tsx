@@ -10,7 +10,7 @@ import { AppText } from '@/components/atoms/AppText';
 import { IconButton } from '@/components/atoms/IconButton';
 import { IconTile } from '@/components/atoms/IconTile';
 import { Touchable } from '@/components/atoms/Touchable';
-import { showErrorToast } from '@/components/molecules/toast';
+import { announceError } from '@/components/molecules/toast';
 import { useAcknowledgeShiftAlert } from '@/hooks/alerts';
 import { formatAge } from '@/utils/timeFormats';
 
@@ -51,7 +51,7 @@ export function ShiftAlertRow({ alert, now }: Props): ReactElement {
         icon={CheckIcon}
         isDisabled={acknowledging.isPending}
         label={`Acknowledge ${label} from ${record.guardName}`}
-        onPress={() => acknowledging.mutate(undefined, { onError: showErrorToast })}
+        onPress={() => acknowledging.mutate(undefined, { onError: announceError })}
       />
     </View>
   );

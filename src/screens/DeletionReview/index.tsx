@@ -13,7 +13,7 @@ import { DeletionEffects } from '@/components/molecules/DeletionEffects';
 import { ListRow } from '@/components/molecules/ListRow';
 import { NoticeBanner } from '@/components/molecules/NoticeBanner';
 import { RowGroup } from '@/components/molecules/RowGroup';
-import { showSuccessToast } from '@/components/molecules/toast';
+import { announceSuccess } from '@/components/molecules/toast';
 import { ConfirmSheet } from '@/components/organisms/ConfirmSheet';
 import { ScrollBody } from '@/components/templates/ScrollBody';
 import { StackScreen } from '@/components/templates/StackScreen';
@@ -38,7 +38,7 @@ export function DeletionReviewScreen({
 
   function leaveWithMessage(message: string): void {
     setOpenSheet(null);
-    showSuccessToast(message);
+    announceSuccess(message);
     navigation.goBack();
   }
 

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/atoms/IconButton';
 import { QueryFallback } from '@/components/molecules/QueryFallback';
 import { SavedDataNotice } from '@/components/molecules/SavedDataNotice';
 import { SectionTitle } from '@/components/molecules/SectionTitle';
-import { showErrorToast } from '@/components/molecules/toast';
+import { announceError } from '@/components/molecules/toast';
 import { UploadStatus } from '@/components/organisms/UploadStatus';
 import { RemovedRecordScreen } from '@/components/templates/RemovedRecordScreen';
 import { ScrollBody } from '@/components/templates/ScrollBody';
@@ -51,7 +51,7 @@ export function IncidentDetailScreen({ route }: StackScreenProps<'IncidentDetail
         <IconButton
           icon={ShareIcon}
           label="Share incident"
-          onPress={() => sharing.shareText(formatIncidentText(incident)).catch(showErrorToast)}
+          onPress={() => sharing.shareText(formatIncidentText(incident)).catch(announceError)}
         />
       }
       footer={

@@ -14,7 +14,7 @@ import { Button } from '@/components/atoms/Button';
 import { InlineError } from '@/components/atoms/InlineError';
 import { FormField } from '@/components/molecules/FormField';
 import { NoticeBanner } from '@/components/molecules/NoticeBanner';
-import { showSuccessToast } from '@/components/molecules/toast';
+import { announceSuccess } from '@/components/molecules/toast';
 import { DeleteDraftSheet } from '@/components/organisms/DeleteDraftSheet';
 import { ScrollBody } from '@/components/templates/ScrollBody';
 import { StackScreen } from '@/components/templates/StackScreen';
@@ -77,7 +77,7 @@ export function ReportForm({ initialDraft }: Props): ReactElement {
 
   const submitForm = handleSubmit(async (fields) => {
     await reports.submitReport(draft, fields);
-    showSuccessToast(
+    announceSuccess(
       isOnline ? 'Sending your report' : 'Report saved. It is sent once you are online.',
     );
     navigation.goBack();

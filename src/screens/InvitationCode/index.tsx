@@ -9,7 +9,7 @@ import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { Surface } from '@/components/atoms/Surface';
 import { StateMessage } from '@/components/molecules/StateMessage';
-import { showErrorToast } from '@/components/molecules/toast';
+import { announceError } from '@/components/molecules/toast';
 import { ScrollBody } from '@/components/templates/ScrollBody';
 import { StackScreen } from '@/components/templates/StackScreen';
 import { useAdapters } from '@/hooks/account/contexts';
@@ -30,7 +30,7 @@ function CodeCard({ code, email }: { code: string; email: string }): ReactElemen
       <Button
         icon={Share2Icon}
         label="Share code"
-        onPress={() => sharing.shareText(instructions).catch(showErrorToast)}
+        onPress={() => sharing.shareText(instructions).catch(announceError)}
         variant="secondary"
       />
     </Surface>

@@ -8,10 +8,10 @@ import { Platform } from 'react-native';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
+import { ReadinessRow } from '@/components/molecules/ReadinessRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { useAccount, useAccountState } from '@/hooks/account/contexts';
-import { ReadinessRow } from '@/screens/StartShift/ReadinessRow';
 
 export function OnDutyCard(): ReactElement {
   const { adminAlerts } = useAccount();

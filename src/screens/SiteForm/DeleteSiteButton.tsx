@@ -6,7 +6,7 @@ import Trash2Icon from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 
 import { Button } from '@/components/atoms/Button';
-import { showSuccessToast } from '@/components/molecules/toast';
+import { announceSuccess } from '@/components/molecules/toast';
 import { ConfirmSheet } from '@/components/organisms/ConfirmSheet';
 import { useDeleteSite } from '@/hooks/sites';
 
@@ -21,7 +21,7 @@ export function DeleteSiteButton({ site }: Props): ReactElement {
 
   function handleDeleted(): void {
     setIsConfirming(false);
-    showSuccessToast('Site deleted');
+    announceSuccess('Site deleted');
     navigation.dispatch(StackActions.popToTop());
   }
 

@@ -10,7 +10,7 @@ import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
 import { Pill } from '@/components/atoms/Pill';
 import { StateMessage } from '@/components/molecules/StateMessage';
-import { showErrorToast, showSuccessToast } from '@/components/molecules/toast';
+import { announceError, announceSuccess } from '@/components/molecules/toast';
 import { UserRow } from '@/components/molecules/UserRow';
 import { RowList } from '@/components/organisms/RowList';
 import { StackScreen } from '@/components/templates/StackScreen';
@@ -27,7 +27,7 @@ export function SiteMemberPickerScreen({
   function addUser({ id, name, siteIds }: ManagedUser): void {
     update.mutate(
       { siteIds: [...siteIds, siteId], userId: id },
-      { onError: showErrorToast, onSuccess: () => showSuccessToast(`${name} added`) },
+      { onError: announceError, onSuccess: () => announceSuccess(`${name} added`) },
     );
   }
 

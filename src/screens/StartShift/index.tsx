@@ -12,6 +12,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
 import { Surface } from '@/components/atoms/Surface';
+import { ReadinessRow } from '@/components/molecules/ReadinessRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { SectionTitle } from '@/components/molecules/SectionTitle';
 import { StateMessage } from '@/components/molecules/StateMessage';
@@ -20,7 +21,6 @@ import { StackScreen } from '@/components/templates/StackScreen';
 import { useAccount } from '@/hooks/account/contexts';
 import { useSite } from '@/hooks/sites';
 
-import { ReadinessRow } from './ReadinessRow';
 import { useShiftPermissions } from './useShiftPermissions';
 
 export function StartShiftScreen({

@@ -8,12 +8,12 @@ import { radii } from '@/assets/theme';
 import { SkeletonBlock } from '@/components/atoms/SkeletonBlock';
 import { NoticeBanner } from '@/components/molecules/NoticeBanner';
 import { RowsSkeleton } from '@/components/molecules/RowsSkeleton';
+import { NightPicker } from '@/components/organisms/NightPicker';
 import { RowList } from '@/components/organisms/RowList';
 import { useSummaryQuery } from '@/hooks/summary';
 
 import { CheckpointScansSheet } from './CheckpointScansSheet';
 import { NightFigures } from './NightFigures';
-import { NightPicker } from './NightPicker';
 import { MAP_HEIGHT } from './PeriodMap';
 import { buildSummaryItems } from './summaryItems';
 import { SummaryItemView } from './SummaryItemView';

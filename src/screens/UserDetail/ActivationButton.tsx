@@ -7,7 +7,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/atoms/Button';
 import { AccessLossWarnings } from '@/components/molecules/AccessLossWarnings';
-import { showErrorToast } from '@/components/molecules/toast';
+import { announceError } from '@/components/molecules/toast';
 import { ConfirmSheet } from '@/components/organisms/ConfirmSheet';
 import { useUpdateUser } from '@/hooks/users';
 
@@ -36,7 +36,7 @@ export function ActivationButton({ user }: Props): ReactElement {
           isDisabled={user.hasOtherSites}
           label="Reactivate"
           onPress={() =>
-            update.mutate({ active: true, userId: user.id }, { onError: showErrorToast })
+            update.mutate({ active: true, userId: user.id }, { onError: announceError })
           }
         />
       )}

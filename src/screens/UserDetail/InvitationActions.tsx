@@ -9,7 +9,7 @@ import { useState } from 'react';
 
 import { Button } from '@/components/atoms/Button';
 import { NoticeBanner } from '@/components/molecules/NoticeBanner';
-import { showErrorToast, showSuccessToast } from '@/components/molecules/toast';
+import { announceError, announceSuccess } from '@/components/molecules/toast';
 import { ConfirmSheet } from '@/components/organisms/ConfirmSheet';
 import { useResendInvitation, useRevokeInvitation } from '@/hooks/users';
 
@@ -25,14 +25,14 @@ export function InvitationActions({ user }: Props): ReactElement {
 
   function sendNewCode(): void {
     resending.mutate(user.id, {
-      onError: showErrorToast,
+      onError: announceError,
       onSuccess: (invitation) => navigation.navigate('InvitationCode', { invitation }),
     });
   }
 
   function handleRevoked(): void {
     setIsConfirming(false);
-    showSuccessToast('Invitation revoked');
+    announceSuccess('Invitation revoked');
     navigation.goBack();
   }
 

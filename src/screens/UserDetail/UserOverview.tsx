@@ -9,7 +9,7 @@ import { Pill } from '@/components/atoms/Pill';
 import { ListRow } from '@/components/molecules/ListRow';
 import { NoticeBanner } from '@/components/molecules/NoticeBanner';
 import { RowGroup } from '@/components/molecules/RowGroup';
-import { showErrorToast } from '@/components/molecules/toast';
+import { announceError } from '@/components/molecules/toast';
 import { UserStatusPill } from '@/components/molecules/UserStatusPill';
 import { IdentityCard } from '@/components/organisms/IdentityCard';
 import { useAccount } from '@/hooks/account/contexts';
@@ -38,7 +38,7 @@ export function UserOverview({ user }: Props): ReactElement {
         {phone && !isSelf && (
           <ListRow
             leading={<IconTile icon={PhoneIcon} tone="success" />}
-            onPress={() => adapters.device.callPhoneNumber(phone).catch(showErrorToast)}
+            onPress={() => adapters.device.callPhoneNumber(phone).catch(announceError)}
             subtitle={phone}
             title="Call"
           />

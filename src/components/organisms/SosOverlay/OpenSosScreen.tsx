@@ -21,7 +21,7 @@ import { AppText } from '@/components/atoms/AppText';
 import { GradientFill } from '@/components/atoms/GradientFill';
 import { HoldFill } from '@/components/atoms/HoldFill';
 import { HoldControl } from '@/components/molecules/HoldControl';
-import { showSuccessToast } from '@/components/molecules/toast';
+import { announceSuccess } from '@/components/molecules/toast';
 import { defineSosQuery } from '@/data/sos';
 import { useAccount, useAccountState } from '@/hooks/account/contexts';
 import { setOverlayMinimized } from '@/store/sos';
@@ -61,7 +61,7 @@ export function OpenSosScreen({ sos }: Props): ReactElement {
 
   function confirmSafety(): void {
     account.sos.resolveSos();
-    showSuccessToast("SOS ended. Your admins will see that you're safe.");
+    announceSuccess("SOS ended. Your admins will see that you're safe.");
   }
 
   return (
