@@ -9,6 +9,7 @@ export function buildPeriod(fields: Partial<PeriodSummary> = {}): PeriodSummary 
     endsAt: '2027-01-09T08:00:00Z',
     incidents: [],
     quickResponses: [],
+    rounds: [],
     scanPoints: [],
     shifts: [],
     sosAlerts: [],
@@ -45,6 +46,7 @@ export function buildSummaryCheckpoint(
     isCounted: true,
     isMissed: false,
     name,
+    roundResults: [],
     scans: scans.map((scan) => ({ ...defaultScan, flags: [], ...scan })),
     ...fields,
   };
