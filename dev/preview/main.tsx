@@ -27,8 +27,15 @@ const tabStore: TextStore = {
   set: (key, value) => sessionStorage.setItem(key, value),
 };
 
+function savePdf(content: Uint8Array, fileName: string): void {
+  const url = URL.createObjectURL(new Blob([new Uint8Array(content)], { type: 'application/pdf' }));
+  Object.assign(document.createElement('a'), { download: fileName, href: url }).click();
+  URL.revokeObjectURL(url);
+}
+
 const phone = new FakePhone(tabStore);
 phone.mediaCapture.source = browserMediaSource;
+phone.sharing.onPdfShared = savePdf;
 const transport = createNetworkTransport(`${location.origin}/api`);
 const manager = new AccountManager(phone.buildAdapters(transport, createEventSocketPushGateway));
 Object.assign(window, { accountManager: manager, phone });

@@ -12,6 +12,7 @@ import { AudioPlayer } from '@/components/organisms/AudioPlayer';
 import { PhotoViewer } from '@/components/organisms/PhotoViewer';
 import { VideoPlayer } from '@/components/organisms/VideoPlayer';
 import { useAdapters } from '@/hooks/account/contexts';
+import { useQueuedUploads } from '@/hooks/drafts';
 import { describeErrorCode } from '@/utils/errorMessages';
 import { ATTACHMENT_LABELS } from '@/utils/incidentLabels';
 
@@ -28,16 +29,19 @@ function formatFileName(attachment: Attachment, attachments: Attachment[]): stri
   return sameKind.length > 1 ? `${name} ${sameKind.indexOf(attachment) + 1}` : name;
 }
 
-export function IncidentMedia({ incident: { attachments } }: Props): ReactElement {
+export function IncidentMedia({ incident: { attachments, id: incidentId } }: Props): ReactElement {
   const { apiUrl } = useAdapters().transport;
+  const queuedIds = new Set(useQueuedUploads(incidentId).map(({ id }) => id));
   const files = attachments.map((attachment) => ({
     ...attachment,
     durationS: attachment.durationS ?? 0,
     label: formatFileName(attachment, attachments),
     uri: apiUrl + attachment.url,
   }));
-  const pendingFiles = files.filter(({ uploadState }) => uploadState === 'pending');
-  const failedFiles = files.filter(({ uploadState }) => uploadState === 'failed');
+  // UploadStatus shows the state of the files that are on this phone.
+  const remoteFiles = files.filter(({ id }) => !queuedIds.has(id));
+  const pendingFiles = remoteFiles.filter(({ uploadState }) => uploadState === 'pending');
+  const failedFiles = remoteFiles.filter(({ uploadState }) => uploadState === 'failed');
   const storedFiles = files.filter(({ uploadState }) => uploadState === 'done');
   const videos = storedFiles.filter(({ kind }) => kind === 'video');
   const photos = storedFiles.filter(({ kind }) => kind === 'photo');

@@ -1,26 +1,23 @@
 import type { ReactElement } from 'react';
 import type { StackScreenProps } from '@/navigation/types';
 
-import ShareIcon from 'lucide-react-native/icons/share-2';
-
-import { IconButton } from '@/components/atoms/IconButton';
 import { QueryFallback } from '@/components/molecules/QueryFallback';
 import { SavedDataNotice } from '@/components/molecules/SavedDataNotice';
 import { SectionTitle } from '@/components/molecules/SectionTitle';
-import { announceError } from '@/components/molecules/toast';
+import { SharePdfButton } from '@/components/organisms/SharePdfButton';
 import { UploadStatus } from '@/components/organisms/UploadStatus';
 import { RemovedRecordScreen } from '@/components/templates/RemovedRecordScreen';
 import { ScrollBody } from '@/components/templates/ScrollBody';
 import { StackScreen } from '@/components/templates/StackScreen';
 import { getErrorCode } from '@/data/ApiError';
-import { useAccount, useAdapters } from '@/hooks/account/contexts';
+import { defineIncidentPdf } from '@/data/documents';
+import { useAccount } from '@/hooks/account/contexts';
 import { useIncidentQuery } from '@/hooks/incidents';
 
 import { IncidentFields } from './IncidentFields';
 import { IncidentMap } from './IncidentMap';
 import { IncidentMedia } from './IncidentMedia';
 import { IncidentSkeleton } from './IncidentSkeleton';
-import { formatIncidentText } from './incidentText';
 import { SignatureCard } from './SignatureCard';
 import { StatusControls } from './StatusControls';
 import { StatusTimeline } from './StatusTimeline';
@@ -28,7 +25,6 @@ import { StatusTimeline } from './StatusTimeline';
 export function IncidentDetailScreen({ route }: StackScreenProps<'IncidentDetail'>): ReactElement {
   const { incidentId } = route.params;
   const { role } = useAccount();
-  const { sharing } = useAdapters();
   const query = useIncidentQuery(incidentId);
   const incident = query.data;
 
@@ -47,13 +43,7 @@ export function IncidentDetailScreen({ route }: StackScreenProps<'IncidentDetail
 
   return (
     <StackScreen
-      accessory={
-        <IconButton
-          icon={ShareIcon}
-          label="Share incident"
-          onPress={() => sharing.shareText(formatIncidentText(incident)).catch(announceError)}
-        />
-      }
+      accessory={<SharePdfButton label="Share incident" source={defineIncidentPdf(incident)} />}
       footer={
         role === 'admin' && incident.status !== 'closed' && <StatusControls incident={incident} />
       }

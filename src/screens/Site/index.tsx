@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import type { StackScreenProps } from '@/navigation/types';
 
 import PencilIcon from 'lucide-react-native/icons/pencil';
-import PlusIcon from 'lucide-react-native/icons/plus';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 
@@ -13,6 +12,7 @@ import { RemovedRecordScreen } from '@/components/templates/RemovedRecordScreen'
 import { StackScreen } from '@/components/templates/StackScreen';
 import { useSite } from '@/hooks/sites';
 
+import { CheckpointActions } from './CheckpointActions';
 import { SiteCheckpoints } from './SiteCheckpoints';
 import { SiteOverview } from './SiteOverview';
 import { SitePeople } from './SitePeople';
@@ -49,11 +49,7 @@ export function SiteScreen({ navigation, route }: StackScreenProps<'Site'>): Rea
       }
       footer={
         section === 'checkpoints' ? (
-          <Button
-            icon={PlusIcon}
-            label="Add checkpoint"
-            onPress={() => navigation.navigate('CheckpointForm', { siteId })}
-          />
+          <CheckpointActions site={site} />
         ) : (
           <Button
             icon={UserPlusIcon}
