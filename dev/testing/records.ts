@@ -17,6 +17,7 @@ export function buildSite(fields: Partial<Site> = {}): Site {
     guardIds: ['guard-1'],
     id: SITE_ID,
     name: 'Harbour Yard',
+    roundIntervalMinutes: null,
     secretaryIds: [],
     timezone: 'Europe/London',
     ...fields,

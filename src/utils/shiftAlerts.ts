@@ -4,6 +4,7 @@ import type { PatrolAlert } from '@/data/alerts';
 import type { EmergencyResponse } from '@/data/responses';
 
 import BatteryLowIcon from 'lucide-react-native/icons/battery-low';
+import TimerIcon from 'lucide-react-native/icons/timer';
 import WifiOffIcon from 'lucide-react-native/icons/wifi-off';
 
 import { RESPONSE_PRESETS } from './responsePresets';
@@ -36,6 +37,13 @@ const PATROL_ALERT_KINDS: Record<
     icon: WifiOffIcon,
     label: 'No signal',
     tone: 'dangerText',
+  },
+  round_overdue: {
+    formatDetail: ({ roundNumber, siteTimezone, startedAt }) =>
+      `Round ${roundNumber} was not finished by ${formatTime(startedAt, siteTimezone)}`,
+    icon: TimerIcon,
+    label: 'Round overdue',
+    tone: 'warning',
   },
 };
 

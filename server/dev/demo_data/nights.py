@@ -50,6 +50,7 @@ async def seed_active_shift(transaction: Transaction, firm: DemoFirm) -> DemoShi
     shift = Shift(
         guard_id=firm.users["tomas"].id,
         site_id=firm.sites["Harbour Yard"].id,
+        round_interval_minutes=firm.sites["Harbour Yard"].round_interval_minutes,
         status=ShiftStatus.ACTIVE,
         started_at=started_at,
         received_at=started_at,
@@ -68,6 +69,7 @@ def build_shift(site: Site, guard: User, night: date, generator: random.Random) 
     return Shift(
         guard_id=guard.id,
         site_id=site.id,
+        round_interval_minutes=site.round_interval_minutes,
         status=ShiftStatus.ENDED,
         started_at=started_at,
         received_at=started_at,

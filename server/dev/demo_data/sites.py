@@ -32,6 +32,7 @@ CHECKPOINTS_BY_SITE: dict[str, list[tuple[str, str | None, float, float]]] = {
         ("Roof access", "The hatch must be locked", 51.50940, 0.02870),
     ],
 }
+ROUND_INTERVAL_MINUTES_BY_SITE = {"Harbour Yard": 120}
 
 
 @dataclass
@@ -55,7 +56,12 @@ async def seed_firm(transaction: Transaction) -> DemoFirm:
 
 
 async def seed_site(transaction: Transaction, firm: DemoFirm, site_name: str) -> None:
-    site = Site(name=site_name, timezone="Europe/London", created_at=transaction.now)
+    site = Site(
+        name=site_name,
+        timezone="Europe/London",
+        round_interval_minutes=ROUND_INTERVAL_MINUTES_BY_SITE.get(site_name),
+        created_at=transaction.now,
+    )
     transaction.session.add(site)
     await transaction.session.flush()
     firm.sites[site_name] = site

@@ -100,6 +100,7 @@ async def raise_alerts(
         PatrolAlert.shift_id == phones.c.shift_id,
         PatrolAlert.kind == kind,
         PatrolAlert.cleared_at.is_(None),
+        PatrolAlert.round_number.is_(None),
     )
     values = {
         "id": func.gen_random_uuid(),

@@ -4,9 +4,15 @@ from night_patrol.patrol_alerts.detection import (
     check_ping_timeouts,
     clear_alerts_of_ended_shifts,
 )
+from night_patrol.patrol_alerts.overdue_rounds import (
+    clear_completed_round_alerts,
+    raise_overdue_round_alerts,
+)
 
 JOBS = [
     PeriodicJob(check_ping_timeouts, interval_seconds=30),
     PeriodicJob(check_battery_levels, interval_seconds=30),
+    PeriodicJob(raise_overdue_round_alerts, interval_seconds=30),
+    PeriodicJob(clear_completed_round_alerts, interval_seconds=30),
     PeriodicJob(clear_alerts_of_ended_shifts, interval_seconds=30),
 ]

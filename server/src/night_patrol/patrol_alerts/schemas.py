@@ -11,3 +11,4 @@ class PatrolAlertDetail(ShiftAlertDetail):
     started_at: datetime = Field(description="When the condition began")
     raised_at: datetime
     battery: float | None
+    round_number: int | None = Field(description="Set for `round_overdue`")

@@ -2,7 +2,7 @@ import enum
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from night_patrol.core.guard_records import GuardRecord
@@ -33,3 +33,10 @@ class Shift(GuardRecord):
     status: Mapped[ShiftStatus]
     # When the phone's own end arrived. Its queue is ordered, so the shift has then fully synced.
     end_received_at: Mapped[datetime | None]
+    # Fixed at the start, so a later edit of the site does not move this shift's rounds.
+    round_interval_minutes: Mapped[int | None]
+    # How many rounds the `round_overdue` job has checked.
+    checked_round_count: Mapped[int] = mapped_column(server_default="0")
+
+
+SHIFT_END = func.coalesce(Shift.ended_at, Shift.started_at + MAX_SHIFT_DURATION)

@@ -1,13 +1,19 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from night_patrol.core.schemas import ApiModel, GuardRecordCreate, Timestamp
 from night_patrol.shifts.models import ShiftStatus
+from night_patrol.sites.schemas import RoundIntervalMinutes
 
 
 class ShiftCreate(GuardRecordCreate):
     site_id: UUID
     started_at: Timestamp
+    round_interval_minutes: RoundIntervalMinutes | None = Field(
+        default=None, description="The interval that the phone used. If omitted, the site's"
+    )
 
 
 class ShiftEnd(ApiModel):
@@ -22,3 +28,4 @@ class ShiftResponse(ApiModel):
     ended_at: datetime | None
     status: ShiftStatus
     offline: bool
+    round_interval_minutes: int | None

@@ -12,6 +12,7 @@ from night_patrol.event_stream.schemas import PushMessage, PushTopic
 from night_patrol.shifts.models import MAX_SHIFT_DURATION, Shift, ShiftStatus
 from night_patrol.shifts.schemas import ShiftCreate
 from night_patrol.sites.members import check_member_at, push_to_members
+from night_patrol.sites.models import Site
 from night_patrol.users.locks import lock_user
 from night_patrol.users.models import Role
 
@@ -55,6 +56,9 @@ async def start_shift(
     shift = Shift(
         **dict(request), guard_id=guard_id, status=ShiftStatus.ACTIVE, received_at=transaction.now
     )
+    if "round_interval_minutes" not in request.model_fields_set:
+        site = await session.get_one(Site, request.site_id)
+        shift.round_interval_minutes = site.round_interval_minutes
     if imposed_end := await find_imposed_end(transaction, shift):
         close_shift(shift, imposed_end, ShiftStatus.AUTO_ENDED)
     session.add(shift)

@@ -16,6 +16,7 @@ class Site(Base):
     id: Mapped[PrimaryKey]
     name: Mapped[str] = mapped_column(String(MAX_SITE_NAME_LENGTH))
     timezone: Mapped[str]
+    round_interval_minutes: Mapped[int | None]
     created_at: Mapped[datetime]
     # Deleting archives, because an offline phone may hold records that the server has not seen.
     archived_at: Mapped[datetime | None]

@@ -4,7 +4,7 @@ from typing import Annotated
 from uuid import UUID
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator
+from pydantic import AfterValidator, Field
 
 from night_patrol.core.schemas import ApiModel, UpdateModel, constrain_line
 from night_patrol.sites.models import MAX_SITE_NAME_LENGTH
@@ -24,16 +24,19 @@ def check_timezone(name: str) -> str:
 
 SiteName = Annotated[str, constrain_line(MAX_SITE_NAME_LENGTH)]
 Timezone = Annotated[str, constrain_line(64), AfterValidator(check_timezone)]
+RoundIntervalMinutes = Annotated[int, Field(ge=15, le=720)]
 
 
 class SiteCreate(ApiModel):
     name: SiteName
     timezone: Timezone
+    round_interval_minutes: RoundIntervalMinutes | None = None
 
 
 class SiteUpdate(UpdateModel):
     name: SiteName = ""
     timezone: Timezone = ""
+    round_interval_minutes: RoundIntervalMinutes | None = None
 
 
 class SiteContact(ApiModel):
@@ -46,6 +49,7 @@ class SiteResponse(ApiModel):
     id: UUID
     name: str
     timezone: str
+    round_interval_minutes: int | None
     created_at: datetime
     admin_ids: list[UUID] = []
     secretary_ids: list[UUID] = []

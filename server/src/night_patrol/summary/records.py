@@ -14,20 +14,20 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
+from night_patrol.core.context import Transaction
 from night_patrol.emergency_responses.models import EmergencyResponse
 from night_patrol.incidents.models import Incident
 from night_patrol.incidents.responses import LIST_ITEM_QUERY
 from night_patrol.incidents.schemas import IncidentListItem
 from night_patrol.pings.models import LocationPing
 from night_patrol.scans.models import PatrolScan, ScanFlag
-from night_patrol.shifts.models import MAX_SHIFT_DURATION, Shift
+from night_patrol.shifts.models import MAX_SHIFT_DURATION, SHIFT_END, Shift
 from night_patrol.sos.models import SosAlert
 from night_patrol.summary.nights import TimeWindow
+from night_patrol.summary.rounds import RoundRecord, fetch_rounds
 from night_patrol.summary.schemas import SummaryQuickResponse, SummaryShift, SummarySosAlert
 from night_patrol.summary.trail import ShiftPings
 from night_patrol.users.models import User
-
-SHIFT_END = func.coalesce(Shift.ended_at, Shift.started_at + MAX_SHIFT_DURATION)
 
 Acknowledger = aliased(User)
 
@@ -48,6 +48,7 @@ class SiteRecords:
 
     shifts: list[SummaryShift]
     scans: list[ScanRow]
+    rounds: list[RoundRecord]
     pings_by_shift_id: dict[UUID, ShiftPings]
     incidents: list[IncidentListItem]
     sos_alerts: list[SummarySosAlert]
@@ -55,13 +56,15 @@ class SiteRecords:
 
 
 async def fetch_site_records(
-    session: AsyncSession, site_id: UUID, window: TimeWindow
+    transaction: Transaction, site_id: UUID, window: TimeWindow
 ) -> SiteRecords:
+    session = transaction.session
     # Shifts are read first, so that one marked as synced has all its records in the later reads.
     shifts = await fetch_shifts(session, site_id, window)
     return SiteRecords(
         shifts=shifts,
         scans=await fetch_scans(session, site_id, window),
+        rounds=await fetch_rounds(transaction, shifts),
         pings_by_shift_id=await fetch_pings(session, [shift.id for shift in shifts], window),
         incidents=await fetch_incidents(session, site_id, window),
         sos_alerts=await fetch_sos_alerts(session, site_id, window),
@@ -81,6 +84,7 @@ async def fetch_shifts(
             Shift.started_at,
             Shift.ended_at,
             Shift.status,
+            Shift.round_interval_minutes,
             Shift.end_received_at.is_not(None).label("is_synced"),
         )
         .join(User, User.id == Shift.guard_id)

@@ -1,3 +1,4 @@
+import enum
 from datetime import date, datetime
 from uuid import UUID
 
@@ -17,6 +18,31 @@ class Completion(ApiModel):
     total_count: int
 
 
+class RoundStatus(enum.StrEnum):
+    COMPLETE = "complete"
+    CUT_SHORT = "cut_short"
+    IN_PROGRESS = "in_progress"
+    OVERDUE = "overdue"
+
+
+class RoundResult(enum.StrEnum):
+    """One checkpoint in one round. `not_required`: it was inactive, or the shift ended first."""
+
+    MISSED = "missed"
+    NOT_REQUIRED = "not_required"
+    PENDING = "pending"
+    SCANNED = "scanned"
+
+
+class SummaryRound(ApiModel):
+    shift_id: UUID
+    guard_name: str
+    number: int = Field(description="From 1 in each shift")
+    starts_at: datetime
+    due_at: datetime
+    status: RoundStatus
+
+
 class SummaryScan(ApiModel):
     guard_name: str
     scanned_at: datetime
@@ -30,6 +56,7 @@ class SummaryCheckpoint(ApiModel):
     is_counted: bool = Field(description="The checkpoint is part of the completion figure")
     is_missed: bool = Field(description="The night finished with no scan of it")
     scans: list[SummaryScan] = Field(description="Oldest first")
+    round_results: list[RoundResult] = Field(description="One for each of the period's `rounds`")
 
 
 class SummaryShift(ApiModel):
@@ -38,6 +65,7 @@ class SummaryShift(ApiModel):
     started_at: datetime
     ended_at: datetime | None
     status: ShiftStatus
+    round_interval_minutes: int | None
     is_synced: bool = Field(description="The phone has sent everything up to the shift's end")
 
 
@@ -82,7 +110,10 @@ class PeriodSummary(ApiModel):
 
     starts_at: datetime
     ends_at: datetime
-    checkpoints: list[SummaryCheckpoint] = Field(description="Counted or scanned, in patrol order")
+    checkpoints: list[SummaryCheckpoint] = Field(
+        description="Counted, scanned or missed in a round, in patrol order"
+    )
+    rounds: list[SummaryRound] = Field(description="Shift by shift. Empty without an interval")
     incidents: list[IncidentListItem]
     sos_alerts: list[SummarySosAlert]
     quick_responses: list[SummaryQuickResponse]

@@ -20,8 +20,10 @@ from night_patrol.summary.nights import (
     get_night_state,
 )
 from night_patrol.summary.records import ScanRow, SiteRecords, fetch_site_records
+from night_patrol.summary.rounds import RoundRecord, list_round_results
 from night_patrol.summary.schemas import (
     PeriodSummary,
+    RoundResult,
     ScanPoint,
     SummaryCheckpoint,
     SummaryResponse,
@@ -41,7 +43,7 @@ async def build_summary(transaction: Transaction, site: Site, night: date) -> Su
     night_window = compute_night_window(night, site.timezone)
     daytime_window = compute_daytime_window(night, site.timezone)
     records = await fetch_site_records(
-        transaction.session, site.id, TimeWindow(daytime_window.start, night_window.end)
+        transaction, site.id, TimeWindow(daytime_window.start, night_window.end)
     )
     checkpoints = await fetch_checkpoint_states(transaction, site.id, night_window)
 
@@ -72,15 +74,21 @@ def build_period_summary(
         if scan.scanned_at in window:
             scans_by_checkpoint_id[scan.checkpoint_id].append(scan)
     is_finished = get_night_state(window, now) == NightState.FINISHED
+    rounds = [record for record in records.rounds if record.midpoint in window]
+    rows = [
+        build_checkpoint_row(checkpoint, scans_by_checkpoint_id[checkpoint.id], rounds, is_finished)
+        for checkpoint in checkpoints
+    ]
 
     return PeriodSummary(
         starts_at=window.start,
         ends_at=window.end,
         checkpoints=[
-            build_checkpoint_row(checkpoint, scans_by_checkpoint_id[checkpoint.id], is_finished)
-            for checkpoint in checkpoints
-            if checkpoint.is_counted or scans_by_checkpoint_id[checkpoint.id]
+            row
+            for row in rows
+            if row.is_counted or row.scans or RoundResult.MISSED in row.round_results
         ],
+        rounds=[record.summary for record in rounds],
         incidents=[incident for incident in records.incidents if incident.occurred_at in window],
         sos_alerts=[alert for alert in records.sos_alerts if alert.started_at in window],
         quick_responses=[
@@ -97,13 +105,17 @@ def build_period_summary(
 
 
 def build_checkpoint_row(
-    checkpoint: CheckpointState, scans: Sequence[ScanRow], is_finished: bool
+    checkpoint: CheckpointState,
+    scans: Sequence[ScanRow],
+    rounds: Sequence[RoundRecord],
+    is_finished: bool,
 ) -> SummaryCheckpoint:
     return SummaryCheckpoint(
         id=checkpoint.id,
         name=checkpoint.name,
         is_counted=checkpoint.is_counted,
-        is_missed=is_finished and not scans,
+        is_missed=is_finished and checkpoint.is_counted and not scans,
+        round_results=list_round_results(rounds, checkpoint.id),
         scans=[
             SummaryScan(
                 guard_name=scan.guard_name,

@@ -20,6 +20,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.String(length=80), nullable=False),
         sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("round_interval_minutes", sa.Integer(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sites")),
@@ -149,6 +150,8 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("end_received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("round_interval_minutes", sa.Integer(), nullable=True),
+        sa.Column("checked_round_count", sa.Integer(), server_default="0", nullable=False),
         sa.Column("guard_id", sa.Uuid(), nullable=False),
         sa.Column("offline", sa.Boolean(), nullable=False),
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
@@ -431,6 +434,7 @@ def upgrade() -> None:
             sa.Enum(
                 "low_battery",
                 "ping_timeout",
+                "round_overdue",
                 name="patrolalertkind",
                 native_enum=False,
                 create_constraint=True,
@@ -444,6 +448,7 @@ def upgrade() -> None:
         sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("raised_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("battery", sa.Double(), nullable=True),
+        sa.Column("round_number", sa.Integer(), nullable=True),
         sa.Column("ack_by", sa.Uuid(), nullable=True),
         sa.Column("ack_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("cleared_at", sa.DateTime(timezone=True), nullable=True),
@@ -460,7 +465,13 @@ def upgrade() -> None:
         "patrol_alerts",
         ["shift_id", "kind"],
         unique=True,
-        postgresql_where=sa.text("cleared_at IS NULL"),
+        postgresql_where=sa.text("cleared_at IS NULL AND round_number IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_patrol_alerts_shift_id_round_number"),
+        "patrol_alerts",
+        ["shift_id", "round_number"],
+        unique=True,
     )
     op.create_index(
         op.f("ix_patrol_alerts_site_id"),
@@ -785,10 +796,11 @@ def downgrade() -> None:
         table_name="patrol_alerts",
         postgresql_where=sa.text("cleared_at IS NULL"),
     )
+    op.drop_index(op.f("ix_patrol_alerts_shift_id_round_number"), table_name="patrol_alerts")
     op.drop_index(
         op.f("ix_patrol_alerts_shift_id_kind"),
         table_name="patrol_alerts",
-        postgresql_where=sa.text("cleared_at IS NULL"),
+        postgresql_where=sa.text("cleared_at IS NULL AND round_number IS NULL"),
     )
     op.drop_table("patrol_alerts")
     op.drop_index(op.f("ix_location_pings_shift_id_seen_at"), table_name="location_pings")

@@ -1,0 +1,100 @@
+"""The rounds of a summary's shifts, and each checkpoint's result in them."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ARRAY, DateTime, Uuid, bindparam, func, select, true
+
+from night_patrol.core.context import Transaction
+from night_patrol.rounds.queries import Round, count_due_rounds
+from night_patrol.shifts.models import SHIFT_END, Shift
+from night_patrol.summary.schemas import RoundResult, RoundStatus, SummaryRound, SummaryShift
+from night_patrol.users.models import User
+
+DUE_ROUND_COUNT = count_due_rounds(bindparam("now", type_=DateTime(timezone=True)))
+ROUND_NUMBERS = (
+    func.generate_series(1, DUE_ROUND_COUNT + 1).table_valued("number").render_derived().lateral()
+)
+ROUND = Round(ROUND_NUMBERS.c.number)
+ROUNDS_QUERY = (
+    select(
+        Shift.id.label("shift_id"),
+        User.name.label("guard_name"),
+        ROUND_NUMBERS.c.number,
+        ROUND.starts_at.label("starts_at"),
+        ROUND.due_at.label("due_at"),
+        ROUND.ends_at.label("ends_at"),
+        (ROUND_NUMBERS.c.number <= DUE_ROUND_COUNT).label("is_due"),
+        func.array(ROUND.select_scanned_ids().scalar_subquery(), type_=ARRAY(Uuid)).label(
+            "scanned"
+        ),
+        func.array(ROUND.select_unscanned_ids().scalar_subquery(), type_=ARRAY(Uuid)).label(
+            "unscanned"
+        ),
+    )
+    .join_from(Shift, User)
+    .join(ROUND_NUMBERS, true())
+    .where(Shift.id.in_(bindparam("shift_ids")), ROUND.starts_at < SHIFT_END)
+    .order_by(Shift.started_at, Shift.id, ROUND_NUMBERS.c.number)
+)
+
+UNSCANNED_RESULTS = {
+    RoundStatus.CUT_SHORT: RoundResult.NOT_REQUIRED,
+    RoundStatus.IN_PROGRESS: RoundResult.PENDING,
+    RoundStatus.OVERDUE: RoundResult.MISSED,
+}
+
+
+@dataclass(frozen=True)
+class RoundRecord:
+    summary: SummaryRound
+    # A round that spans 08:00 or 18:00 is listed once, in the period that holds this time.
+    midpoint: datetime
+    results_by_checkpoint_id: dict[UUID, RoundResult]
+
+
+async def fetch_rounds(
+    transaction: Transaction, shifts: Sequence[SummaryShift]
+) -> list[RoundRecord]:
+    """Shift by shift. A round is omitted if it has no checkpoint, or was cut short with no scan."""
+    shift_ids = [shift.id for shift in shifts if shift.round_interval_minutes]
+    if not shift_ids:
+        return []
+    rows = await transaction.session.execute(
+        ROUNDS_QUERY, {"now": transaction.now, "shift_ids": shift_ids}
+    )
+    rounds = []
+    for row in rows:
+        status = get_round_status(
+            is_complete=not row.unscanned, is_due=row.is_due, is_over=row.ends_at <= transaction.now
+        )
+        if not row.scanned and status in (RoundStatus.COMPLETE, RoundStatus.CUT_SHORT):
+            continue
+        results = dict.fromkeys(row.scanned, RoundResult.SCANNED)
+        if row.unscanned:
+            results |= dict.fromkeys(row.unscanned, UNSCANNED_RESULTS[status])
+        rounds.append(
+            RoundRecord(
+                summary=SummaryRound.model_validate(row._asdict() | {"status": status}),
+                midpoint=row.starts_at + (row.ends_at - row.starts_at) / 2,
+                results_by_checkpoint_id=results,
+            )
+        )
+    return rounds
+
+
+def get_round_status(*, is_complete: bool, is_due: bool, is_over: bool) -> RoundStatus:
+    if is_complete:
+        return RoundStatus.COMPLETE
+    if is_due:
+        return RoundStatus.OVERDUE
+    return RoundStatus.CUT_SHORT if is_over else RoundStatus.IN_PROGRESS
+
+
+def list_round_results(rounds: Sequence[RoundRecord], checkpoint_id: UUID) -> list[RoundResult]:
+    return [
+        record.results_by_checkpoint_id.get(checkpoint_id, RoundResult.NOT_REQUIRED)
+        for record in rounds
+    ]
