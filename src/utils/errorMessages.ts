@@ -22,6 +22,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   not_found: 'It was removed, or you no longer have access to it.',
   outside_shift: 'It was made outside your shift.',
   request_handled: 'Another admin has already answered this request.',
+  sos_active: 'They have an SOS that nobody has acknowledged. Answer it first.',
   too_many_attachments: 'Up to 5 attachments',
   too_many_attempts: 'Too many attempts. Wait 15 minutes, then try again.',
   too_many_checkpoints: 'This site has reached its limit of 500 checkpoints.',

@@ -1,3 +1,4 @@
+import asyncio
 import hashlib
 import re
 
@@ -50,3 +51,14 @@ async def test_checkpoint_past_the_limit_is_refused(client, admin, site, checkpo
     response = await client.post(f"/sites/{site.id}/checkpoints", json={"name": "B"}, auth=admin)
 
     assert response.json()["errorCode"] == "too_many_checkpoints"
+
+
+async def test_concurrent_reorders_both_succeed(client, factory, admin, site):
+    first, second = [await factory.create_checkpoint(site) for _ in range(2)]
+
+    responses = await asyncio.gather(
+        client.patch(f"/checkpoints/{first.id}", json={"order": 2}, auth=admin),
+        client.patch(f"/checkpoints/{second.id}", json={"order": 1}, auth=admin),
+    )
+
+    assert [response.status_code for response in responses] == [200, 200]

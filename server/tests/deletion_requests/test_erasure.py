@@ -41,7 +41,8 @@ async def activity(client, factory, clock, admin, guard, shift, incident):
             lng=0,
         )
     )
-    await client.post("/sos", json=build_sos_body(clock, lat=LATITUDE), auth=guard)
+    alert = (await client.post("/sos", json=build_sos_body(clock, lat=LATITUDE), auth=guard)).json()
+    await client.post(f"/sos/{alert['id']}/acknowledge", auth=admin)
     await client.post("/auth/password-resets", json={"email": EMAIL})
     await client.post("/auth/login", json={"email": EMAIL, "password": "wrong"})
     request = (await client.post("/deletion-requests", auth=guard)).json()

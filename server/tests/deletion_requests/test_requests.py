@@ -2,6 +2,7 @@ import pytest
 
 from night_patrol.deletion_requests.jobs import complete_due_deletions
 from night_patrol.users.models import Role, User
+from tests.sos.requests import insert_alert
 
 
 @pytest.fixture
@@ -56,7 +57,7 @@ async def test_requester_reads_the_rejection_reason(client, admin, guard, reques
     assert request["rejectionReason"] == "An open inquiry"
 
 
-async def test_rejection_needs_a_reason(client, admin, request_url):
+async def test_blank_rejection_reason_is_refused(client, admin, request_url):
     response = await client.post(f"{request_url}/reject", json={"reason": " "}, auth=admin)
 
     assert response.status_code == 422
@@ -102,3 +103,13 @@ async def test_lookup_names_only_deleted_accounts(client, admin, guard, request_
     response = await client.post("/deleted-accounts/lookup", json=body)
 
     assert response.json() == {"userIds": [str(guard.id)]}
+
+
+async def test_approval_waits_while_an_sos_is_unacknowledged(
+    client, factory, admin, guard, site, request_url
+):
+    await insert_alert(factory, guard, site)
+
+    response = await client.post(f"{request_url}/approve", auth=admin)
+
+    assert response.json()["errorCode"] == "sos_active"

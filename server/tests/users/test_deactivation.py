@@ -79,7 +79,7 @@ async def test_last_admin_is_refused(client, admin):
 
 
 async def test_two_admins_cannot_deactivate_each_other_at_once(client, factory, admin, site):
-    colleague = await factory.create_user(Role.ADMIN, site)
+    colleague = await factory.create_user(Role.ADMIN, site, invited_by_id=admin.id)
 
     responses = await asyncio.gather(
         set_active(client, admin, colleague, False), set_active(client, colleague, admin, False)
@@ -88,7 +88,7 @@ async def test_two_admins_cannot_deactivate_each_other_at_once(client, factory, 
     assert sum(response.is_success for response in responses) == 1
 
 
-async def test_invited_users_pass_to_the_deactivating_admin(client, factory, admin, site):
+async def test_users_invited_by_a_deactivated_admin_stay_manageable(client, factory, admin, site):
     colleague = await factory.create_user(Role.ADMIN, site)
     user = await factory.create_user(Role.GUARD, invited_by_id=colleague.id)
 

@@ -50,18 +50,14 @@ async def list_checkpoints(session: AsyncSession, site_id: UUID) -> Sequence[Che
 
 
 async def lock_checkpoint(session: AsyncSession, admin: Caller, checkpoint_id: UUID) -> Checkpoint:
-    checkpoint = await session.scalar(
-        select(Checkpoint)
-        .where(
-            Checkpoint.id == checkpoint_id,
-            Checkpoint.site_id.in_(admin.site_ids),
-            Checkpoint.archived_at.is_(None),
-        )
-        .with_for_update(key_share=True)
-    )
-    if not checkpoint:
-        raise NotFoundError("checkpoint", checkpoint_id)
-    return checkpoint
+    """Locks the checkpoint's site, because a change of order also updates its siblings."""
+    checkpoint = await session.get(Checkpoint, checkpoint_id)
+    if checkpoint and checkpoint.site_id in admin.site_ids:
+        await lock_site(session, checkpoint.site_id)
+        await session.refresh(checkpoint)
+        if not checkpoint.archived_at:
+            return checkpoint
+    raise NotFoundError("checkpoint", checkpoint_id)
 
 
 async def create_checkpoint(

@@ -16,6 +16,8 @@ class PeriodicJob:
 
     run: Callable[[Transaction], Awaitable[None]]
     interval_seconds: float
+    # How long to wait after the worker starts or the job fails, which may follow an outage.
+    recovery_seconds: float = 0
 
 
 async def run_job_once(context: AppContext, job: PeriodicJob) -> None:
@@ -27,9 +29,11 @@ async def run_job_once(context: AppContext, job: PeriodicJob) -> None:
 
 
 async def run_job_forever(context: AppContext, job: PeriodicJob) -> None:
+    await asyncio.sleep(job.recovery_seconds)
     while True:
         try:
             await run_job_once(context, job)
         except Exception:
             logger.exception("job_failed", job=job.run.__name__)
+            await asyncio.sleep(job.recovery_seconds)
         await asyncio.sleep(job.interval_seconds)

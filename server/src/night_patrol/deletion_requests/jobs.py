@@ -5,8 +5,7 @@ from night_patrol.core.context import Transaction
 from night_patrol.core.errors import ApiError
 from night_patrol.core.jobs import PeriodicJob
 from night_patrol.deletion_requests.models import DELETION_DEADLINE, DeletionRequest, DeletionState
-from night_patrol.deletion_requests.service import complete_request
-from night_patrol.users.deactivation import require_no_site_left_without_admin
+from night_patrol.deletion_requests.service import complete_request, require_erasable
 
 logger = structlog.get_logger()
 
@@ -22,9 +21,8 @@ async def complete_due_deletions(transaction: Transaction) -> None:
     )
     for request in requests.all():
         try:
-            await require_no_site_left_without_admin(transaction.session, request.user)
+            await require_erasable(transaction.session, request.user)
         except ApiError as error:
-            # The user has since become a site's last admin. The request waits for another one.
             logger.warning("deletion_postponed", reason=error.detail)
         else:
             await complete_request(transaction, request, None)

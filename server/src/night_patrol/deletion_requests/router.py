@@ -63,10 +63,13 @@ async def approve_deletion_request(
 
 @router.post("/deletion-requests/{request_id}/reject")
 async def reject_deletion_request(
-    request_id: UUID, body: DeletionRejection, admin: CurrentAdmin, transaction: RequestTransaction
+    request_id: UUID,
+    admin: CurrentAdmin,
+    transaction: RequestTransaction,
+    body: DeletionRejection | None = None,
 ) -> DeletionRequestResponse:
     request = await service.lock_open_request(transaction.session, admin, request_id)
-    await service.reject_request(transaction, admin, request, body.reason)
+    await service.reject_request(transaction, admin, request, body.reason if body else None)
     return DeletionRequestResponse.model_validate(request)
 
 

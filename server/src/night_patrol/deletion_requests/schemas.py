@@ -10,7 +10,7 @@ from night_patrol.users.models import Role
 
 
 class DeletionRejection(ApiModel):
-    reason: Annotated[str, constrain_text(MAX_REASON_LENGTH, min_length=1)]
+    reason: Annotated[str, constrain_text(MAX_REASON_LENGTH, min_length=1)] | None = None
 
 
 class Requester(ApiModel):

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select, update
+from sqlalchemy import Select, exists, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from night_patrol.auth.caller import Caller
@@ -9,6 +9,7 @@ from night_patrol.core.errors import ApiError, NotFoundError
 from night_patrol.deletion_requests.models import DeletionRequest, DeletionState
 from night_patrol.event_stream.schemas import PushMessage, PushTopic
 from night_patrol.sites.members import push_to_members
+from night_patrol.sos.models import SosAlert, SosState
 from night_patrol.users.deactivation import require_no_site_left_without_admin
 from night_patrol.users.erasure import erase_user
 from night_patrol.users.locks import lock_user
@@ -59,14 +60,23 @@ async def approve_request(
     transaction: Transaction, admin: Caller, request: DeletionRequest
 ) -> None:
     await require_all_sites_managed(transaction.session, admin, request.user_id)
+    await require_erasable(transaction.session, request.user)
     await complete_request(transaction, request, admin.id)
+
+
+async def require_erasable(session: AsyncSession, user: User) -> None:
+    await require_no_site_left_without_admin(session, user)
+    # Erasing would take the name, phone and position from an SOS that nobody has answered.
+    active_alert = exists().where(SosAlert.guard_id == user.id, SosAlert.state == SosState.ACTIVE)
+    if await session.scalar(select(active_alert)):
+        raise ApiError(409, "sos_active", f"user {user.id} has an unacknowledged SOS")
 
 
 async def complete_request(
     transaction: Transaction, request: DeletionRequest, admin_id: UUID | None
 ) -> None:
     await push_request_change(transaction, request)
-    await erase_user(transaction, request.user, admin_id or request.user.invited_by_id)
+    await erase_user(transaction, request.user)
     request.state = DeletionState.DONE
     request.handled_by = admin_id
     # The reason for an earlier rejection is free text about this user.
@@ -76,7 +86,7 @@ async def complete_request(
 
 
 async def reject_request(
-    transaction: Transaction, admin: Caller, request: DeletionRequest, reason: str
+    transaction: Transaction, admin: Caller, request: DeletionRequest, reason: str | None
 ) -> None:
     request.state = DeletionState.REJECTED
     request.handled_by = admin.id

@@ -1,6 +1,3 @@
-from uuid import UUID
-
-from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from night_patrol.auth.sessions import revoke_sessions
@@ -20,8 +17,8 @@ async def require_no_site_left_without_admin(session: AsyncSession, user: User) 
             await require_another_admin(session, site_id, user.id)
 
 
-async def deactivate_user(transaction: Transaction, user: User, successor_id: UUID | None) -> None:
-    """End the user's access at once. `successor_id` takes over the users whom they invited."""
+async def deactivate_user(transaction: Transaction, user: User) -> None:
+    """End the user's access at once."""
     session = transaction.session
     await require_no_site_left_without_admin(session, user)
     user.active = False
@@ -30,7 +27,3 @@ async def deactivate_user(transaction: Transaction, user: User, successor_id: UU
     await void_codes(session, user.id)
     await auto_end_shifts(transaction, Shift.guard_id == user.id)
     await close_acknowledged_alerts(transaction, user.id)
-    # Otherwise nobody would manage an invited user who later has no site.
-    await session.execute(
-        update(User).where(User.invited_by_id == user.id).values(invited_by_id=successor_id)
-    )

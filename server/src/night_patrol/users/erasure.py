@@ -1,5 +1,3 @@
-from uuid import UUID
-
 from sqlalchemy import delete, or_, select, update
 
 from night_patrol.core.context import Transaction
@@ -16,13 +14,13 @@ from night_patrol.users.scope import list_site_ids
 FORMER_USER_NAME = "Former user"
 
 
-async def erase_user(transaction: Transaction, user: User, successor_id: UUID | None) -> None:
+async def erase_user(transaction: Transaction, user: User) -> None:
     """Erase the profile, credentials and pings.
 
     The row stays, because reports and scans refer to it. No other table copies a user's name.
     """
     session = transaction.session
-    await deactivate_user(transaction, user, successor_id)
+    await deactivate_user(transaction, user)
     for site_id in await list_site_ids(session, user.id):
         await end_memberships(transaction, site_id, user.id)
     user.name = FORMER_USER_NAME

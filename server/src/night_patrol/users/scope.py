@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from night_patrol.auth.caller import Caller
 from night_patrol.core.errors import ApiError, NotFoundError
@@ -16,12 +17,17 @@ HAS_SITE = exists().where(SiteMembership.user_id == User.id, SiteMembership.is_c
 
 
 def select_managed_users(admin: Caller) -> Select[User]:
-    """The members of the admin's sites, and users whom the admin invited and who have no site."""
+    """The members of the admin's sites, and users whom the admin invited and who have no site.
+
+    Every admin manages a user with no site whose inviter is no longer active, or nobody would.
+    """
+    inviter = aliased(User)
+    is_inviter_inactive = exists().where(inviter.id == User.invited_by_id, ~inviter.active)
     return select(User).where(
         User.deleted_at.is_(None),
         or_(
             HAS_SITE.where(SiteMembership.site_id.in_(admin.site_ids)),
-            (User.invited_by_id == admin.id) & ~HAS_SITE,
+            or_(User.invited_by_id == admin.id, is_inviter_inactive) & ~HAS_SITE,
         ),
     )
 

@@ -15,6 +15,7 @@ from night_patrol.sites.service import push_site_change
 from night_patrol.users.deactivation import deactivate_user
 from night_patrol.users.directory import build_user_response
 from night_patrol.users.erasure import erase_user
+from night_patrol.users.locks import lock_active_user
 from night_patrol.users.models import Role, User
 from night_patrol.users.schemas import InvitationResponse, ProfileUpdate, UserInvite, UserUpdate
 from night_patrol.users.scope import (
@@ -39,6 +40,7 @@ async def insert_user(
 
 
 async def update_profile(transaction: Transaction, caller: Caller, request: ProfileUpdate) -> User:
+    await lock_active_user(transaction.session, caller.id)
     user = await transaction.session.get_one(User, caller.id)
     request.apply_changes(user)
     if request.model_fields_set & {"name", "phone"}:
@@ -80,6 +82,8 @@ async def send_invitation(
     transaction: Transaction, admin: Caller, user: User
 ) -> InvitationResponse:
     require_pending_invitation(user)
+    if not user.active:
+        raise ApiError(409, "user_deactivated", f"user {user.id} must be reactivated first")
     code = await issue_code(transaction, user.id, CodePurpose.INVITATION)
     content = render_mail(
         "invitation",
@@ -101,7 +105,7 @@ async def revoke_invitation(transaction: Transaction, admin: Caller, user: User)
     """Erases the invited user, so that the address can be invited again."""
     require_pending_invitation(user)
     await require_all_sites_managed(transaction.session, admin, user.id)
-    await erase_user(transaction, user, admin.id)
+    await erase_user(transaction, user)
 
 
 async def update_user(
@@ -113,7 +117,7 @@ async def update_user(
         if request.active:
             user.active = True
         else:
-            await deactivate_user(transaction, user, admin.id)
+            await deactivate_user(transaction, user)
     if "site_ids" in request.model_fields_set:
         await assign_sites(transaction, admin, user, request.site_ids)
     await push_contact_change(transaction, user, {*former_site_ids, *request.site_ids})
