@@ -20,7 +20,7 @@ export type StartRecording = (maxDurationS: number) => Promise<Recording>;
 
 export interface VideoCameraProps {
   isTorchOn: boolean;
-  /** The camera failed. */
+  /** The camera is missing or failed. */
   onError: () => void;
   onReady: (camera: { hasTorch: boolean; startRecording: StartRecording }) => void;
 }

@@ -1,9 +1,9 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import { render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { createSound } from 'react-native-nitro-sound';
 import { captureRef } from 'react-native-view-shot';
-import { Camera, useVideoOutput } from 'react-native-vision-camera';
+import { Camera, getDefaultCameraDevice, useVideoOutput } from 'react-native-vision-camera';
 
 import { createNativeMediaCapture } from '../mediaCapture';
 
@@ -26,7 +26,7 @@ jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
   CommonResolutions: { HD_16_9: { height: 1280, width: 720 } },
-  useCameraDevice: () => ({ hasTorch: false }),
+  getDefaultCameraDevice: jest.fn(async () => ({ hasTorch: false })),
   useVideoOutput: jest.fn(),
 }));
 
@@ -164,11 +164,22 @@ describe('video camera', () => {
     useVideoOutput.mockReturnValue(output);
     const onReady = jest.fn();
     render(<capture.VideoCamera isTorchOn={false} onError={jest.fn()} onReady={onReady} />);
-    Camera.mock.calls[0][0].onStarted();
+    await act(() => jest.advanceTimersByTimeAsync(0));
+    act(() => Camera.mock.lastCall[0].onStarted());
     const recording = await onReady.mock.calls[0][0].startRecording(60);
     const [emitFinished, emitError] = recorder.startRecording.mock.calls[0];
     return { emitError, emitFinished, output, recorder, recording };
   }
+
+  it('reports a phone with no back camera', async () => {
+    getDefaultCameraDevice.mockResolvedValueOnce(undefined);
+    const onError = jest.fn();
+
+    render(<capture.VideoCamera isTorchOn={false} onError={onError} onReady={jest.fn()} />);
+    await act(() => jest.advanceTimersByTimeAsync(0));
+
+    expect(onError).toHaveBeenCalled();
+  });
 
   it('records 720p H.264 with sound, up to the maximum duration', async () => {
     const { output } = await startRecording();

@@ -2,13 +2,9 @@ import type { ReactElement } from 'react';
 import type { CameraVideoOutput } from 'react-native-vision-camera';
 import type { CapturedFile, Recording, VideoCameraProps } from '@/adapters/mediaCapture';
 
-import { StyleSheet } from 'react-native';
-import {
-  Camera,
-  CommonResolutions,
-  useCameraDevice,
-  useVideoOutput,
-} from 'react-native-vision-camera';
+import { CommonResolutions, useVideoOutput } from 'react-native-vision-camera';
+
+import { BackCamera } from '../BackCamera';
 
 /** 60 s at this rate is 30 MB. */
 const BIT_RATE = 4_000_000;
@@ -37,37 +33,24 @@ async function startRecording(output: CameraVideoOutput, maxDurationS: number): 
   };
 }
 
-export function NativeVideoCamera({
-  isTorchOn,
-  onError,
-  onReady,
-}: VideoCameraProps): null | ReactElement {
-  const device = useCameraDevice('back');
+export function NativeVideoCamera({ isTorchOn, onError, onReady }: VideoCameraProps): ReactElement {
   const output = useVideoOutput({
     enableAudio: true,
     fileType: 'mp4',
     targetBitRate: BIT_RATE,
     targetResolution: CommonResolutions.HD_16_9,
   });
-  if (!device) {
-    return null;
-  }
-  const { hasTorch } = device;
-  const torchMode = isTorchOn ? 'on' : 'off';
   return (
-    <Camera
-      device={device}
-      isActive
+    <BackCamera
+      isTorchOn={isTorchOn}
       onError={onError}
-      onStarted={() =>
+      onStarted={(hasTorch) =>
         onReady({
           hasTorch,
           startRecording: (maxDurationS) => startRecording(output, maxDurationS),
         })
       }
-      outputs={[output]}
-      style={StyleSheet.absoluteFill}
-      torchMode={hasTorch ? torchMode : undefined}
+      output={output}
     />
   );
 }

@@ -1,66 +1,26 @@
 import type { ReactElement } from 'react';
-import type { CameraDevice } from 'react-native-vision-camera';
 import type { QrScannerProps } from '@/adapters/qrScanner';
 
-import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
-import { AppState, StyleSheet } from 'react-native';
-import { Camera, getDefaultCameraDevice } from 'react-native-vision-camera';
-
+import { BackCamera } from '../BackCamera';
 import { useQrOutput } from './useQrOutput';
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-/** `useCameraDevice` cannot tell a device list that is still loading from an empty one. */
-function useBackCamera(onMissing: () => void): CameraDevice | undefined {
-  const [device, setDevice] = useState<CameraDevice>();
-  const reportMissing = useEffectEvent(onMissing);
-  useEffect(() => {
-    getDefaultCameraDevice('back').then(
-      (backCamera) => (backCamera ? setDevice(backCamera) : reportMissing()),
-      () => reportMissing(),
-    );
-  }, []);
-  return device;
-}
 
 export function NativeQrScanner({
   isTorchOn,
   onCodeScanned,
   onError,
   onTorchAvailable,
-}: QrScannerProps): null | ReactElement {
-  const device = useBackCamera(onError);
+}: QrScannerProps): ReactElement {
   const output = useQrOutput({ onCodeScanned, onError });
-  // The foreground service keeps this mounted in a pocket, where the camera and torch must be off.
-  const isActive = useSyncExternalStore(
-    subscribeToAppState,
-    () => AppState.currentState !== 'background',
-  );
-  const [isStarted, setIsStarted] = useState(false);
-  if (!device) {
-    return null;
-  }
-  // Setting a torch mode, even "off", is an error with no torch or before the camera has started.
-  const canSetTorch = device.hasTorch && isActive && isStarted;
-  const torchMode = isTorchOn ? 'on' : 'off';
   return (
-    <Camera
-      device={device}
-      isActive={isActive}
+    <BackCamera
+      isTorchOn={isTorchOn}
       onError={onError}
-      onStarted={() => {
-        setIsStarted(true);
-        if (device.hasTorch) {
+      onStarted={(hasTorch) => {
+        if (hasTorch) {
           onTorchAvailable();
         }
       }}
-      onStopped={() => setIsStarted(false)}
-      outputs={[output]}
-      style={StyleSheet.absoluteFill}
-      torchMode={canSetTorch ? torchMode : undefined}
+      output={output}
     />
   );
 }
