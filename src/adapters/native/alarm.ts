@@ -22,19 +22,35 @@ function setAudioCategory(): void {
 function loopSiren(): () => void {
   let isStopped = false;
   let previousSeconds: number | undefined;
+  let hasLoadFailed = false;
+
+  function loadSiren(): Sound {
+    hasLoadFailed = false;
+    const newSound = new Sound(SOUND_FILE_NAME, Sound.MAIN_BUNDLE, (error) => {
+      if (error) {
+        hasLoadFailed = true;
+      } else if (isStopped) {
+        newSound.release();
+      } else {
+        newSound.setNumberOfLoops(LOOP_FOREVER).play();
+      }
+    });
+    return newSound;
+  }
+
   setAudioCategory();
-  const sound = new Sound(SOUND_FILE_NAME, Sound.MAIN_BUNDLE, () => {
-    if (isStopped) {
-      sound.release();
-    } else {
-      sound.setNumberOfLoops(LOOP_FOREVER).play();
-    }
-  });
-  // A call or another app can pause the player while isPlaying() stays true.
+  let sound = loadSiren();
   const timer = setInterval(() => {
+    // On iOS, a recorder or camera that is still starting or stopping can change the category.
+    setAudioCategory();
+    if (hasLoadFailed) {
+      sound = loadSiren();
+      return;
+    }
+    // A call, or a library that deactivates the iOS audio session, pauses the player while
+    // isPlaying() stays true. play() activates the session again.
     sound.getCurrentTime((seconds) => {
       if (seconds === previousSeconds && !isStopped) {
-        setAudioCategory();
         sound.play();
       }
       previousSeconds = seconds;

@@ -104,6 +104,29 @@ describe('native alarm', () => {
     expect(player.play).not.toHaveBeenCalled();
   });
 
+  it('loads the siren again after a failed load', async () => {
+    Sound.mockImplementationOnce((_name, _directory, onLoad) => {
+      setTimeout(() => onLoad({ code: -1 }), 10);
+      return player;
+    });
+    await startAndLoad();
+
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(Sound).toHaveBeenCalledTimes(2);
+    expect(player.play).toHaveBeenCalledTimes(1);
+  });
+
+  it('restores the iOS category while the siren plays', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    await startAndLoad();
+    Sound.setCategory('PlayAndRecord');
+
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(Sound.setCategory).toHaveBeenLastCalledWith('Playback', false);
+  });
+
   it('plays again when the system has paused it', async () => {
     await startAndLoad();
 
