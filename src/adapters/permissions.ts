@@ -2,6 +2,7 @@ export type PermissionName =
   | 'backgroundLocation'
   | 'batteryExemption'
   | 'camera'
+  | 'fullScreenAlerts'
   | 'location'
   | 'microphone'
   | 'notifications'

@@ -4,6 +4,7 @@ import type { PermissionName, PermissionsAdapter } from '@/adapters/permissions'
 import notifee from '@notifee/react-native';
 import { Platform } from 'react-native';
 import {
+  canUseFullScreenIntent,
   check,
   checkLocationAccuracy,
   checkNotifications,
@@ -19,6 +20,8 @@ const { ANDROID, IOS } = PERMISSIONS;
 
 interface PermissionHandler {
   checkGranted(): Promise<boolean>;
+  /** The default is the app's own page in the system settings. */
+  openSettings?(): Promise<void>;
   showPrompt?(): Promise<unknown>;
 }
 
@@ -31,6 +34,7 @@ function createHandler(permission: Permission): PermissionHandler {
 
 const notificationsHandler: PermissionHandler = {
   checkGranted: async () => (await checkNotifications()).status === 'granted',
+  openSettings: () => openSettings('notifications'),
   showPrompt: () => requestNotifications(['alert', 'sound']),
 };
 
@@ -46,8 +50,15 @@ const ANDROID_HANDLERS: Record<PermissionName, PermissionHandler> = {
     checkGranted: async () =>
       ['granted', 'unavailable'].includes(await check(ANDROID.ACCESS_BACKGROUND_LOCATION)),
   },
-  batteryExemption: { checkGranted: async () => !(await notifee.isBatteryOptimizationEnabled()) },
+  batteryExemption: {
+    checkGranted: async () => !(await notifee.isBatteryOptimizationEnabled()),
+    openSettings: () => notifee.openBatteryOptimizationSettings(),
+  },
   camera: createHandler(ANDROID.CAMERA),
+  fullScreenAlerts: {
+    checkGranted: canUseFullScreenIntent,
+    openSettings: () => openSettings('fullscreen'),
+  },
   location: {
     ...createHandler(ANDROID.ACCESS_COARSE_LOCATION),
     showPrompt: showAndroidLocationPrompt,
@@ -60,11 +71,14 @@ const ANDROID_HANDLERS: Record<PermissionName, PermissionHandler> = {
   },
 };
 
+/** For a setting that iOS does not have. */
+const androidOnlyHandler: PermissionHandler = { checkGranted: async () => true };
+
 const IOS_HANDLERS: Record<PermissionName, PermissionHandler> = {
   backgroundLocation: createHandler(IOS.LOCATION_ALWAYS),
-  // iOS has no such setting.
-  batteryExemption: { checkGranted: async () => true },
+  batteryExemption: androidOnlyHandler,
   camera: createHandler(IOS.CAMERA),
+  fullScreenAlerts: androidOnlyHandler,
   location: createHandler(IOS.LOCATION_WHEN_IN_USE),
   microphone: createHandler(IOS.MICROPHONE),
   notifications: notificationsHandler,
@@ -85,10 +99,7 @@ function getHandler(name: PermissionName): PermissionHandler {
 
 export const nativePermissions: PermissionsAdapter = {
   checkGranted: (name) => getHandler(name).checkGranted(),
-  openSettings: (name) =>
-    name === 'batteryExemption'
-      ? notifee.openBatteryOptimizationSettings()
-      : openSettings(name === 'notifications' ? 'notifications' : 'application'),
+  openSettings: (name) => getHandler(name).openSettings?.() ?? openSettings('application'),
   async requestPermission(name) {
     const handler = getHandler(name);
     if (!(await handler.checkGranted())) {

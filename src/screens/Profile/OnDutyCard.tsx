@@ -4,6 +4,7 @@ import BatteryChargingIcon from 'lucide-react-native/icons/battery-charging';
 import BellIcon from 'lucide-react-native/icons/bell';
 import MailIcon from 'lucide-react-native/icons/mail';
 import SirenIcon from 'lucide-react-native/icons/siren';
+import SmartphoneIcon from 'lucide-react-native/icons/smartphone';
 import { Platform } from 'react-native';
 
 import { IconTile } from '@/components/atoms/IconTile';
@@ -47,13 +48,22 @@ export function OnDutyCard(): ReactElement {
         title="Notifications"
       />
       {hasForegroundService && isOnDuty && (
-        <ReadinessRow
-          icon={BatteryChargingIcon}
-          missingText="Battery saver may delay an SOS"
-          permissionName="batteryExemption"
-          readyText="Battery saver will not delay an SOS"
-          title="Background use"
-        />
+        <>
+          <ReadinessRow
+            icon={SmartphoneIcon}
+            missingText="An SOS will not open on a locked phone"
+            permissionName="fullScreenAlerts"
+            readyText="An SOS opens over the lock screen"
+            title="Full-screen alerts"
+          />
+          <ReadinessRow
+            icon={BatteryChargingIcon}
+            missingText="Battery saver may delay an SOS"
+            permissionName="batteryExemption"
+            readyText="Battery saver will not delay an SOS"
+            title="Background use"
+          />
+        </>
       )}
     </RowGroup>
   );

@@ -72,6 +72,21 @@ it('opens the battery settings for the exemption', async () => {
   expect(notifee.openBatteryOptimizationSettings).toHaveBeenCalled();
 });
 
+it('reports full-screen alerts that Android denies', async () => {
+  const { library, permissions } = createRig('android');
+  library.canUseFullScreenIntent.mockResolvedValue(false);
+
+  expect(await permissions.checkGranted('fullScreenAlerts')).toBe(false);
+});
+
+it('opens the settings page for full-screen alerts', async () => {
+  const { library, permissions } = createRig('android');
+
+  await permissions.openSettings('fullScreenAlerts');
+
+  expect(library.openSettings.mock.calls).toEqual([['fullscreen']]);
+});
+
 it('reports no precise location on iOS before location is granted', async () => {
   const { library, permissions } = createRig('ios');
   const error = new Error("Location permission hasn't been requested first");

@@ -4,8 +4,9 @@ import { Platform } from 'react-native';
 import { createAdminRig } from '../../../../dev/testing/alerts';
 import { pressControl, renderApp } from '../../../../dev/testing/renderApp';
 
-async function openProfile(platformName) {
+async function openProfile(platformName, deniedNames = []) {
   const rig = await createAdminRig();
+  deniedNames.forEach((name) => rig.phone.permissions.deniedNames.add(name));
   await renderApp(rig);
   jest.replaceProperty(Platform, 'OS', platformName);
   await pressControl('Profile', 'tab');
@@ -21,6 +22,14 @@ describe('OnDutyCard', () => {
     await pressControl('On duty', 'switch');
 
     expect(rig.phone.notifications.ongoingNotification).toBeNull();
+  });
+
+  it('opens the setting for denied full-screen alerts', async () => {
+    const rig = await openProfile('android', ['fullScreenAlerts']);
+
+    await pressControl(/Full-screen alerts/);
+
+    expect(rig.phone.permissions.openedSettings).toEqual(['fullScreenAlerts']);
   });
 
   it('says on iPhone that e-mail is the alert, and has no switch', async () => {
