@@ -79,10 +79,7 @@ export function createAccountCore(adapters: Adapters, session: Session): Account
     queryClient: createQueryClient(),
     queues: {
       records: new SyncQueue({ name: 'records' }, queueDependencies),
-      sos: new SyncQueue(
-        { maxRetryDelayMs: 5000, name: 'sos', neverFails: true },
-        queueDependencies,
-      ),
+      sos: new SyncQueue({ isUrgent: true, maxRetryDelayMs: 5000, name: 'sos' }, queueDependencies),
       uploads: new SyncQueue({ name: 'uploads' }, queueDependencies),
     },
     refreshRequests: new Emitter(),

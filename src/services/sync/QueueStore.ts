@@ -74,16 +74,6 @@ export class QueueStore {
     this.publishChange();
   }
 
-  /** In memory only: a restart brings back the original order. */
-  moveToEnd(id: string): void {
-    const item = this.items.get(id);
-    if (item) {
-      this.items.delete(id);
-      this.items.set(id, item);
-      this.publishChange();
-    }
-  }
-
   /** When the write fails, the item is still sent from memory. */
   private async saveItem(item: QueueItem): Promise<void> {
     this.setItem(item);

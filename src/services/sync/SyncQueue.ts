@@ -3,7 +3,7 @@ import type { AccountStorage } from '@/services/account/AccountStorage';
 import type { ServerClock } from '@/services/account/ServerClock';
 import type { NewQueueItem, QueueBatch, QueueItem, QueueItemHandler, QueueWriter } from './types';
 
-import { ApiError, checkRefused, getErrorCode, UNREACHABLE } from '@/data/ApiError';
+import { ApiError, checkRefused } from '@/data/ApiError';
 import { computeBackoffMs } from '@/utils/backoff';
 import { Emitter } from '@/utils/Emitter';
 import { waitAtMost } from '@/utils/timeouts';
@@ -13,10 +13,10 @@ import { QueueStore } from './QueueStore';
 const DEFAULT_MAX_RETRY_DELAY_MS = 60_000;
 
 interface QueueOptions {
+  /** Send every item in a request of its own, concurrently, and retry a refused one too. */
+  isUrgent?: boolean;
   maxRetryDelayMs?: number;
   name: string;
-  /** Retry a refused item too, behind the others, so that it is neither lost nor in their way. */
-  neverFails?: boolean;
 }
 
 interface QueueDependencies {
@@ -29,6 +29,7 @@ interface QueueDependencies {
 /**
  * Stores each write, then sends in order, one request at a time. A timeout, 5xx or 401 keeps the
  * item and backs off, with no attempt limit. Another 4xx marks it failed and the rest continue.
+ * With `isUrgent`, an item waits only for the one that it depends on, and never fails.
  */
 export class SyncQueue {
   readonly changes = new Emitter();
@@ -37,6 +38,8 @@ export class SyncQueue {
   private failureCount = 0;
   private readonly handlers = new Map<string, QueueItemHandler<unknown>>();
   private readonly heldIds = new Set<string>();
+  /** Only an urgent queue has several. */
+  private readonly inFlightIds = new Set<string>();
   private isRunning = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private readonly store: QueueStore;
@@ -96,11 +99,15 @@ export class SyncQueue {
   /** Sends now, skipping any backoff. */
   flush(): void {
     clearTimeout(this.retryTimer);
+    if (this.options.isUrgent) {
+      this.getItems().forEach((item) => void this.sendUrgentItem(item));
+      return;
+    }
     // Deferred, so that currentDrain is set before drainItems clears it.
     this.currentDrain ??= Promise.resolve().then(() => this.drainItems());
   }
 
-  /** Resolves when nothing more can be sent for now, or after `timeoutMs`. */
+  /** Resolves when an ordered queue can send nothing more for now, or after `timeoutMs`. */
   async waitUntilIdle(timeoutMs: number): Promise<void> {
     await waitAtMost(this.currentDrain ?? Promise.resolve(), timeoutMs);
   }
@@ -145,30 +152,15 @@ export class SyncQueue {
   }
 
   private async drainItems(): Promise<void> {
-    // The items whose attempt in this drain must be repeated later.
-    const postponedIds = new Set<string>();
-    let batch = this.findNextBatch(postponedIds);
-    while (batch && this.isRunning) {
-      try {
-        await this.sendBatch(batch);
-      } catch (error) {
-        if (!(error instanceof ApiError)) {
-          this.dependencies.crashReports.reportError(error);
-        }
-        batch.forEach(({ id }) => postponedIds.add(id));
-        if (!this.options.neverFails) {
-          break;
-        }
-        batch.forEach(({ id }) => this.store.moveToEnd(id));
-        if (getErrorCode(error) === UNREACHABLE) {
-          break;
-        }
-      }
-      batch = this.findNextBatch(postponedIds);
+    let needsRetry = false;
+    let batch = this.findNextBatch();
+    while (batch && this.isRunning && !needsRetry) {
+      needsRetry = !(await this.attemptBatch(batch));
+      batch = this.findNextBatch();
     }
     // No await may separate these steps: a flush in between would cancel the only retry.
     this.currentDrain = null;
-    if (postponedIds.size > 0) {
+    if (needsRetry) {
       this.scheduleRetry();
     } else if (this.isStalled) {
       this.failureCount = 0;
@@ -176,11 +168,29 @@ export class SyncQueue {
     }
   }
 
-  private findNextBatch(postponedIds: Set<string>): QueueBatch<unknown> | undefined {
+  private async sendUrgentItem(item: QueueItem): Promise<void> {
+    if (!this.isRunning || this.inFlightIds.has(item.id) || this.checkBlocked(item)) {
+      return;
+    }
+    this.inFlightIds.add(item.id);
+    const isSettled = await this.attemptBatch([item]);
+    this.inFlightIds.delete(item.id);
+    if (isSettled) {
+      // Sends the items that depended on it.
+      this.flush();
+    } else {
+      this.scheduleRetry();
+    }
+  }
+
+  private checkBlocked({ dependsOn }: QueueItem): boolean {
+    return dependsOn !== undefined && this.store.getItem(dependsOn) !== undefined;
+  }
+
+  private findNextBatch(): QueueBatch<unknown> | undefined {
     let batch: QueueBatch<unknown> | undefined;
     for (const item of this.store.iterateItems()) {
-      const isBlocked = item.dependsOn && this.store.getItem(item.dependsOn);
-      if (item.failureCode || isBlocked || postponedIds.has(item.id)) {
+      if (item.failureCode || this.checkBlocked(item)) {
         continue;
       }
       if (this.heldIds.has(item.id) || (batch && item.type !== batch[0].type)) {
@@ -195,6 +205,19 @@ export class SyncQueue {
     return batch;
   }
 
+  /** Resolves to false when the batch must be repeated. */
+  private async attemptBatch(batch: QueueBatch<unknown>): Promise<boolean> {
+    try {
+      await this.sendBatch(batch);
+      return true;
+    } catch (error) {
+      if (!(error instanceof ApiError)) {
+        this.dependencies.crashReports.reportError(error);
+      }
+      return false;
+    }
+  }
+
   /** Removes what was delivered and marks what was refused. Rejects when it must be repeated. */
   private async sendBatch(batch: QueueBatch<unknown>): Promise<void> {
     const handler = this.getHandler(batch[0]);
@@ -202,7 +225,7 @@ export class SyncQueue {
     try {
       await handler.send(batch, (id, failureCode) => failureCodes.set(id, failureCode));
     } catch (error) {
-      if (!checkRefused(error) || this.options.neverFails) {
+      if (!checkRefused(error) || this.options.isUrgent) {
         throw error;
       }
       const { errorCode } = error;
@@ -222,6 +245,7 @@ export class SyncQueue {
   }
 
   private scheduleRetry(): void {
+    clearTimeout(this.retryTimer);
     this.failureCount += 1;
     if (this.isRunning) {
       const maxDelayMs = this.options.maxRetryDelayMs ?? DEFAULT_MAX_RETRY_DELAY_MS;

@@ -118,6 +118,41 @@ describe('raising', () => {
     expect(getAlerts()).toHaveLength(1);
   });
 
+  it.each(['POST /sos', 'POST /sos/{alert_id}/resolve'])(
+    'sends at once while %s hangs for an earlier SOS',
+    async (route) => {
+      rig.server.setFault('hang', route);
+      await raiseSos();
+      await resolveSos();
+      rig.server.setFault(undefined);
+
+      await raiseSos();
+
+      expect(rig.account.store.getState().sos.openSos.sentAt).not.toBeNull();
+    },
+  );
+
+  it('sends after a token refresh that hung', async () => {
+    const expiredToken = rig.account.session.getAccessToken();
+    const getTokenFault = ({ accessToken }) => (accessToken === expiredToken ? 401 : undefined);
+    rig.server.getFault = (request) =>
+      request.path === '/auth/refresh' ? 'hang' : getTokenFault(request);
+    await raiseSos();
+    rig.server.getFault = getTokenFault;
+
+    await advanceTime(20_000);
+
+    expect(getAlerts()).toHaveLength(1);
+  });
+
+  it('rings and sends on a full phone', async () => {
+    rig.phone.storage.isFull = true;
+
+    await raiseSos();
+
+    expect([rig.phone.alarm.isRinging, getAlerts().length]).toEqual([true, 1]);
+  });
+
   it('repeats the same id after a lost reply', async () => {
     rig.server.setFault('lostReply', 'POST /sos');
     await raiseSos();
@@ -244,6 +279,25 @@ describe('resolving', () => {
       location: { isWatching: false },
       notifications: { ongoingNotification: null, visibleNotifications: [] },
     });
+  });
+
+  it('stops the alarm while every request hangs', async () => {
+    rig.server.setFault('hang');
+    await raiseSos();
+
+    await resolveSos();
+
+    expect(rig.phone.alarm.isRinging).toBe(false);
+  });
+
+  it('stops the alarm and tells the server on a full phone', async () => {
+    rig.phone.storage.isFull = true;
+    await raiseSos();
+
+    await resolveSos();
+
+    expect(rig.phone.alarm.isRinging).toBe(false);
+    expect(rig.server.getRecords('POST /sos/{alert_id}/resolve')).toHaveLength(1);
   });
 
   it('delivers an SOS raised and resolved offline, with both times', async () => {
