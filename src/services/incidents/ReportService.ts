@@ -138,11 +138,6 @@ export class ReportService implements AccountService {
     }
   }
 
-  /** Deletes every media file of this account, whether or not the server has it. */
-  deleteLocalFiles(): Promise<void> {
-    return this.core.adapters.mediaCapture.files.deletePath(this.core.userId);
-  }
-
   private checkEditable(id: string): boolean {
     return !this.drafts.checkRemoved(id) && !this.core.queues.records.getItem(id);
   }

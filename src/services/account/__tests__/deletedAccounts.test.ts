@@ -1,4 +1,5 @@
 import { buildUser } from '../../../../dev/testing/records';
+import { createDraft } from '../../../../dev/testing/reports';
 import { advanceTime, createOnShiftRig } from '../../../../dev/testing/TestRig';
 
 function listKeysOf(rig, userId) {
@@ -18,6 +19,18 @@ describe('a deleted account', () => {
     await advanceTime();
 
     expect([...rig.phone.storage.store.keys()]).toEqual([]);
+  });
+
+  it("loses its media files, and another guard's stay", async () => {
+    const rig = await createOnShiftRig();
+    await createDraft(rig, ['photo', 'video']);
+    await rig.signIn(buildUser('guard', { id: 'guard-2' }));
+    const otherDraft = await createDraft(rig, ['photo']);
+    deleteOnServer(rig, 'guard-1');
+
+    await rig.launchApp();
+
+    expect(rig.phone.mediaCapture.files.paths).toEqual([otherDraft.attachments[0].path]);
   });
 
   it('is cleared from a phone that another guard now uses', async () => {
