@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import type { AccountManager } from '@/services/account/AccountManager';
 
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
-import { StatusBar, StyleSheet } from 'react-native';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AppState, StatusBar, StyleSheet } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,17 +18,31 @@ import { createQueryClient } from '@/services/account/queryCache';
 
 const signedOutQueryClient = createQueryClient();
 
+function RestoreFailureScreen(): ReactElement {
+  const manager = useAccountManager();
+  // iOS can launch the app in the background before the first unlock, when the keychain is locked.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') {
+        void manager.restore();
+      }
+    });
+    return () => subscription.remove();
+  }, [manager]);
+  return (
+    <FailureScreen
+      message="The app could not read what is saved on this phone."
+      onRetry={() => manager.restore()}
+    />
+  );
+}
+
 function AppContent(): null | ReactElement {
   const manager = useAccountManager();
   const status = useSyncExternalStore(manager.changes.subscribe, manager.getStatus);
   switch (status.kind) {
     case 'failed':
-      return (
-        <FailureScreen
-          message="The app could not read what is saved on this phone."
-          onRetry={() => manager.restore()}
-        />
-      );
+      return <RestoreFailureScreen />;
     case 'open':
       return <AccountRoot account={status.account} key={status.account.userId} />;
     case 'restoring':
@@ -66,7 +80,10 @@ export function App({ manager }: Props): ReactElement {
       <SafeAreaProvider>
         <StatusBar barStyle="light-content" />
         <AccountManagerContext value={manager}>
-          <CrashBoundary onError={manager.adapters.crashReports.reportError}>
+          <CrashBoundary
+            onError={manager.adapters.crashReports.reportError}
+            renderFallback={(retry) => <FailureScreen onRetry={retry} />}
+          >
             <AppContent />
           </CrashBoundary>
         </AccountManagerContext>

@@ -5,23 +5,46 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { CrashBoundary } from '@/components/organisms/CrashBoundary';
 import { SosOverlay } from '@/components/organisms/SosOverlay';
+import { SosButtonBar } from '@/components/organisms/SosOverlay/SosButtonBar';
+import { FailureScreen } from '@/components/templates/FailureScreen';
+import { ModalSuppressionContext } from '@/components/templates/modalSuppression';
 import { AccountContext, useAccount, useAccountState } from '@/hooks/account/contexts';
-import { selectIsOverlayVisible } from '@/store/sos';
+import { selectIsOverlayVisible, selectIsRaisedHere } from '@/store/sos';
 
 import { RootNavigator } from './RootNavigator';
 
 function AccountScreens(): ReactElement {
-  const { role } = useAccount();
+  const { adapters, role } = useAccount();
   const isExpired = useAccountState((state) => state.session.isExpired);
   const isCovered = useAccountState(selectIsOverlayVisible);
+  const isRaisedHere = useAccountState(selectIsRaisedHere);
+
+  function renderFailure(retry: () => void): ReactElement {
+    return (
+      <>
+        <FailureScreen onRetry={retry} />
+        {role === 'guard' && !isExpired && (
+          <SosButtonBar explanation="In danger? Hold SOS. It still works." />
+        )}
+      </>
+    );
+  }
+
   return (
     <>
       <View
+        // Otherwise the view exists only while covered, and each SOS reparents the native stack.
+        collapsable={false}
         importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
         style={styles.screens}
       >
-        <RootNavigator role={isExpired ? undefined : role} />
+        <CrashBoundary onError={adapters.crashReports.reportError} renderFallback={renderFailure}>
+          <ModalSuppressionContext value={isCovered && isRaisedHere}>
+            <RootNavigator role={isExpired ? undefined : role} />
+          </ModalSuppressionContext>
+        </CrashBoundary>
       </View>
       {role === 'guard' && <SosOverlay />}
     </>

@@ -38,6 +38,8 @@ export class AccountManager {
 
   /** Reopens the last account from the keychain. It needs no network. */
   async restore(): Promise<void> {
+    // Removes the retry button, since two attempts at once would start every service twice.
+    this.setStatus({ kind: 'restoring' });
     try {
       const secret = await this.adapters.secretStorage.readSecret();
       if (secret) {

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { Component } from 'react';
 
-import { FailureScreen } from '@/components/templates/FailureScreen';
-
 interface Props {
   children: ReactNode;
   onError: (error: unknown) => void;
+  /** `retry` mounts the children again. */
+  renderFallback: (retry: () => void) => ReactNode;
 }
 
 /** Services run outside React, so a screen that throws stops neither tracking nor sending. */
@@ -22,14 +22,9 @@ export class CrashBoundary extends Component<Props, { hasError: boolean }> {
   }
 
   render(): ReactNode {
-    if (!this.state.hasError) {
-      return this.props.children;
-    }
-    return (
-      <FailureScreen
-        message="Your shift and everything you recorded are safe on this phone."
-        onRetry={() => this.setState({ hasError: false })}
-      />
-    );
+    const { children, renderFallback } = this.props;
+    return this.state.hasError
+      ? renderFallback(() => this.setState({ hasError: false }))
+      : children;
   }
 }

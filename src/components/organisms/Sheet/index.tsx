@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useContext } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, sizes, spacing, tintColor } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
+import { ModalSuppressionContext } from '@/components/templates/modalSuppression';
 
 interface Props {
   children: ReactNode;
@@ -18,6 +20,7 @@ interface Props {
 /** A bottom sheet. iOS presents one modal at a time, so do not open one as another closes. */
 export function Sheet({ children, isVisible, onClose, subtitle, title }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const isSuppressed = useContext(ModalSuppressionContext);
   return (
     <Modal
       animationType="fade"
@@ -26,7 +29,7 @@ export function Sheet({ children, isVisible, onClose, subtitle, title }: Props):
       onRequestClose={onClose}
       statusBarTranslucent
       transparent
-      visible={isVisible}
+      visible={isVisible && !isSuppressed}
     >
       <GestureHandlerRootView style={styles.backdrop}>
         <KeyboardAvoidingView behavior="padding" style={styles.container}>

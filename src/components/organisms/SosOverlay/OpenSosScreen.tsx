@@ -22,6 +22,7 @@ import { GradientFill } from '@/components/atoms/GradientFill';
 import { HoldFill } from '@/components/atoms/HoldFill';
 import { HoldControl } from '@/components/molecules/HoldControl';
 import { announceSuccess } from '@/components/molecules/toast';
+import { CrashBoundary } from '@/components/organisms/CrashBoundary';
 import { defineSosQuery } from '@/data/sos';
 import { useAccount, useAccountState } from '@/hooks/account/contexts';
 import { setOverlayMinimized } from '@/store/sos';
@@ -57,6 +58,7 @@ export function OpenSosScreen({ sos }: Props): ReactElement {
     ...defineSosQuery(account.apiClient, sos.id),
     enabled: Boolean(sos.sentAt),
   });
+  const { reportError } = account.adapters.crashReports;
   useExclusiveInput();
 
   function confirmSafety(): void {
@@ -74,7 +76,10 @@ export function OpenSosScreen({ sos }: Props): ReactElement {
       <GradientFill from="danger" to="dangerDeep" />
       <ScrollView contentContainerStyle={styles.status} tabIndex={0}>
         <AlarmHeader sos={sos} />
-        <DeliverySteps alert={alert} sos={sos} />
+        {/* A part that shows server data must not take the control that ends the SOS with it. */}
+        <CrashBoundary onError={reportError} renderFallback={() => null}>
+          <DeliverySteps alert={alert} sos={sos} />
+        </CrashBoundary>
         {sos.isRaisedHere && <ShareLocationButton />}
       </ScrollView>
       <View style={styles.actions}>
@@ -85,7 +90,9 @@ export function OpenSosScreen({ sos }: Props): ReactElement {
             onPress={() => account.store.dispatch(setOverlayMinimized(true))}
           />
         )}
-        <CallAdminButton acknowledgedBy={alert?.ackBy} siteId={alert?.siteId ?? sos.siteId} />
+        <CrashBoundary onError={reportError} renderFallback={() => null}>
+          <CallAdminButton acknowledgedBy={alert?.ackBy} siteId={alert?.siteId ?? sos.siteId} />
+        </CrashBoundary>
         <HoldControl
           actionLabel="End the SOS"
           label="Hold: I'm safe"

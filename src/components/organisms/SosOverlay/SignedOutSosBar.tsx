@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/assets/theme';
-import { AppText } from '@/components/atoms/AppText';
-import { RoundSosButton } from '@/components/molecules/RoundSosButton';
 import { useAccount, useAccountState } from '@/hooks/account/contexts';
 import { selectHasOpenSos, setOverlayMinimized } from '@/store/sos';
 
 import { OverlayButton } from './OverlayButton';
+import { SosButtonBar } from './SosButtonBar';
 
 /** Below the sign-in screen, so that an expired session leaves the alarm and the call in reach. */
 export function SignedOutSosBar(): ReactElement {
@@ -19,7 +18,7 @@ export function SignedOutSosBar(): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.medium;
   if (hasOpenSos) {
     return (
-      <View style={[styles.bar, styles.activeBar, { paddingBottom }]}>
+      <View style={[styles.bar, { paddingBottom }]}>
         <OverlayButton
           icon={SirenIcon}
           label="SOS active: go back"
@@ -29,23 +28,14 @@ export function SignedOutSosBar(): ReactElement {
     );
   }
   return (
-    <View style={[styles.bar, styles.idleBar, { paddingBottom }]}>
-      <AppText color="textSecondary" style={styles.explanation} variant="caption">
-        In danger? Hold SOS. The alarm and the call work before you sign in.
-      </AppText>
-      <RoundSosButton />
-    </View>
+    <SosButtonBar explanation="In danger? Hold SOS. The alarm and the call work before you sign in." />
   );
 }
 
 const styles = StyleSheet.create({
-  activeBar: { backgroundColor: colors.danger },
-  bar: { paddingHorizontal: spacing.gutter, paddingTop: spacing.medium },
-  explanation: { flex: 1 },
-  idleBar: {
-    alignItems: 'center',
-    backgroundColor: colors.surface,
-    flexDirection: 'row',
-    gap: spacing.large,
+  bar: {
+    backgroundColor: colors.danger,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.medium,
   },
 });

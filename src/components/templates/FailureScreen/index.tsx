@@ -8,11 +8,14 @@ import { ScreenFrame } from '@/components/templates/ScreenFrame';
 import { ScrollBody } from '@/components/templates/ScrollBody';
 
 interface Props {
-  message: string;
+  message?: string;
   onRetry: () => void;
 }
 
-export function FailureScreen({ message, onRetry }: Props): ReactElement {
+export function FailureScreen({
+  message = 'Everything you recorded is safe on this phone.',
+  onRetry,
+}: Props): ReactElement {
   return (
     <ScreenFrame>
       <ScrollBody>

@@ -1,12 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import CloseIcon from 'lucide-react-native/icons/x';
+import { useContext } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { IconButton } from '@/components/atoms/IconButton';
+import { ModalSuppressionContext } from '@/components/templates/modalSuppression';
 import { ScreenFrame } from '@/components/templates/ScreenFrame';
 
 interface Props {
@@ -19,6 +21,7 @@ interface Props {
 /** A larger view of a part of the screen. Its children are mounted only while it is visible. */
 export function FullScreenModal({ children, isVisible, onClose, title }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const isSuppressed = useContext(ModalSuppressionContext);
   return (
     <Modal
       animationType="fade"
@@ -26,7 +29,7 @@ export function FullScreenModal({ children, isVisible, onClose, title }: Props):
       navigationBarTranslucent
       onRequestClose={onClose}
       statusBarTranslucent
-      visible={isVisible}
+      visible={isVisible && !isSuppressed}
     >
       <ScreenFrame>
         <View style={styles.header}>

@@ -1,6 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
+import * as DraftsCardModule from '@/screens/Home/DraftsCard';
+import * as sosSteps from '@/utils/sosSteps';
+
 import { buildSite } from '../../../../../dev/testing/records';
 import {
   fillField,
@@ -47,7 +50,49 @@ async function raiseSosWithRevokedSession() {
   await activateControl('SOS');
 }
 
+function breakRendering(module, functionName) {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  jest.spyOn(module, functionName).mockImplementation(() => {
+    throw new Error('Render failure');
+  });
+}
+
+describe('after a render crash', () => {
+  it('raises an SOS from the failure screen', async () => {
+    breakRendering(DraftsCardModule, 'DraftsCard');
+    await openHome();
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+
+    await activateControl('SOS');
+
+    expect(rig.phone.alarm.isRinging).toBe(true);
+  });
+
+  it.each([
+    ['a screen', DraftsCardModule, 'DraftsCard'],
+    ['the delivery status', sosSteps, 'describeSentSos'],
+  ])('ends the SOS when %s has crashed', async (_part, module, functionName) => {
+    breakRendering(module, functionName);
+    await raiseSos();
+
+    await activateControl("Hold: I'm safe");
+
+    expect(rig.phone.reportedErrors).toEqual([new Error('Render failure')]);
+    expect(rig.phone.alarm.isRinging).toBe(false);
+  });
+});
+
 describe('SOS overlay', () => {
+  it('hides an open sheet, which would cover it', async () => {
+    await openHome();
+    await performAction(() => rig.startShift());
+    await pressControl(/Quick response/);
+
+    await performAction(() => rig.account.sos.raiseSos());
+
+    expect(screen.queryByText('Choose what to send', { includeHiddenElements: true })).toBeNull();
+  });
+
   it('says who acknowledged', async () => {
     await raiseSos();
 
