@@ -6,6 +6,8 @@ import { createSlice } from '@reduxjs/toolkit';
 export interface GuardShift {
   endedAt: null | string;
   id: string;
+  /** The site's interval when the shift started. */
+  roundIntervalMinutes: null | number;
   /** Oldest first, sent or not. */
   scans: ShiftScan[];
   siteId: string;

@@ -3,6 +3,7 @@ import type { GuardOnShift } from '@/data/pings';
 import type { Site } from '@/data/sites';
 import type { GuardShift } from '@/store/shift';
 import type { PatrolProgress } from '@/utils/patrolProgress';
+import type { Round } from '@/utils/rounds';
 
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
@@ -10,10 +11,18 @@ import { useMemo } from 'react';
 
 import { defineGuardsOnShiftQuery } from '@/data/pings';
 import { useAccount, useAccountState } from '@/hooks/account/contexts';
+import { useCurrentTime } from '@/hooks/account/useCurrentTime';
 import { useCheckpointsQuery } from '@/hooks/checkpoints';
 import { useSitesQuery } from '@/hooks/sites';
 import { selectActiveShift } from '@/store/shift';
 import { computePatrolProgress } from '@/utils/patrolProgress';
+import { filterRoundScans, findRoundAt } from '@/utils/rounds';
+
+const ROUND_REFRESH_INTERVAL_MS = 5000;
+
+export interface RoundProgress extends PatrolProgress {
+  round?: Round;
+}
 
 export function useActiveShift(): GuardShift | null {
   return useAccountState(selectActiveShift);
@@ -32,6 +41,22 @@ export function usePatrolProgress(siteId: string, shift: GuardShift | null): Pat
   const checkpoints = useCheckpointsQuery(siteId).data;
   const scans = shift?.scans;
   return useMemo(() => computePatrolProgress(checkpoints ?? [], scans ?? []), [checkpoints, scans]);
+}
+
+/** The progress of the current round, or of the whole shift if it has no round interval. */
+export function useRoundProgress(
+  siteId: string,
+  shift: GuardShift | null,
+): RoundProgress {
+  const checkpoints = useCheckpointsQuery(siteId).data;
+  const now = useCurrentTime(ROUND_REFRESH_INTERVAL_MS);
+  const roundStart = shift ? findRoundAt(shift, now)?.startsAt : undefined;
+  return useMemo(() => {
+    const round = shift && roundStart ? findRoundAt(shift, roundStart) : undefined;
+    const shiftScans = shift?.scans ?? [];
+    const scans = round ? filterRoundScans(shiftScans, round) : shiftScans;
+    return { ...computePatrolProgress(checkpoints ?? [], scans), round };
+  }, [checkpoints, roundStart, shift]);
 }
 
 /** Polls only while its screen is in front. */

@@ -23,6 +23,7 @@ import { useAccount, useAccountState } from '@/hooks/account/contexts';
 import { usePatrolProgress } from '@/hooks/shift';
 import { useSitesQuery } from '@/hooks/sites';
 import { selectSite } from '@/store/shift';
+import { formatRoundInterval } from '@/utils/rounds';
 import { formatCount } from '@/utils/textFormats';
 import { formatTime, formatWeekdayTime } from '@/utils/timeFormats';
 
@@ -30,6 +31,12 @@ function describeLastShift(shift: GuardShift, site: Site, progress: PatrolProgre
   const start = formatWeekdayTime(shift.startedAt, site.timezone);
   const end = formatTime(shift.endedAt ?? shift.startedAt, site.timezone);
   return `${start} to ${end}, ${progress.scannedCount}/${progress.stops.length} done`;
+}
+
+function describePatrol(site: Site, { stops: [firstStop] }: PatrolProgress): string | undefined {
+  return site.roundIntervalMinutes
+    ? formatRoundInterval(site.roundIntervalMinutes)
+    : firstStop && `Starting at ${firstStop.checkpoint.name}`;
 }
 
 interface Props {
@@ -63,7 +70,7 @@ export function OffShiftCard({ site }: Props): ReactElement {
         )}
         <ListRow
           leading={<IconTile icon={RouteIcon} />}
-          subtitle={progress.stops[0] && `Starting at ${progress.stops[0].checkpoint.name}`}
+          subtitle={describePatrol(site, progress)}
           title={formatCount(progress.stops.length, 'checkpoint')}
         />
         {lastShift && (

@@ -12,8 +12,10 @@ import { Surface } from '@/components/atoms/Surface';
 import { ConfirmSheet } from '@/components/organisms/ConfirmSheet';
 import { useAccount } from '@/hooks/account/contexts';
 import { useCurrentTime } from '@/hooks/account/useCurrentTime';
-import { usePatrolProgress } from '@/hooks/shift';
+import { usePatrolProgress, useRoundProgress } from '@/hooks/shift';
 import { formatDuration, formatTime } from '@/utils/timeFormats';
+
+import { RoundLine } from './RoundLine';
 
 interface Props {
   shift: GuardShift;
@@ -23,9 +25,12 @@ interface Props {
 export function OnShiftCard({ shift, timezone }: Props): ReactElement {
   const { shifts } = useAccount();
   const now = useCurrentTime(15_000);
-  const { lastStop, nextStop, scannedCount, stops } = usePatrolProgress(shift.siteId, shift);
+  const { lastStop, scannedCount, stops } = usePatrolProgress(shift.siteId, shift);
+  const roundProgress = useRoundProgress(shift.siteId, shift);
+  const { nextStop, round } = roundProgress;
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
-  const finishedText = stops.length > 0 ? 'All checked' : 'No checkpoints';
+  const completeText = round ? 'Round complete' : 'All checked';
+  const finishedText = stops.length > 0 ? completeText : 'No checkpoints';
 
   return (
     <Surface style={styles.card}>
@@ -60,6 +65,7 @@ export function OnShiftCard({ shift, timezone }: Props): ReactElement {
           </AppText>
         </View>
       </View>
+      {round && stops.length > 0 && <RoundLine progress={roundProgress} round={round} timezone={timezone} />}
       <ConfirmSheet
         cancelLabel="Stay on shift"
         confirmLabel="End shift now"

@@ -14,6 +14,7 @@ import { useQueueValue } from '@/hooks/sync';
 import { formatTime } from '@/utils/timeFormats';
 
 interface Props {
+  isInRound: boolean;
   isNext: boolean;
   stop: PatrolStop;
   stopNumber: number;
@@ -21,6 +22,7 @@ interface Props {
 }
 
 export function PatrolStopRow({
+  isInRound,
   isNext,
   stop: { checkpoint, lastScan },
   stopNumber,
@@ -54,7 +56,7 @@ export function PatrolStopRow({
           </AppText>
         </View>
       }
-      subtitle={checkpoint.instructions ?? 'Not scanned yet'}
+      subtitle={checkpoint.instructions ?? (isInRound ? 'Not scanned this round' : 'Not scanned yet')}
       title={checkpoint.name}
       trailing={isNext && <Pill label="Next" tone="accentText" />}
     />

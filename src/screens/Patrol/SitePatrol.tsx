@@ -9,11 +9,12 @@ import ScanQrCodeIcon from 'lucide-react-native/icons/scan-qr-code';
 import { Button } from '@/components/atoms/Button';
 import { CompletionBar } from '@/components/atoms/CompletionBar';
 import { Pill } from '@/components/atoms/Pill';
+import { RoundDuePill } from '@/components/molecules/RoundDuePill';
 import { StateMessage } from '@/components/molecules/StateMessage';
 import { RowList } from '@/components/organisms/RowList';
 import { TabScreen } from '@/components/templates/TabScreen';
 import { useCheckpointsQuery } from '@/hooks/checkpoints';
-import { useActiveShift, usePatrolProgress } from '@/hooks/shift';
+import { useActiveShift, useRoundProgress } from '@/hooks/shift';
 
 import { PatrolStopRow } from './PatrolStopRow';
 
@@ -25,20 +26,25 @@ export function SitePatrol({ site }: Props): ReactElement {
   const navigation = useNavigation();
   const shift = useActiveShift();
   const checkpointsQuery = useCheckpointsQuery(site.id);
-  const { nextStop, scannedCount, stops } = usePatrolProgress(site.id, shift);
+  const { nextStop, round, scannedCount, stops } = useRoundProgress(site.id, shift);
+
+  function renderStatus(): null | ReactElement {
+    if (!shift) {
+      return <Pill label="Off shift" />;
+    }
+    if (stops.length === 0) {
+      return null;
+    }
+    return round ? (
+      <RoundDuePill isComplete={!nextStop} round={round} timezone={site.timezone} />
+    ) : (
+      <Pill label={`${scannedCount}/${stops.length} checked`} tone={nextStop ? 'accentText' : 'success'} />
+    );
+  }
 
   return (
     <TabScreen
-      accessory={
-        shift ? (
-          <Pill
-            label={`${scannedCount}/${stops.length} checked`}
-            tone={nextStop ? 'accentText' : 'success'}
-          />
-        ) : (
-          <Pill label="Off shift" />
-        )
-      }
+      accessory={renderStatus()}
       footer={
         shift ? (
           <Button
@@ -55,7 +61,7 @@ export function SitePatrol({ site }: Props): ReactElement {
         )
       }
       overline={site.name}
-      title="Patrol"
+      title={round ? `Round ${round.number}` : 'Patrol'}
     >
       <RowList
         emptyState={
@@ -67,7 +73,7 @@ export function SitePatrol({ site }: Props): ReactElement {
         }
         getKey={(stop) => stop.checkpoint.id}
         header={
-          shift && (
+          shift && stops.length > 0 && (
             <CompletionBar count={scannedCount} label="Checkpoints checked" total={stops.length} />
           )
         }
@@ -75,6 +81,7 @@ export function SitePatrol({ site }: Props): ReactElement {
         query={checkpointsQuery}
         renderRow={(stop, index) => (
           <PatrolStopRow
+            isInRound={Boolean(round)}
             isNext={Boolean(shift) && stop === nextStop}
             stop={stop}
             stopNumber={index + 1}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ScanOutcome } from '@/services/shift/ScanService';
 import type { GuardShift } from '@/store/shift';
-import type { PatrolProgress } from '@/utils/patrolProgress';
+import type { RoundProgress } from '@/hooks/shift';
 
 import { StackActions, useNavigation } from '@react-navigation/native';
 import CheckIcon from 'lucide-react-native/icons/check';
@@ -13,7 +13,7 @@ import { colors, radii, spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { Surface } from '@/components/atoms/Surface';
-import { usePatrolProgress } from '@/hooks/shift';
+import { useRoundProgress } from '@/hooks/shift';
 import { useSite } from '@/hooks/sites';
 import { formatTime } from '@/utils/timeFormats';
 
@@ -27,7 +27,7 @@ const OUTCOME_LABELS = { duplicate: 'Repeated', logged: 'Logged', unknown: 'Not 
 
 function describeOutcome(
   outcome: ScanOutcome,
-  progress: PatrolProgress,
+  { round, scannedCount, stops }: RoundProgress,
   timezone?: string,
 ): { detail: string; title: string } {
   if (outcome.kind === 'unknown') {
@@ -38,12 +38,13 @@ function describeOutcome(
   }
   const { name } = outcome.checkpoint;
   const time = formatTime(outcome.scannedAt, timezone);
-  return outcome.kind === 'duplicate'
-    ? { detail: `You scanned ${name} at ${time}.`, title: 'Already logged' }
-    : {
-        detail: `Logged at ${time}. ${progress.scannedCount}/${progress.stops.length} checked.`,
-        title: name,
-      };
+  if (outcome.kind === 'duplicate') {
+    const isFromPreviousRound = round && Date.parse(outcome.scannedAt) < round.startsAt;
+    const advice = isFromPreviousRound ? ` Scan it again in 2 minutes for round ${round.number}.` : '';
+    return { detail: `You scanned ${name} at ${time}.${advice}`, title: 'Already logged' };
+  }
+  const scope = round ? `in round ${round.number}` : 'checked';
+  return { detail: `Logged at ${time}. ${scannedCount}/${stops.length} ${scope}.`, title: name };
 }
 
 interface Props {
@@ -53,7 +54,7 @@ interface Props {
 
 export function ScanResultCard({ outcome, shift }: Props): ReactElement {
   const navigation = useNavigation();
-  const progress = usePatrolProgress(shift.siteId, shift);
+  const progress = useRoundProgress(shift.siteId, shift);
   const { detail, title } = describeOutcome(outcome, progress, useSite(shift.siteId)?.timezone);
   const Icon = OUTCOME_ICONS[outcome.kind];
   const instructions = outcome.kind === 'logged' ? outcome.checkpoint.instructions : null;

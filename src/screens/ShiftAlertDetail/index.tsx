@@ -28,7 +28,7 @@ export function ShiftAlertDetailScreen({
           <StateMessage
             action={{ label: 'Done', onPress: navigation.goBack }}
             icon={CircleCheckIcon}
-            message="An admin acknowledged this alert, or the guard's phone recovered."
+            message="An admin acknowledged this alert, or it cleared by itself."
             title="No longer open"
             tone="success"
           />

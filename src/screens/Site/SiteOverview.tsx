@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { Site } from '@/data/sites';
 
 import GlobeIcon from 'lucide-react-native/icons/globe';
+import RepeatIcon from 'lucide-react-native/icons/repeat';
 import UsersIcon from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +12,7 @@ import { CompletionRing } from '@/components/atoms/CompletionRing';
 import { SkeletonBlock } from '@/components/atoms/SkeletonBlock';
 import { Surface } from '@/components/atoms/Surface';
 import { useCompletionQuery } from '@/hooks/summary';
+import { formatRoundInterval } from '@/utils/rounds';
 import { formatSiteStaff, formatTimezone } from '@/utils/textFormats';
 
 const RING_SIZE = 96;
@@ -23,6 +25,7 @@ export function SiteOverview({ site }: Props): ReactElement {
   const completion = useCompletionQuery(site.id).data;
   const facts = [
     { icon: GlobeIcon, text: formatTimezone(site.timezone) },
+    { icon: RepeatIcon, text: formatRoundInterval(site.roundIntervalMinutes) },
     { icon: UsersIcon, text: formatSiteStaff(site) },
   ];
 

@@ -20,10 +20,12 @@ import { defineTextField } from '@/utils/formFields';
 import { formatTimezone } from '@/utils/textFormats';
 
 import { DeleteSiteButton } from './DeleteSiteButton';
+import { RoundIntervalField } from './RoundIntervalField';
 import { TimezoneSheet } from './TimezoneSheet';
 
 const schema = z.object({
   name: defineTextField(fieldRules.SiteCreate.name, "Enter the site's name"),
+  roundIntervalMinutes: z.number().nullable(),
   timezone: z.string(),
 });
 
@@ -33,7 +35,7 @@ export function SiteFormScreen({ navigation, route }: StackScreenProps<'SiteForm
   const saving = useSaveSite(site?.id);
   const [isPickingTimezone, setIsPickingTimezone] = useState(false);
   const { control, formState, handleSubmit, setValue, watch } = useForm({
-    defaultValues: { name: site?.name ?? '', timezone: site?.timezone ?? device.getTimezone() },
+    defaultValues: { name: site?.name ?? '', roundIntervalMinutes: site?.roundIntervalMinutes ?? null, timezone: site?.timezone ?? device.getTimezone() },
     resolver: zodResolver(schema),
   });
 
@@ -66,6 +68,7 @@ export function SiteFormScreen({ navigation, route }: StackScreenProps<'SiteForm
       <AppText color="textSecondary" variant="caption">
         A night runs from 18:00 to 08:00 in this time zone.
       </AppText>
+      <RoundIntervalField minutes={watch('roundIntervalMinutes')} onChange={(minutes) => setValue('roundIntervalMinutes', minutes, { shouldDirty: true })} />
       {site && <DeleteSiteButton site={site} />}
       <TimezoneSheet
         isVisible={isPickingTimezone}

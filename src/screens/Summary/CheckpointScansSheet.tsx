@@ -10,6 +10,8 @@ import { Sheet } from '@/components/organisms/Sheet';
 import { formatUnambiguousTime } from '@/utils/recordLabels';
 import { formatCount } from '@/utils/textFormats';
 
+import { RoundGrid } from './RoundGrid';
+
 function describeScans({ isCounted, isMissed, scans }: Schemas['SummaryCheckpoint']): string {
   if (scans.length === 0) {
     return isMissed ? 'Missed. Nobody scanned it between 18:00 and 08:00.' : 'Not scanned yet.';
@@ -21,12 +23,14 @@ function describeScans({ isCounted, isMissed, scans }: Schemas['SummaryCheckpoin
 interface Props {
   checkpoint: Schemas['SummaryCheckpoint'];
   onClose: () => void;
+  rounds: Schemas['SummaryRound'][];
   timezone: string;
 }
 
-export function CheckpointScansSheet({ checkpoint, onClose, timezone }: Props): ReactElement {
+export function CheckpointScansSheet({ checkpoint, onClose, rounds, timezone }: Props): ReactElement {
   return (
     <Sheet isVisible onClose={onClose} subtitle={describeScans(checkpoint)} title={checkpoint.name}>
+      <RoundGrid results={checkpoint.roundResults} rounds={rounds} timezone={timezone} />
       <View>
         {checkpoint.scans.map(({ flags, guardName, offline, scannedAt }, index) => (
           <View key={index}>

@@ -13,6 +13,9 @@ import { Touchable } from '@/components/atoms/Touchable';
 import { formatCount } from '@/utils/textFormats';
 import { formatTime } from '@/utils/timeFormats';
 
+import { ROUND_MARKS_WIDTH, RoundMarks } from './RoundMarks';
+import { countResults } from './roundResults';
+
 const COLUMN_WIDTH = 54;
 const MAX_FONT_SCALE = 1.3;
 
@@ -35,7 +38,7 @@ function useColumnStyle(): { width: number } {
   return { width: COLUMN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE) };
 }
 
-export function CheckpointTableHeader(): ReactElement {
+export function CheckpointTableHeader({ hasRounds }: { hasRounds: boolean }): ReactElement {
   const columnStyle = useColumnStyle();
   const textProps = {
     color: 'textSecondary',
@@ -48,8 +51,8 @@ export function CheckpointTableHeader(): ReactElement {
       <AppText {...textProps} style={styles.name}>
         Checkpoint
       </AppText>
-      <AppText {...textProps} style={columnStyle}>
-        Scans
+      <AppText {...textProps} style={hasRounds ? styles.rounds : columnStyle}>
+        {hasRounds ? 'Rounds' : 'Scans'}
       </AppText>
       <AppText {...textProps} style={[columnStyle, styles.lastScan]}>
         Last
@@ -66,7 +69,9 @@ interface Props {
 
 export function CheckpointTableRow({ checkpoint, onPress, timezone }: Props): ReactElement {
   const columnStyle = useColumnStyle();
-  const { isMissed, name, scans } = checkpoint;
+  const { isMissed, name, roundResults, scans } = checkpoint;
+  const hasRounds = roundResults.length > 0;
+  const { scannedCount, totalCount } = countResults(roundResults);
   const status = getStatus(checkpoint);
   const { color, icon: Icon } = STATUS_MARKS[status];
   const lastScan = scans.at(-1);
@@ -74,6 +79,7 @@ export function CheckpointTableRow({ checkpoint, onPress, timezone }: Props): Re
   const lastScanText = lastScan ? formatTime(lastScan.scannedAt, timezone) : unscannedText;
   const spokenParts = [
     name,
+    ...(totalCount > 0 ? [`${scannedCount} of ${formatCount(totalCount, 'round')}`] : []),
     lastScan ? `${formatCount(scans.length, 'scan')}, last at ${lastScanText}` : unscannedText,
     ...(status === 'flagged' ? ['flagged'] : []),
   ];
@@ -83,6 +89,12 @@ export function CheckpointTableRow({ checkpoint, onPress, timezone }: Props): Re
       <AppText style={styles.name} variant="bodyStrong">
         {name}
       </AppText>
+      {hasRounds && status === 'flagged' && <Icon color={colors[color]} size={14} />}
+      {hasRounds ? (
+        <View style={styles.rounds}>
+          <RoundMarks maxFontScale={MAX_FONT_SCALE} results={roundResults} />
+        </View>
+      ) : (
       <View style={[columnStyle, styles.scans]}>
         <Icon color={colors[color]} size={16} />
         {lastScan && (
@@ -90,7 +102,7 @@ export function CheckpointTableRow({ checkpoint, onPress, timezone }: Props): Re
             {scans.length}
           </AppText>
         )}
-      </View>
+      </View>)}
       <AppText
         color={isMissed ? 'dangerText' : 'textSecondary'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -106,6 +118,7 @@ export function CheckpointTableRow({ checkpoint, onPress, timezone }: Props): Re
 const styles = StyleSheet.create({
   lastScan: { textAlign: 'right' },
   name: { flex: 1 },
+  rounds: { alignItems: 'center', flexDirection: 'row', width: ROUND_MARKS_WIDTH },
   row: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -82,6 +82,7 @@ export function SiteSummary({ onPickNight, pickedNight, site }: Props): ReactEle
         <CheckpointScansSheet
           checkpoint={openItem.checkpoint}
           onClose={() => setOpenItemKey(undefined)}
+          rounds={openItem.rounds}
           timezone={site.timezone}
         />
       )}

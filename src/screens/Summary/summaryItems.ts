@@ -3,7 +3,7 @@ import type { Schemas } from '@/data/types';
 
 type ItemContent =
   | { alert: Schemas['SummarySosAlert']; type: 'sos' }
-  | { checkpoint: Schemas['SummaryCheckpoint']; type: 'checkpoint' }
+  | { checkpoint: Schemas['SummaryCheckpoint']; rounds: Schemas['SummaryRound'][]; type: 'checkpoint' }
   | { incident: Schemas['IncidentListItem']; type: 'incident' }
   | { period: PeriodSummary; type: 'map' }
   | { response: Schemas['SummaryQuickResponse']; type: 'quickResponse' }
@@ -11,7 +11,7 @@ type ItemContent =
   | { subtitle?: string; title: string; type: 'heading' }
   | { text: string; type: 'note' }
   | { type: 'spacer' }
-  | { type: 'tableHeader' };
+  | { hasRounds: boolean; type: 'tableHeader' };
 
 /** One row of the virtualized list. Consecutive items with the same `cardKey` share a card. */
 export type SummaryItem = ItemContent & { cardKey?: string; key: string };
@@ -30,9 +30,9 @@ function buildCard(cardKey: string, rows: ItemContent[], emptyText = ''): Summar
   }));
 }
 
-function buildTableRows({ checkpoints }: PeriodSummary): ItemContent[] {
-  const rows = checkpoints.map((checkpoint): ItemContent => ({ checkpoint, type: 'checkpoint' }));
-  return rows.length > 0 ? [{ type: 'tableHeader' }, ...rows] : [];
+function buildTableRows({ checkpoints, rounds }: PeriodSummary): ItemContent[] {
+  const rows = checkpoints.map((checkpoint): ItemContent => ({ checkpoint, rounds, type: 'checkpoint' }));
+  return rows.length > 0 ? [{ hasRounds: rounds.length > 0, type: 'tableHeader' }, ...rows] : [];
 }
 
 function buildIncidentRows({ incidents }: PeriodSummary): ItemContent[] {

@@ -6,6 +6,7 @@ import { AdminAlertService } from '@/services/alerts/AdminAlertService';
 import { HistoryService } from '@/services/history/HistoryService';
 import { ReportService } from '@/services/incidents/ReportService';
 import { QuickResponseService } from '@/services/responses/QuickResponseService';
+import { RoundReminderService } from '@/services/rounds/RoundReminderService';
 import { ScanService } from '@/services/shift/ScanService';
 import { ShiftService } from '@/services/shift/ShiftService';
 import { SosService } from '@/services/sos/SosService';
@@ -46,7 +47,7 @@ export async function openAccount(adapters: Adapters, session: Session): Promise
     tracking: new TrackingService(core, shifts),
   };
   const queues = Object.values(core.queues);
-  const services: AccountService[] = [connection, ...Object.values(features)];
+  const services: AccountService[] = [connection, new RoundReminderService(core), ...Object.values(features)];
 
   await Promise.all([core.clock, core.location, ...queues].map((part) => part.restore()));
   await Promise.all(services.map((service) => service.restore?.()));

@@ -1,3 +1,4 @@
+import type { Site } from '@/data/sites';
 import type { Schemas } from '@/data/types';
 import type { AccountCore, AccountService } from '@/services/account/AccountCore';
 import type { QueueWriter } from '@/services/sync/types';
@@ -80,11 +81,13 @@ export class ShiftService implements AccountService {
   }
 
   async startShift(siteId: string): Promise<void> {
-    const { clock, store } = this.core;
+    const { apiClient, clock, queryClient, store } = this.core;
     if (selectActiveShift(store.getState())) {
       return;
     }
-    const body = { id: generateUuid(), siteId, startedAt: clock.getIsoTime() };
+    const sites = queryClient.getQueryData<Site[]>(defineSitesQuery(apiClient).queryKey);
+    const roundIntervalMinutes = sites?.find(({ id }) => id === siteId)?.roundIntervalMinutes ?? null;
+    const body = { id: generateUuid(), roundIntervalMinutes, siteId, startedAt: clock.getIsoTime() };
     const write = this.starts.enqueue({ body, id: body.id, label: 'Shift start' });
     store.dispatch(setLatestShift({ ...body, endedAt: null, scans: [] }));
     await write;
@@ -148,7 +151,7 @@ export class ShiftService implements AccountService {
     if (!serverShift) {
       return;
     }
-    const { endedAt, id, siteId, startedAt } = serverShift;
+    const { endedAt, id, roundIntervalMinutes, siteId, startedAt } = serverShift;
     if (id !== localShift?.id && endedAt && Date.parse(startedAt) > clock.getTime()) {
       // A wrong clock stamped its start, so it only sorts as the latest.
       return;
@@ -158,7 +161,7 @@ export class ShiftService implements AccountService {
       return;
     }
     if (localShift?.id !== id) {
-      store.dispatch(setLatestShift({ endedAt, id, scans: [], siteId, startedAt }));
+      store.dispatch(setLatestShift({ endedAt, id, roundIntervalMinutes, scans: [], siteId, startedAt }));
     } else if (endedAt) {
       await this.endShift(endedAt);
     }
