@@ -8,7 +8,7 @@ import {
   startShift,
 } from '../support/actions';
 import { createSite, createUser } from '../support/api';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { buildLongText, captureScreen } from '../support/screenshots';
 
 const CHECKPOINT_NAMES = [
@@ -44,6 +44,42 @@ test('a shift', async ({ admin, openPhone }) => {
   await pressButton(page, 'Done');
   await showCode(page, 'https://example.com');
   await captureScreen(page, 'scan-unknown');
+});
+
+test('a shift with rounds', async ({ admin, openPhone }) => {
+  const { checkpoints, id } = await createSite(admin, 'Harbour Yard', CHECKPOINT_NAMES);
+  await admin.callApi('PATCH', `/sites/${id}`, { roundIntervalMinutes: 120 });
+  const page = await openPhone(await createUser(admin, 'guard', 'Amara Okafor', [id]));
+  await captureScreen(page, 'rounds-home-off-shift');
+  await startShift(page);
+  for (const checkpoint of checkpoints.slice(0, 4)) {
+    await scanCheckpoint(page, checkpoint.qrPayload);
+  }
+  await setOnline(page, false);
+  await showCode(page, checkpoints[4].qrPayload);
+  await captureScreen(page, 'rounds-scan');
+  await pressButton(page, 'Done');
+  await captureScreen(page, 'rounds-home');
+  await openTab(page, 'Patrol');
+  await captureScreen(page, 'rounds-patrol');
+  for (const checkpoint of checkpoints.slice(5)) {
+    await scanCheckpoint(page, checkpoint.qrPayload);
+  }
+  await captureScreen(page, 'rounds-patrol-complete');
+});
+
+test('the patrol while loading and failed', async ({ guard, openPhone }) => {
+  const page = await openPhone();
+  const heldRoutes = [];
+  await page.route('**/checkpoints', (route) => heldRoutes.push(route));
+  await page.evaluate((tokens) => window.accountManager.signIn(tokens), guard.tokens);
+  await captureScreen(page, 'home-checkpoints-loading');
+  await openTab(page, 'Patrol');
+  await captureScreen(page, 'patrol-loading');
+  await page.route('**/checkpoints', (route) => route.abort());
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible({ timeout: 20_000 });
+  await captureScreen(page, 'patrol-error');
 });
 
 test('denied permissions', async ({ guard, openPhone }) => {

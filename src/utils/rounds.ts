@@ -1,4 +1,3 @@
-import type { GuardShift } from '@/store/shift';
 import type { ShiftScan } from './patrolProgress';
 
 import { formatCount } from './textFormats';
@@ -13,7 +12,10 @@ export interface Round {
 }
 
 /** Undefined for a shift with no round interval. */
-export function findRoundAt(shift: GuardShift, time: number): Round | undefined {
+export function findRoundAt(
+  shift: { roundIntervalMinutes: null | number; startedAt: string },
+  time: number,
+): Round | undefined {
   if (!shift.roundIntervalMinutes) {
     return undefined;
   }

@@ -50,6 +50,18 @@ async def test_missed_round_does_not_change_the_completion(
     assert (await fetch_summary())["completion"] == {"scannedCount": 1, "totalCount": 1}
 
 
+async def test_round_completion_leaves_out_a_round_cut_short(
+    factory, fetch_summary, create_hourly_shift, site, checkpoint
+):
+    roof = await factory.create_checkpoint(site, name="Roof access")
+    shift = await create_hourly_shift("2027-01-08T22:00", "2027-01-09T00:30")
+    await create_scan(factory, shift, checkpoint, "2027-01-08T22:10")
+    await create_scan(factory, shift, roof, "2027-01-08T22:20")
+    await create_scan(factory, shift, roof, "2027-01-09T00:20")
+
+    assert (await fetch_summary())["roundCompletion"] == {"completeCount": 1, "totalCount": 2}
+
+
 async def test_current_round_is_pending(clock, factory, fetch_summary, guard, site, checkpoint):
     await factory.create_shift(guard, site, round_interval_minutes=60)
     clock.advance_time(minutes=90)

@@ -44,10 +44,7 @@ export function usePatrolProgress(siteId: string, shift: GuardShift | null): Pat
 }
 
 /** The progress of the current round, or of the whole shift if it has no round interval. */
-export function useRoundProgress(
-  siteId: string,
-  shift: GuardShift | null,
-): RoundProgress {
+export function useRoundProgress(siteId: string, shift: GuardShift | null): RoundProgress {
   const checkpoints = useCheckpointsQuery(siteId).data;
   const now = useCurrentTime(ROUND_REFRESH_INTERVAL_MS);
   const roundStart = shift ? findRoundAt(shift, now)?.startsAt : undefined;

@@ -20,6 +20,7 @@ import { Surface } from '@/components/atoms/Surface';
 import { ListRow } from '@/components/molecules/ListRow';
 import { OptionSheet } from '@/components/organisms/OptionSheet';
 import { useAccount, useAccountState } from '@/hooks/account/contexts';
+import { useCheckpointsQuery } from '@/hooks/checkpoints';
 import { usePatrolProgress } from '@/hooks/shift';
 import { useSitesQuery } from '@/hooks/sites';
 import { selectSite } from '@/store/shift';
@@ -51,6 +52,7 @@ export function OffShiftCard({ site }: Props): ReactElement {
     shift.latestShift?.siteId === site.id ? shift.latestShift : null,
   );
   const progress = usePatrolProgress(site.id, lastShift);
+  const hasCheckpointList = useCheckpointsQuery(site.id).data !== undefined;
   const [isPickingSite, setIsPickingSite] = useState(false);
 
   return (
@@ -71,7 +73,11 @@ export function OffShiftCard({ site }: Props): ReactElement {
         <ListRow
           leading={<IconTile icon={RouteIcon} />}
           subtitle={describePatrol(site, progress)}
-          title={formatCount(progress.stops.length, 'checkpoint')}
+          title={
+            hasCheckpointList
+              ? formatCount(progress.stops.length, 'checkpoint')
+              : 'Checkpoints not loaded yet'
+          }
         />
         {lastShift && (
           <ListRow

@@ -65,7 +65,9 @@ export function OnShiftCard({ shift, timezone }: Props): ReactElement {
           </AppText>
         </View>
       </View>
-      {round && stops.length > 0 && <RoundLine progress={roundProgress} round={round} timezone={timezone} />}
+      {round && stops.length > 0 && (
+        <RoundLine progress={roundProgress} round={round} timezone={timezone} />
+      )}
       <ConfirmSheet
         cancelLabel="Stay on shift"
         confirmLabel="End shift now"

@@ -56,7 +56,9 @@ export function PatrolStopRow({
           </AppText>
         </View>
       }
-      subtitle={checkpoint.instructions ?? (isInRound ? 'Not scanned this round' : 'Not scanned yet')}
+      subtitle={
+        checkpoint.instructions ?? (isInRound ? 'Not scanned this round' : 'Not scanned yet')
+      }
       title={checkpoint.name}
       trailing={isNext && <Pill label="Next" tone="accentText" />}
     />

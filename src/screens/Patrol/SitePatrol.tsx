@@ -38,7 +38,10 @@ export function SitePatrol({ site }: Props): ReactElement {
     return round ? (
       <RoundDuePill isComplete={!nextStop} round={round} timezone={site.timezone} />
     ) : (
-      <Pill label={`${scannedCount}/${stops.length} checked`} tone={nextStop ? 'accentText' : 'success'} />
+      <Pill
+        label={`${scannedCount}/${stops.length} checked`}
+        tone={nextStop ? 'accentText' : 'success'}
+      />
     );
   }
 
@@ -73,7 +76,8 @@ export function SitePatrol({ site }: Props): ReactElement {
         }
         getKey={(stop) => stop.checkpoint.id}
         header={
-          shift && stops.length > 0 && (
+          shift &&
+          stops.length > 0 && (
             <CompletionBar count={scannedCount} label="Checkpoints checked" total={stops.length} />
           )
         }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import type { RoundProgress } from '@/hooks/shift';
 import type { ScanOutcome } from '@/services/shift/ScanService';
 import type { GuardShift } from '@/store/shift';
-import type { RoundProgress } from '@/hooks/shift';
 
 import { StackActions, useNavigation } from '@react-navigation/native';
 import CheckIcon from 'lucide-react-native/icons/check';
@@ -40,7 +40,9 @@ function describeOutcome(
   const time = formatTime(outcome.scannedAt, timezone);
   if (outcome.kind === 'duplicate') {
     const isFromPreviousRound = round && Date.parse(outcome.scannedAt) < round.startsAt;
-    const advice = isFromPreviousRound ? ` Scan it again in 2 minutes for round ${round.number}.` : '';
+    const advice = isFromPreviousRound
+      ? ` Scan it again in 2 minutes for round ${round.number}.`
+      : '';
     return { detail: `You scanned ${name} at ${time}.${advice}`, title: 'Already logged' };
   }
   const scope = round ? `in round ${round.number}` : 'checked';

@@ -35,7 +35,11 @@ export function SiteFormScreen({ navigation, route }: StackScreenProps<'SiteForm
   const saving = useSaveSite(site?.id);
   const [isPickingTimezone, setIsPickingTimezone] = useState(false);
   const { control, formState, handleSubmit, setValue, watch } = useForm({
-    defaultValues: { name: site?.name ?? '', roundIntervalMinutes: site?.roundIntervalMinutes ?? null, timezone: site?.timezone ?? device.getTimezone() },
+    defaultValues: {
+      name: site?.name ?? '',
+      roundIntervalMinutes: site?.roundIntervalMinutes ?? null,
+      timezone: site?.timezone ?? device.getTimezone(),
+    },
     resolver: zodResolver(schema),
   });
 
@@ -68,7 +72,10 @@ export function SiteFormScreen({ navigation, route }: StackScreenProps<'SiteForm
       <AppText color="textSecondary" variant="caption">
         A night runs from 18:00 to 08:00 in this time zone.
       </AppText>
-      <RoundIntervalField minutes={watch('roundIntervalMinutes')} onChange={(minutes) => setValue('roundIntervalMinutes', minutes, { shouldDirty: true })} />
+      <RoundIntervalField
+        minutes={watch('roundIntervalMinutes')}
+        onChange={(minutes) => setValue('roundIntervalMinutes', minutes, { shouldDirty: true })}
+      />
       {site && <DeleteSiteButton site={site} />}
       <TimezoneSheet
         isVisible={isPickingTimezone}

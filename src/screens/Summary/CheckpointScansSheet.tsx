@@ -27,7 +27,12 @@ interface Props {
   timezone: string;
 }
 
-export function CheckpointScansSheet({ checkpoint, onClose, rounds, timezone }: Props): ReactElement {
+export function CheckpointScansSheet({
+  checkpoint,
+  onClose,
+  rounds,
+  timezone,
+}: Props): ReactElement {
   return (
     <Sheet isVisible onClose={onClose} subtitle={describeScans(checkpoint)} title={checkpoint.name}>
       <RoundGrid results={checkpoint.roundResults} rounds={rounds} timezone={timezone} />

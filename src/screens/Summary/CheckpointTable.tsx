@@ -95,14 +95,15 @@ export function CheckpointTableRow({ checkpoint, onPress, timezone }: Props): Re
           <RoundMarks maxFontScale={MAX_FONT_SCALE} results={roundResults} />
         </View>
       ) : (
-      <View style={[columnStyle, styles.scans]}>
-        <Icon color={colors[color]} size={16} />
-        {lastScan && (
-          <AppText color={color} maxFontSizeMultiplier={MAX_FONT_SCALE} variant="captionStrong">
-            {scans.length}
-          </AppText>
-        )}
-      </View>)}
+        <View style={[columnStyle, styles.scans]}>
+          <Icon color={colors[color]} size={16} />
+          {lastScan && (
+            <AppText color={color} maxFontSizeMultiplier={MAX_FONT_SCALE} variant="captionStrong">
+              {scans.length}
+            </AppText>
+          )}
+        </View>
+      )}
       <AppText
         color={isMissed ? 'dangerText' : 'textSecondary'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}

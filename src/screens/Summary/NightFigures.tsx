@@ -8,15 +8,32 @@ import { AppText } from '@/components/atoms/AppText';
 import { CompletionRing } from '@/components/atoms/CompletionRing';
 import { Surface } from '@/components/atoms/Surface';
 
+interface Counter {
+  count: number | string;
+  isEmergency?: boolean;
+  label: string;
+}
+
+/** Complete rounds, or scans for a night with no rounds. */
+function buildPatrolCounter({ checkpoints, roundCompletion, rounds }: NightSummary): Counter {
+  if (rounds.length > 0) {
+    return {
+      count: `${roundCompletion.completeCount}/${roundCompletion.totalCount}`,
+      label: 'rounds',
+    };
+  }
+  const scanCount = checkpoints.reduce((total, { scans }) => total + scans.length, 0);
+  return { count: scanCount, label: scanCount === 1 ? 'scan' : 'scans' };
+}
+
 interface Props {
   summary: NightSummary;
 }
 
 export function NightFigures({ summary }: Props): ReactElement {
-  const { checkpoints, completion, incidents, sosAlerts } = summary;
-  const scanCount = checkpoints.reduce((total, { scans }) => total + scans.length, 0);
-  const counters = [
-    { count: scanCount, label: scanCount === 1 ? 'scan' : 'scans' },
+  const { completion, incidents, sosAlerts } = summary;
+  const counters: Counter[] = [
+    buildPatrolCounter(summary),
     { count: incidents.length, label: incidents.length === 1 ? 'incident' : 'incidents' },
     { count: sosAlerts.length, isEmergency: sosAlerts.length > 0, label: 'SOS' },
   ];

@@ -9,6 +9,7 @@ import { ScrollBody } from '@/components/templates/ScrollBody';
 import { TabScreen } from '@/components/templates/TabScreen';
 import { useSite, useSitesQuery } from '@/hooks/sites';
 
+import { ShareReportButton } from './ShareReportButton';
 import { SiteSummary } from './SiteSummary';
 
 export function SummaryTab(): ReactElement {
@@ -20,7 +21,12 @@ export function SummaryTab(): ReactElement {
 
   return (
     <TabScreen
-      accessory={<SitePicker onChange={setPickedSiteId} siteId={site?.id} />}
+      accessory={
+        <>
+          <SitePicker onChange={setPickedSiteId} siteId={site?.id} />
+          {site && <ShareReportButton pickedNight={pickedNight} siteId={site.id} />}
+        </>
+      }
       overline={hasSitePicker ? undefined : site?.name}
       title={hasSitePicker ? 'Summary' : 'Night summary'}
     >

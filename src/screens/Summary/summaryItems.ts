@@ -3,7 +3,11 @@ import type { Schemas } from '@/data/types';
 
 type ItemContent =
   | { alert: Schemas['SummarySosAlert']; type: 'sos' }
-  | { checkpoint: Schemas['SummaryCheckpoint']; rounds: Schemas['SummaryRound'][]; type: 'checkpoint' }
+  | {
+      checkpoint: Schemas['SummaryCheckpoint'];
+      rounds: Schemas['SummaryRound'][];
+      type: 'checkpoint';
+    }
   | { incident: Schemas['IncidentListItem']; type: 'incident' }
   | { period: PeriodSummary; type: 'map' }
   | { response: Schemas['SummaryQuickResponse']; type: 'quickResponse' }
@@ -31,7 +35,11 @@ function buildCard(cardKey: string, rows: ItemContent[], emptyText = ''): Summar
 }
 
 function buildTableRows({ checkpoints, rounds }: PeriodSummary): ItemContent[] {
-  const rows = checkpoints.map((checkpoint): ItemContent => ({ checkpoint, rounds, type: 'checkpoint' }));
+  const rows = checkpoints.map((checkpoint): ItemContent => ({
+    checkpoint,
+    rounds,
+    type: 'checkpoint',
+  }));
   return rows.length > 0 ? [{ hasRounds: rounds.length > 0, type: 'tableHeader' }, ...rows] : [];
 }
 

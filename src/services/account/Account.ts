@@ -47,7 +47,11 @@ export async function openAccount(adapters: Adapters, session: Session): Promise
     tracking: new TrackingService(core, shifts),
   };
   const queues = Object.values(core.queues);
-  const services: AccountService[] = [connection, new RoundReminderService(core), ...Object.values(features)];
+  const services: AccountService[] = [
+    connection,
+    new RoundReminderService(core),
+    ...Object.values(features),
+  ];
 
   await Promise.all([core.clock, core.location, ...queues].map((part) => part.restore()));
   await Promise.all(services.map((service) => service.restore?.()));

@@ -76,7 +76,12 @@ export class RoundReminderService implements AccountService {
       this.remindedDueAt = round.dueAt;
       const remainingMs = Math.ceil((round.dueAt - now) / 60_000) * 60_000;
       const title = `Round ${round.number} is due in ${formatDuration(remainingMs)}`;
-      void adapters.notifications.showNotification({ body, id: NOTIFICATION_ID, kind: 'alert', title });
+      void adapters.notifications.showNotification({
+        body,
+        id: NOTIFICATION_ID,
+        kind: 'alert',
+        title,
+      });
     } else if (!body && this.remindedDueAt !== undefined) {
       this.withdrawReminder();
     }

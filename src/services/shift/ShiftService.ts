@@ -86,8 +86,14 @@ export class ShiftService implements AccountService {
       return;
     }
     const sites = queryClient.getQueryData<Site[]>(defineSitesQuery(apiClient).queryKey);
-    const roundIntervalMinutes = sites?.find(({ id }) => id === siteId)?.roundIntervalMinutes ?? null;
-    const body = { id: generateUuid(), roundIntervalMinutes, siteId, startedAt: clock.getIsoTime() };
+    const roundIntervalMinutes =
+      sites?.find(({ id }) => id === siteId)?.roundIntervalMinutes ?? null;
+    const body = {
+      id: generateUuid(),
+      roundIntervalMinutes,
+      siteId,
+      startedAt: clock.getIsoTime(),
+    };
     const write = this.starts.enqueue({ body, id: body.id, label: 'Shift start' });
     store.dispatch(setLatestShift({ ...body, endedAt: null, scans: [] }));
     await write;
@@ -161,7 +167,9 @@ export class ShiftService implements AccountService {
       return;
     }
     if (localShift?.id !== id) {
-      store.dispatch(setLatestShift({ endedAt, id, roundIntervalMinutes, scans: [], siteId, startedAt }));
+      store.dispatch(
+        setLatestShift({ endedAt, id, roundIntervalMinutes, scans: [], siteId, startedAt }),
+      );
     } else if (endedAt) {
       await this.endShift(endedAt);
     }

@@ -10,7 +10,13 @@ from sqlalchemy import ARRAY, DateTime, Uuid, bindparam, func, select, true
 from night_patrol.core.context import Transaction
 from night_patrol.rounds.queries import Round, count_due_rounds
 from night_patrol.shifts.models import SHIFT_END, Shift
-from night_patrol.summary.schemas import RoundResult, RoundStatus, SummaryRound, SummaryShift
+from night_patrol.summary.schemas import (
+    RoundCompletion,
+    RoundResult,
+    RoundStatus,
+    SummaryRound,
+    SummaryShift,
+)
 from night_patrol.users.models import User
 
 DUE_ROUND_COUNT = count_due_rounds(bindparam("now", type_=DateTime(timezone=True)))
@@ -91,6 +97,13 @@ def get_round_status(*, is_complete: bool, is_due: bool, is_over: bool) -> Round
     if is_due:
         return RoundStatus.OVERDUE
     return RoundStatus.CUT_SHORT if is_over else RoundStatus.IN_PROGRESS
+
+
+def compute_round_completion(rounds: Sequence[SummaryRound]) -> RoundCompletion:
+    return RoundCompletion(
+        complete_count=sum(item.status == RoundStatus.COMPLETE for item in rounds),
+        total_count=sum(item.status != RoundStatus.CUT_SHORT for item in rounds),
+    )
 
 
 def list_round_results(rounds: Sequence[RoundRecord], checkpoint_id: UUID) -> list[RoundResult]:

@@ -43,6 +43,11 @@ class SummaryRound(ApiModel):
     status: RoundStatus
 
 
+class RoundCompletion(ApiModel):
+    complete_count: int
+    total_count: int = Field(description="Leaves out rounds cut short by a shift's end")
+
+
 class SummaryScan(ApiModel):
     guard_name: str
     scanned_at: datetime
@@ -130,4 +135,5 @@ class SummaryResponse(PeriodSummary):
     state: NightState
     is_provisional: bool = Field(description="A shift has not finished syncing")
     completion: Completion
+    round_completion: RoundCompletion
     daytime: PeriodSummary = Field(description="08:00 to 18:00 on the date of `night`")

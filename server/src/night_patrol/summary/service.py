@@ -20,7 +20,7 @@ from night_patrol.summary.nights import (
     get_night_state,
 )
 from night_patrol.summary.records import ScanRow, SiteRecords, fetch_site_records
-from night_patrol.summary.rounds import RoundRecord, list_round_results
+from night_patrol.summary.rounds import RoundRecord, compute_round_completion, list_round_results
 from night_patrol.summary.schemas import (
     PeriodSummary,
     RoundResult,
@@ -62,6 +62,7 @@ async def build_summary(transaction: Transaction, site: Site, night: date) -> Su
         state=get_night_state(night_window, now),
         is_provisional=any(not shift.is_synced for shift in night_summary.shifts + daytime.shifts),
         completion=compute_completion(checkpoints),
+        round_completion=compute_round_completion(night_summary.rounds),
         daytime=daytime,
     )
 

@@ -72,6 +72,25 @@ describe('Summary tab', () => {
     expect(screen.getByRole('button', { name: 'Roof, Missed' })).toBeOnTheScreen();
   });
 
+  it("counts a checkpoint's rounds, leaving out those not due", async () => {
+    const roundResults = ['scanned', 'missed', 'not_required', 'pending'];
+    await openSummary({ checkpoints: [buildSummaryCheckpoint('Roof', [{}], { roundResults })] });
+
+    expect(screen.getByRole('button', { name: /^Roof, 1 of 2 rounds/ })).toBeOnTheScreen();
+  });
+
+  it('names the round that missed a checkpoint in its sheet', async () => {
+    await openSummary({
+      checkpoints: [buildSummaryCheckpoint('Roof', [], { roundResults: ['missed'] })],
+      roundCompletion: { completeCount: 0, totalCount: 1 },
+      rounds: [{ dueAt: '2027-01-08T21:00Z', guardName: 'Amara Okafor', number: 1, shiftId: 'a' }],
+    });
+
+    await pressControl(/^Roof/);
+
+    expect(screen.getByRole('img', { name: 'Round 1, due 21:00, missed' })).toBeOnTheScreen();
+  });
+
   it("shows times in the site's time zone", async () => {
     const rig = new TestRig('secretary');
     rig.sites = [buildSite({ timezone: 'Asia/Kolkata' })];
