@@ -32,6 +32,8 @@ function loopSiren(): () => void {
       } else if (isStopped) {
         newSound.release();
       } else {
+        // On iOS the volume manager sets a category that silent mode mutes when it is first used.
+        setAudioCategory();
         newSound.setNumberOfLoops(LOOP_FOREVER).play();
       }
     });

@@ -117,6 +117,18 @@ describe('native alarm', () => {
     expect(player.play).toHaveBeenCalledTimes(1);
   });
 
+  it('starts in its own iOS category after the volume manager has changed it', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+    VolumeManager.getVolume.mockImplementation(async () => {
+      Sound.setCategory('Ambient');
+      return { volume: 0.4 };
+    });
+
+    await startAndLoad();
+
+    expect(Sound.setCategory).toHaveBeenLastCalledWith('Playback', false);
+  });
+
   it('restores the iOS category while the siren plays', async () => {
     jest.replaceProperty(Platform, 'OS', 'ios');
     await startAndLoad();
