@@ -48,14 +48,14 @@ export function OnDutyCard(): ReactElement {
         title="Notifications"
       />
       {hasForegroundService && isOnDuty && (
-        <>
-          <ReadinessRow
+                  <ReadinessRow
             icon={SmartphoneIcon}
             missingText="An SOS will not open on a locked phone"
             permissionName="fullScreenAlerts"
             readyText="An SOS opens over the lock screen"
             title="Full-screen alerts"
-          />
+          />)}
+{hasForegroundService && isOnDuty && (
           <ReadinessRow
             icon={BatteryChargingIcon}
             missingText="Battery saver may delay an SOS"
@@ -63,8 +63,7 @@ export function OnDutyCard(): ReactElement {
             readyText="Battery saver will not delay an SOS"
             title="Background use"
           />
-        </>
-      )}
+              )}
     </RowGroup>
   );
 }
