@@ -6,19 +6,12 @@ import type { ReportDraft } from '@/utils/reportRules';
 import { useMemo } from 'react';
 
 import { useAccount, useAccountState } from '@/hooks/account/contexts';
-import { useQueueValue } from '@/hooks/sync';
+import { useQueueItems, useQueueValue } from '@/hooks/sync';
 
 /** Submitted reports that the server does not have yet, newest first. They are read-only. */
 export function useUnsentReports(): SubmittedReport[] {
-  const items = useQueueValue(useAccount().queues.records, (queue) => queue.getItems());
-  return useMemo(
-    () =>
-      items
-        .filter(({ type }) => type === 'report')
-        .map(({ body }) => body as SubmittedReport)
-        .reverse(),
-    [items],
-  );
+  const items = useQueueItems(useAccount().queues.records, ({ type }) => type === 'report');
+  return useMemo(() => items.map(({ body }) => body as SubmittedReport).reverse(), [items]);
 }
 
 /** The reports that the guard can still edit, last changed first. */

@@ -5,14 +5,13 @@ import { useQuery } from '@tanstack/react-query';
 
 import { defineLatestResponseQuery } from '@/data/responses';
 import { useAccount } from '@/hooks/account/contexts';
-import { useQueueValue } from '@/hooks/sync';
+import { useQueueItems } from '@/hooks/sync';
 
 export function useLatestResponse(): EmergencyResponse | null | undefined {
   return useQuery(defineLatestResponseQuery(useAccount().apiClient)).data;
 }
 
 export function useUnsentResponses(): QueuedResponse[] {
-  const { queues, quickResponses } = useAccount();
-  useQueueValue(queues.records, (queue) => queue.getItems());
-  return quickResponses.getUnsentResponses();
+  const { records } = useAccount().queues;
+  return useQueueItems(records, ({ type }) => type === 'quickResponse') as QueuedResponse[];
 }

@@ -1,6 +1,8 @@
 import type { SyncQueue } from '@/services/sync/SyncQueue';
+import type { QueueItem } from '@/services/sync/types';
 
-import { useSyncExternalStore } from 'react';
+import { useRef, useSyncExternalStore } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { useAccount } from '@/hooks/account/contexts';
 
@@ -10,6 +12,21 @@ export function useQueueValue<Value>(
   selectValue: (queue: SyncQueue) => Value,
 ): Value {
   return useSyncExternalStore(queue.changes.subscribe, () => selectValue(queue));
+}
+
+/** The items that pass `checkIncluded`. A change to any other item, such as a ping, renders nothing. */
+export function useQueueItems(
+  queue: SyncQueue,
+  checkIncluded: (item: QueueItem) => boolean,
+): QueueItem[] {
+  const lastItems = useRef<QueueItem[]>([]);
+  return useQueueValue(queue, () => {
+    const items = queue.getItems().filter(checkIncluded);
+    if (!shallowEqual(items, lastItems.current)) {
+      lastItems.current = items;
+    }
+    return lastItems.current;
+  });
 }
 
 /** The sum of `selectCount` over the account's queues. */

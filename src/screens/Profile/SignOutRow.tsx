@@ -15,11 +15,23 @@ import { useActiveShift } from '@/hooks/shift';
 import { selectHasOpenSos } from '@/store/sos';
 import { formatCount } from '@/utils/textFormats';
 
+function UnsentItemsNotice(): null | ReactElement {
+  const unsentCount = useUnsentCount();
+  if (unsentCount === 0) {
+    return null;
+  }
+  return (
+    <NoticeBanner
+      icon={CloudOffIcon}
+      message={`${formatCount(unsentCount, 'item')} not sent yet. Unsent items stay on this phone and go when you next sign in here.`}
+    />
+  );
+}
+
 export function SignOutRow(): ReactElement {
   const signOut = useSignOut();
   const isOnShift = Boolean(useActiveShift());
   const hasOpenSos = useAccountState(selectHasOpenSos);
-  const unsentCount = useUnsentCount();
   const [isConfirming, setIsConfirming] = useState(false);
   const icon = <IconTile icon={LogOutIcon} tone="textSecondary" />;
 
@@ -48,12 +60,7 @@ export function SignOutRow(): ReactElement {
         onConfirm={signOut.mutate}
         title="Sign out?"
       >
-        {unsentCount > 0 && !signOut.isPending && (
-          <NoticeBanner
-            icon={CloudOffIcon}
-            message={`${formatCount(unsentCount, 'item')} not sent yet. Unsent items stay on this phone and go when you next sign in here.`}
-          />
-        )}
+        {!signOut.isPending && <UnsentItemsNotice />}
       </ConfirmSheet>
     </>
   );

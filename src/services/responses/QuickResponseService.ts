@@ -32,11 +32,6 @@ export class QuickResponseService implements AccountService {
     return [];
   }
 
-  /** Waiting and failed responses, oldest first. */
-  getUnsentResponses(): QueuedResponse[] {
-    return this.responses.getItems();
-  }
-
   /** Queues nothing when there is no active shift. */
   async sendResponse(preset: Schemas['ResponsePreset'], note: string): Promise<void> {
     const { clock, location, store } = this.core;

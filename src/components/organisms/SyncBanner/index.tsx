@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
@@ -10,27 +9,18 @@ import { useAccount, useAccountState } from '@/hooks/account/contexts';
 import { useQueueTotal } from '@/hooks/sync';
 
 import { describeSync } from './describeSync';
-
-/** An item that is sent within this time shows no banner. */
-const SLOW_SEND_MS = 4000;
+import { useIsSendingSlow } from './useIsSendingSlow';
 
 export function SyncBanner(): null | ReactElement {
   const navigation = useNavigation();
   const { role } = useAccount();
   const { hasStorageError, isOnline } = useAccountState((state) => state.sync);
   const failedCount = useQueueTotal((queue) => queue.failedCount);
-  const itemCount = useQueueTotal((queue) => queue.itemCount);
   const isStalled = useQueueTotal((queue) => Number(queue.isStalled)) > 0;
-
-  const hasItems = itemCount > 0;
-  const [isSlow, setIsSlow] = useState(false);
-  useEffect(() => {
-    const timer = hasItems ? setTimeout(() => setIsSlow(true), SLOW_SEND_MS) : undefined;
-    return () => {
-      clearTimeout(timer);
-      setIsSlow(false);
-    };
-  }, [hasItems]);
+  const isSlow = useIsSendingSlow();
+  // Items are counted only when the banner shows, so a routine ping renders nothing.
+  const isShown = hasStorageError || !isOnline || isSlow || failedCount > 0;
+  const itemCount = useQueueTotal((queue) => (isShown ? queue.itemCount : 0));
 
   const notice = describeSync({
     failedCount,
@@ -44,7 +34,7 @@ export function SyncBanner(): null | ReactElement {
   if (!notice) {
     return null;
   }
-  const canOpenList = role === 'guard' && hasItems;
+  const canOpenList = role === 'guard' && itemCount > 0;
   return (
     <View style={styles.container}>
       <NoticeBanner
