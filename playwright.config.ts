@@ -20,6 +20,7 @@ export default defineConfig({
   globalSetup: './e2e/support/globalSetup.ts',
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
   ],
   reporter: 'list',

@@ -8,6 +8,8 @@ import QRCode from 'react-native-qrcode-svg';
 import { Emitter } from '@/utils/Emitter';
 
 export class FakeQrScanner {
+  /** A camera's image costs no JavaScript time, so a benchmark turns the drawn code off. */
+  drawsCode = true;
   isOpen = false;
   private readonly frames = new Emitter<[string]>();
 
@@ -20,14 +22,14 @@ export class FakeQrScanner {
 }
 
 function createScannerComponent(
-  scanner: { isOpen: boolean },
+  scanner: { drawsCode: boolean; isOpen: boolean },
   frames: Emitter<[string]>,
 ): (props: QrScannerProps) => ReactElement {
   return function ScannerView({ isTorchOn, onCodeScanned, onTorchAvailable }) {
     const [visibleText, setVisibleText] = useState('');
     const handleStart = useEffectEvent(onTorchAvailable);
     const handleFrame = useEffectEvent((text: string) => {
-      setVisibleText(text);
+      setVisibleText(scanner.drawsCode ? text : '');
       onCodeScanned(text);
     });
     useEffect(() => {
