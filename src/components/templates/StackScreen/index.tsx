@@ -8,8 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { IconButton } from '@/components/atoms/IconButton';
+import { ScreenBody } from '@/components/templates/ScreenBody';
 import { ScreenFrame } from '@/components/templates/ScreenFrame';
-import { BottomOverlapContext } from '@/components/templates/scrollBottomPadding';
 
 interface Props {
   /** At the right of the title. */
@@ -34,7 +34,7 @@ export function StackScreen({ accessory, children, footer, title }: Props): Reac
         </AppText>
         {accessory}
       </View>
-      <BottomOverlapContext value={footer ? 0 : insets.bottom}>{children}</BottomOverlapContext>
+      <ScreenBody bottomOverlap={footer ? 0 : insets.bottom}>{children}</ScreenBody>
       {Boolean(footer) && (
         <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.large) }]}>
           {footer}

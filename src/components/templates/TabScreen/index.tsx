@@ -8,8 +8,8 @@ import { FloatingSosButton } from '@/components/organisms/FloatingSosButton';
 import { OpenSosBanner } from '@/components/organisms/OpenSosBanner';
 import { SpeakerBanner } from '@/components/organisms/SpeakerBanner';
 import { SyncBanner } from '@/components/organisms/SyncBanner';
+import { ScreenBody } from '@/components/templates/ScreenBody';
 import { ScreenFrame } from '@/components/templates/ScreenFrame';
-import { BottomOverlapContext } from '@/components/templates/scrollBottomPadding';
 import { useAccount } from '@/hooks/account/contexts';
 
 const FLOATING_BUTTON_AREA_HEIGHT = 88;
@@ -59,9 +59,9 @@ export function TabScreen({
         <SyncBanner />
         <SpeakerBanner />
       </View>
-      <BottomOverlapContext value={isSosButtonFloating ? FLOATING_BUTTON_AREA_HEIGHT : 0}>
+      <ScreenBody bottomOverlap={isSosButtonFloating ? FLOATING_BUTTON_AREA_HEIGHT : 0}>
         {children}
-      </BottomOverlapContext>
+      </ScreenBody>
       {(hasSosButton || Boolean(footer)) && (
         <View style={[styles.footer, isSosButtonFloating && styles.floatingFooter]}>
           {Boolean(footer) && <View style={styles.mainAction}>{footer}</View>}
