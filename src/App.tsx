@@ -95,5 +95,10 @@ export function App({ manager }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   root: { backgroundColor: colors.background, flex: 1 },
-  toast: { borderColor: colors.border, borderRadius: radii.card, borderWidth: 1 },
+  toast: {
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    justifyContent: 'center',
+  },
 });

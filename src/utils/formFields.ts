@@ -12,7 +12,7 @@ export function defineTextField(rule: { maxLength: number }, emptyMessage?: stri
     .min(emptyMessage ? 1 : 0, emptyMessage)
     .refine(
       (text) => countCharacters(text) <= rule.maxLength,
-      `Use at most ${rule.maxLength} characters`,
+      `Use at most ${rule.maxLength.toLocaleString('en-US')} characters`,
     );
 }
 

@@ -31,7 +31,10 @@ export function formatInitials(name: string): string {
 
 /** 2 guards, 1 secretary */
 export function formatSiteStaff({ guardIds, secretaryIds }: Site): string {
-  return `${formatCount(guardIds.length, 'guard')}, ${formatCount(secretaryIds.length, 'secretary', 'secretaries')}`;
+  const guards = guardIds.length > 0 ? formatCount(guardIds.length, 'guard') : 'No guards yet';
+  return secretaryIds.length > 0
+    ? `${guards}, ${formatCount(secretaryIds.length, 'secretary', 'secretaries')}`
+    : guards;
 }
 
 export function formatTimezone(timezone: string): string {

@@ -117,7 +117,7 @@ export function GuardsOnShift({ siteId }: Props): ReactElement {
           message={
             query.data
               ? `Not updating. Last loaded ${formatAge(Date.now() - query.dataUpdatedAt)}.`
-              : 'Could not load the guards. Retry'
+              : 'Could not load the guards. Tap to retry.'
           }
           onPress={() => query.refetch()}
         />

@@ -110,5 +110,11 @@ export function IncidentFeed({ header, siteId }: Props): ReactElement {
 const styles = StyleSheet.create({
   filters: { flexDirection: 'row', gap: spacing.small, maxWidth: '100%' },
   title: { flexGrow: 1 },
-  titleRow: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  titleRow: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.small,
+    marginTop: spacing.tiny,
+  },
 });

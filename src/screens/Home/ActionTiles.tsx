@@ -36,7 +36,11 @@ function ActionTile({ icon, isDisabled, label, onPress, tone }: TileProps): Reac
   );
 }
 
-export function ActionTiles(): ReactElement {
+interface Props {
+  onResponseSent: () => void;
+}
+
+export function ActionTiles({ onResponseSent }: Props): ReactElement {
   const navigation = useNavigation();
   const shift = useActiveShift();
   const site = useGuardSite();
@@ -65,7 +69,11 @@ export function ActionTiles(): ReactElement {
         onPress={() => navigation.navigate('Tabs', { screen: 'Talk' })}
         tone="success"
       />
-      <QuickResponseSheet isVisible={isResponding} onClose={() => setIsResponding(false)} />
+      <QuickResponseSheet
+        isVisible={isResponding}
+        onClose={() => setIsResponding(false)}
+        onSent={onResponseSent}
+      />
     </View>
   );
 }

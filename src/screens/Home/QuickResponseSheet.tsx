@@ -56,10 +56,11 @@ function PresetTile({ isSelected, onPress, preset }: TileProps): ReactElement {
 interface Props {
   isVisible: boolean;
   onClose: () => void;
+  onSent: () => void;
 }
 
 /** Closing it without sending keeps the choice and the note. */
-export function QuickResponseSheet({ isVisible, onClose }: Props): ReactElement {
+export function QuickResponseSheet({ isVisible, onClose, onSent }: Props): ReactElement {
   const { adapters, quickResponses } = useAccount();
   const isOnShift = Boolean(useActiveShift());
   const [preset, setPreset] = useState<Preset>();
@@ -73,6 +74,7 @@ export function QuickResponseSheet({ isVisible, onClose }: Props): ReactElement 
       await quickResponses.sendResponse(preset, note);
       adapters.device.vibrate('impact');
       onClose();
+      onSent();
       setPreset(undefined);
       reset();
     }

@@ -1,4 +1,7 @@
 import type { ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
+
+import { useRef } from 'react';
 
 import { InitialsAvatar } from '@/components/atoms/InitialsAvatar';
 import { ScrollBody } from '@/components/templates/ScrollBody';
@@ -24,6 +27,7 @@ export function HomeTab(): ReactElement {
   const site = useGuardSite();
   const isOnShift = Boolean(useActiveShift());
   const greeting = formatGreeting(useCurrentTime(60_000), site?.timezone);
+  const bodyRef = useRef<ScrollView>(null);
 
   return (
     <TabScreen
@@ -35,11 +39,15 @@ export function HomeTab(): ReactElement {
     >
       <ScrollBody
         onRefresh={() => Promise.all([queryClient.invalidateQueries(), shifts.refresh()])}
+        ref={bodyRef}
       >
         <TrackingWarnings />
         <QuickResponseStatus />
         <ShiftSection />
-        <ActionTiles />
+        {/* On a small phone the response's status is above the visible area. */}
+        {(isOnShift || site) && (
+          <ActionTiles onResponseSent={() => bodyRef.current?.scrollTo({ y: 0 })} />
+        )}
         <DraftsCard />
       </ScrollBody>
     </TabScreen>

@@ -53,7 +53,12 @@ export function TalkControls(): ReactElement {
       <LevelMeter height={isCompact ? 24 : 40} tone={isLive ? 'accentText' : speakerTone} />
       <TalkButton diameter={isCompact ? 100 : 164} isEnabled={Boolean(microphone.isGranted)} />
       {!isCompact && (
-        <View style={[styles.status, { paddingHorizontal: Math.max(sosAreaSize, spacing.gutter) }]}>
+        <View
+          style={[
+            styles.status,
+            { paddingHorizontal: Math.max(sosAreaSize, spacing.gutter) + spacing.small },
+          ]}
+        >
           <TalkStatus />
         </View>
       )}

@@ -17,7 +17,7 @@ export function DeletionEffects(): ReactElement {
       />
       <ListRow
         leading={<IconTile icon={ArchiveIcon} />}
-        subtitle="Reports with their media and signatures, scans and alerts, shown as by “Former user”."
+        subtitle="Reports with their media and signatures, scans and alerts. The name on them becomes “Former user”."
         title="Kept"
       />
     </RowGroup>

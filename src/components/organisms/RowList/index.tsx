@@ -82,7 +82,12 @@ export function RowList<Item>({
   // One list for every state, so that a field in `header` keeps its focus as results change.
   return (
     <FlashList
-      contentContainerStyle={{ paddingBottom: bottomPadding, paddingHorizontal: spacing.gutter }}
+      contentContainerStyle={{
+        // Growing centers the empty state.
+        flexGrow: items?.length ? 0 : 1,
+        paddingBottom: bottomPadding,
+        paddingHorizontal: spacing.gutter,
+      }}
       data={items}
       getItemType={getItemType}
       keyboardShouldPersistTaps="handled"

@@ -1,10 +1,6 @@
 import type { ReactElement } from 'react';
 
-import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
-
-import { Chip } from '@/components/atoms/Chip';
-import { OptionSheet } from '@/components/organisms/OptionSheet';
+import { FilterChip } from '@/components/organisms/FilterChip';
 import { useSitesQuery } from '@/hooks/sites';
 
 interface Props {
@@ -17,7 +13,6 @@ interface Props {
 /** A chip that opens the user's sites. It shows nothing when there is only one. */
 export function SitePicker({ hasAllOption, onChange, siteId }: Props): null | ReactElement {
   const sites = useSitesQuery().data ?? [];
-  const [isOpen, setIsOpen] = useState(false);
   if (sites.length < 2) {
     return null;
   }
@@ -25,21 +20,5 @@ export function SitePicker({ hasAllOption, onChange, siteId }: Props): null | Re
     ...(hasAllOption ? [{ label: 'All sites', value: undefined }] : []),
     ...sites.map(({ id, name }) => ({ label: name, value: id })),
   ];
-  return (
-    <>
-      <Chip
-        icon={ChevronDownIcon}
-        label={options.find(({ value }) => value === siteId)?.label ?? 'Site'}
-        onPress={() => setIsOpen(true)}
-      />
-      <OptionSheet
-        isVisible={isOpen}
-        onChange={onChange}
-        onClose={() => setIsOpen(false)}
-        options={options}
-        title="Site"
-        value={siteId}
-      />
-    </>
-  );
+  return <FilterChip onChange={onChange} options={options} title="Site" value={siteId} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -12,6 +12,7 @@ interface Props {
   gap?: number;
   isScrollEnabled?: boolean;
   onRefresh?: () => Promise<unknown>;
+  ref?: Ref<ScrollView>;
 }
 
 export function ScrollBody({
@@ -19,12 +20,14 @@ export function ScrollBody({
   gap = spacing.medium,
   isScrollEnabled,
   onRefresh,
+  ref,
 }: Props): ReactElement {
   const paddingBottom = useScrollBottomPadding();
   return (
     <ScrollView
       contentContainerStyle={[styles.content, { gap, paddingBottom }]}
       keyboardShouldPersistTaps="handled"
+      ref={ref}
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
       scrollEnabled={isScrollEnabled}
       tabIndex={0}

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
   footer: {
     alignItems: 'center',
     flexDirection: 'row',
-    gap: spacing.large,
+    gap: spacing.medium,
     paddingBottom: spacing.medium,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.small,

@@ -131,7 +131,7 @@ describe('submitting', () => {
 
     await submitValidForm();
 
-    expect(screen.getByText('Use at most 2000 characters')).toBeOnTheScreen();
+    expect(screen.getByText('Use at most 2,000 characters')).toBeOnTheScreen();
     expect(rig.server.getRecords('POST /incidents')).toEqual([]);
   });
 });
