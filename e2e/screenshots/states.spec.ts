@@ -1,0 +1,100 @@
+import { findText, openSite, openTab, pressButton, startShift } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import { openUser, openUsers } from '../support/people';
+import { captureScreen } from '../support/screenshots';
+
+function replyWith(status, json) {
+  return (route) =>
+    route.fulfill({ headers: { 'x-server-time': String(Date.now()) }, json, status });
+}
+
+async function signIn(page, user) {
+  await page.evaluate((tokens) => window.accountManager.signIn(tokens), user.tokens);
+}
+
+const API_FAULTS = {
+  error: replyWith(500, { errorCode: 'internal_error', message: '' }),
+  loading: () => undefined,
+};
+
+for (const [state, handleRoute] of Object.entries(API_FAULTS)) {
+  async function captureState(page, name) {
+    if (state === 'error') {
+      await expect(findText(page, 'Could not load this')).toBeVisible();
+    }
+    await captureScreen(page, `${name}-${state}`);
+  }
+
+  test(`a guard's tabs, ${state}`, async ({ guard, openPhone }) => {
+    const page = await openPhone();
+    await page.route('**/api/**', handleRoute);
+    await signIn(page, guard);
+    await captureState(page, 'home');
+    for (const tabName of ['Patrol', 'History', 'Profile']) {
+      await openTab(page, tabName);
+      await captureScreen(page, `${tabName.toLowerCase()}-${state}`);
+    }
+  });
+
+  test(`an admin's tabs, ${state}`, async ({ admin, openPhone }) => {
+    const page = await openPhone();
+    await page.route('**/api/**', handleRoute);
+    await signIn(page, admin);
+    await captureState(page, 'dashboard');
+    await openUsers(page);
+    await captureScreen(page, `users-${state}`);
+  });
+}
+
+test('a refused quick response', async ({ guard, openPhone }) => {
+  const page = await openPhone(guard);
+  await startShift(page);
+  await page.route('**/api/responses', replyWith(422, { errorCode: 'outside_shift', message: '' }));
+  await page.setViewportSize({ height: 568, width: 320 });
+
+  await pressButton(page, 'Quick response');
+  await page.getByRole('radio', { name: 'Medical help needed' }).click();
+  await pressButton(page, /^Send/);
+
+  await expect(findText(page, 'Failed')).toBeInViewport();
+  await captureScreen(page, 'quick-response-failed');
+});
+
+test('an unknown user', async ({ admin, guard, openPhone }) => {
+  const page = await openPhone(admin);
+  await page.route(
+    `**/api/users/${guard.id}`,
+    replyWith(404, { errorCode: 'not_found', message: '' }),
+  );
+
+  await openUser(page, 'Amara Okafor');
+
+  await expect(findText(page, 'Not available')).toBeVisible();
+  await captureScreen(page, 'user-unknown');
+});
+
+test('a checkpoint and a site deleted while open', async ({ admin, openPhone, site }) => {
+  const page = await openPhone(admin);
+  await openSite(page, site.name);
+  await pressButton(page, /Main gate/);
+
+  await admin.callApi('DELETE', `/checkpoints/${site.checkpoints[0].id}`);
+  await expect(findText(page, 'Not available')).toBeVisible();
+  await captureScreen(page, 'checkpoint-deleted');
+
+  await pressButton(page, 'Back');
+  await admin.callApi('DELETE', `/sites/${site.id}`);
+  await expect(findText(page, 'Not available')).toBeVisible();
+  await captureScreen(page, 'site-deleted');
+});
+
+// `openPhone` is not used, because it fails the test on the error that React logs.
+test('a screen that crashes', async ({ guard, page }) => {
+  await page.route('**/api/sites', replyWith(200, [null]));
+  await page.goto(process.env.E2E_PREVIEW_URL);
+
+  await signIn(page, guard);
+
+  await expect(findText(page, 'Something went wrong')).toBeVisible();
+  await captureScreen(page, 'crash');
+});
