@@ -43,6 +43,14 @@ body textarea {
   outline: none;
 }
 
+/* On a phone an icon does not shrink beside long text, and new content moves no scroll position. */
+body svg {
+  flex-shrink: 0;
+}
+body * {
+  overflow-anchor: none;
+}
+
 @media (min-width: 760px) {
   html {
     display: flex;

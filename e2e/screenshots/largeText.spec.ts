@@ -12,26 +12,28 @@ const FONT_SCALE = 1.3;
  * It skips the tab bar, whose labels have a lower `maxFontSizeMultiplier`.
  */
 function scaleText(fontScale) {
-  for (const element of document.querySelectorAll(
-    '#root [dir="auto"], [role="dialog"] [dir="auto"]',
-  )) {
-    if (!element.dataset.isScaled && !element.closest('[role="tablist"]')) {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      element.style.fontSize = `calc(${fontSize} * ${fontScale})`;
-      element.style.lineHeight = `calc(${lineHeight} * ${fontScale})`;
-      element.dataset.isScaled = 'true';
+  function scaleNewElements() {
+    for (const element of document.body.querySelectorAll('[dir="auto"]:not([data-scaled])')) {
+      if (!element.closest('[role="tablist"]')) {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        element.style.fontSize = `calc(${fontSize} * ${fontScale})`;
+        element.style.lineHeight = `calc(${lineHeight} * ${fontScale})`;
+        element.dataset.scaled = 'true';
+      }
     }
   }
+  scaleNewElements();
+  new MutationObserver(scaleNewElements).observe(document.body, { childList: true, subtree: true });
 }
 
 async function captureLargeText(page, name, expectedText) {
   await expect(findText(page, expectedText).first()).toBeVisible();
-  await page.evaluate(scaleText, FONT_SCALE);
   await captureScreen(page, `large-text-${name}`);
 }
 
 test("a guard's tabs", async ({ guard, openPhone, site }) => {
   const page = await openPhone(guard);
+  await page.evaluate(scaleText, FONT_SCALE);
   await captureLargeText(page, 'home-off-shift', '3 checkpoints');
   await startShift(page);
   await showCode(page, site.checkpoints[0].qrPayload);
@@ -50,6 +52,7 @@ test("a guard's tabs", async ({ guard, openPhone, site }) => {
 
 test("a guard's tasks", async ({ guard, openPhone }) => {
   const page = await openPhone(guard);
+  await page.evaluate(scaleText, FONT_SCALE);
   await startShift(page);
   await pressButton(page, 'Quick response');
   await captureLargeText(page, 'quick-response', 'All clear');
@@ -65,6 +68,7 @@ test("an admin's screens", async ({ admin, guard, openPhone, site }) => {
   const { title } = await createIncident(guard, site);
   await postSos(guard, { siteId: site.id });
   const page = await openPhone(admin);
+  await page.evaluate(scaleText, FONT_SCALE);
   await expect(findText(page, title)).toBeVisible();
   await captureLargeText(page, 'dashboard', 'Acknowledge');
   await openIncident(page, title);

@@ -35,7 +35,7 @@ export function Chip({
       <AppText color={color} numberOfLines={1} style={styles.label} variant="captionStrong">
         {label}
       </AppText>
-      {Icon && <Icon color={colors[color]} size={16} style={styles.icon} />}
+      {Icon && <Icon color={colors[color]} size={16} />}
     </Touchable>
   );
 }
@@ -52,7 +52,6 @@ const styles = StyleSheet.create({
     minHeight: 44,
     paddingHorizontal: 14,
   },
-  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
   selectedChip: { backgroundColor: colors.accent, borderColor: colors.accent },
 });
