@@ -59,6 +59,7 @@ export function TalkButton({ diameter, isEnabled }: Props): ReactElement {
             aria-disabled={!isEnabled}
             aria-label="Hold to talk"
             onAccessibilityAction={toggleTransmission}
+            onAccessibilityTap={toggleTransmission}
             role="button"
             style={[styles.button, { height: diameter, width: diameter }]}
           >

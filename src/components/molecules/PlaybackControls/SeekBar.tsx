@@ -28,6 +28,8 @@ export function SeekBar({ durationS, label, onSeek, positionS }: Props): ReactEl
   return (
     <View
       accessibilityActions={ACCESSIBILITY_ACTIONS}
+      // iOS does not make role="slider" adjustable.
+      accessibilityRole="adjustable"
       accessible
       aria-label={label}
       aria-valuemax={Math.round(durationS)}
@@ -43,7 +45,6 @@ export function SeekBar({ durationS, label, onSeek, positionS }: Props): ReactEl
         seekWithinFile((durationS * nativeEvent.locationX) / width)
       }
       onStartShouldSetResponder={() => true}
-      role="slider"
       style={styles.touchArea}
     >
       <View style={styles.track}>
