@@ -27,6 +27,7 @@ export function buildSummary(fields: Partial<NightSummary> = {}): NightSummary {
     daytime: buildPeriod({ endsAt: '2027-01-08T18:00:00Z', startsAt: '2027-01-08T08:00:00Z' }),
     isProvisional: false,
     night: '2027-01-08',
+    roundCompletion: { completeCount: 0, totalCount: 0 },
     siteId: SITE_ID,
     siteName: 'Harbour Yard',
     state: 'in_progress',
