@@ -48,22 +48,23 @@ export function OnDutyCard(): ReactElement {
         title="Notifications"
       />
       {hasForegroundService && isOnDuty && (
-                  <ReadinessRow
-            icon={SmartphoneIcon}
-            missingText="An SOS will not open on a locked phone"
-            permissionName="fullScreenAlerts"
-            readyText="An SOS opens over the lock screen"
-            title="Full-screen alerts"
-          />)}
-{hasForegroundService && isOnDuty && (
-          <ReadinessRow
-            icon={BatteryChargingIcon}
-            missingText="Battery saver may delay an SOS"
-            permissionName="batteryExemption"
-            readyText="Battery saver will not delay an SOS"
-            title="Background use"
-          />
-              )}
+        <ReadinessRow
+          icon={SmartphoneIcon}
+          missingText="An SOS will not open on a locked phone"
+          permissionName="fullScreenAlerts"
+          readyText="An SOS opens over the lock screen"
+          title="Full-screen alerts"
+        />
+      )}
+      {hasForegroundService && isOnDuty && (
+        <ReadinessRow
+          icon={BatteryChargingIcon}
+          missingText="Battery saver may delay an SOS"
+          permissionName="batteryExemption"
+          readyText="Battery saver will not delay an SOS"
+          title="Background use"
+        />
+      )}
     </RowGroup>
   );
 }
