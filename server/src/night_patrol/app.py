@@ -23,6 +23,7 @@ from night_patrol.core.server_time import ServerTimeMiddleware
 from night_patrol.core.settings import Settings
 from night_patrol.deletion_requests import jobs as deletion_requests_jobs
 from night_patrol.deletion_requests.router import router as deletion_requests_router
+from night_patrol.documents.router import router as documents_router
 from night_patrol.emergency_responses.router import router as emergency_responses_router
 from night_patrol.event_stream.push_gateway import EventStreamPushGateway, PushGateway
 from night_patrol.event_stream.router import router as event_stream_router
@@ -61,6 +62,7 @@ ROUTERS = [
     checkpoints_router,
     summary_router,
     history_router,
+    documents_router,
     deletion_requests_router,
     talk_router,
     event_stream_router,
