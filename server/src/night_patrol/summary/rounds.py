@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, DateTime, Uuid, bindparam, func, select, true
+from sqlalchemy import DateTime, bindparam, func, select, true
 
 from night_patrol.core.context import Transaction
 from night_patrol.rounds.queries import Round, count_due_rounds
@@ -33,12 +33,8 @@ ROUNDS_QUERY = (
         ROUND.due_at.label("due_at"),
         ROUND.ends_at.label("ends_at"),
         (ROUND_NUMBERS.c.number <= DUE_ROUND_COUNT).label("is_due"),
-        func.array(ROUND.select_scanned_ids().scalar_subquery(), type_=ARRAY(Uuid)).label(
-            "scanned"
-        ),
-        func.array(ROUND.select_unscanned_ids().scalar_subquery(), type_=ARRAY(Uuid)).label(
-            "unscanned"
-        ),
+        func.array(ROUND.select_scanned_ids().scalar_subquery()).label("scanned"),
+        func.array(ROUND.select_unscanned_ids().scalar_subquery()).label("unscanned"),
     )
     .join_from(Shift, User)
     .join(ROUND_NUMBERS, true())

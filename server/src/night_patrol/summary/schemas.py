@@ -1,4 +1,5 @@
 import enum
+from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID
 
@@ -48,7 +49,9 @@ class RoundCompletion(ApiModel):
     total_count: int = Field(description="Leaves out rounds cut short by a shift's end")
 
 
-class SummaryScan(ApiModel):
+# A night holds thousands, and a dataclass is several times cheaper to build than a model.
+@dataclass(slots=True)
+class SummaryScan:
     guard_name: str
     scanned_at: datetime
     offline: bool

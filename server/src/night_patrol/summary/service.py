@@ -1,9 +1,11 @@
+from bisect import bisect_left
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date, datetime
 from uuid import UUID
 
 from night_patrol.core.context import Transaction
+from night_patrol.scans.models import ScanFlag
 from night_patrol.shifts.models import MAX_SHIFT_DURATION
 from night_patrol.sites.models import Site
 from night_patrol.summary.completion import (
@@ -71,9 +73,12 @@ def build_period_summary(
     records: SiteRecords, checkpoints: Sequence[CheckpointState], window: TimeWindow, now: datetime
 ) -> PeriodSummary:
     scans_by_checkpoint_id: dict[UUID, list[ScanRow]] = defaultdict(list)
-    for scan in records.scans:
-        if scan.scanned_at in window:
-            scans_by_checkpoint_id[scan.checkpoint_id].append(scan)
+    first_index, end_index = (
+        bisect_left(records.scans, time, key=lambda scan: scan.scanned_at)
+        for time in (window.start, window.end)
+    )
+    for scan in records.scans[first_index:end_index]:
+        scans_by_checkpoint_id[scan.checkpoint_id].append(scan)
     is_finished = get_night_state(window, now) == NightState.FINISHED
     rounds = [record for record in records.rounds if record.midpoint in window]
     rows = [
@@ -119,10 +124,7 @@ def build_checkpoint_row(
         round_results=list_round_results(rounds, checkpoint.id),
         scans=[
             SummaryScan(
-                guard_name=scan.guard_name,
-                scanned_at=scan.scanned_at,
-                offline=scan.offline,
-                flags=scan.flags,
+                scan.guard_name, scan.scanned_at, scan.offline, [*map(ScanFlag, scan.flags)]
             )
             for scan in scans
         ],
@@ -145,7 +147,10 @@ def build_scan_points(checkpoint_name: str, scans: Sequence[ScanRow]) -> list[Sc
         is_flagged = bool(scan.flags)
         position = plane.project_coordinates(scan.lat, scan.lng)
         positions = positions_by_flag[is_flagged]
-        if all(abs(position - other) > SCAN_POINT_MERGE_METERS for other in positions):
+        for other in positions:
+            if abs(position - other) <= SCAN_POINT_MERGE_METERS:
+                break
+        else:
             positions.append(position)
             points.append(
                 ScanPoint(

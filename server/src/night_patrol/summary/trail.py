@@ -1,5 +1,6 @@
 """Turns a shift's pings into polylines. A line joins two pings only if the path is known."""
 
+from bisect import bisect_left
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from itertools import pairwise
@@ -43,16 +44,18 @@ def split_at_gaps(
 
     A run ends at a heartbeat, at poor or unknown accuracy, and at a step that is too long.
     """
-    start, end = window.start.timestamp(), window.end.timestamp()
+    in_window = slice(
+        bisect_left(pings.unix_times, window.start.timestamp()),
+        bisect_left(pings.unix_times, window.end.timestamp()),
+    )
+    columns = (pings.unix_times, pings.lats, pings.lngs, pings.accuracies_m)
     plane = LocalPlane(next((lat for lat in pings.lats if lat is not None), 0))
     points: list[Coordinates] = []
     positions: list[complex] = []
     previous_time = None
     for unix_time, lat, lng, accuracy_m in zip(
-        pings.unix_times, pings.lats, pings.lngs, pings.accuracies_m, strict=True
+        *(column[in_window] for column in columns), strict=True
     ):
-        if not start <= unix_time < end:
-            continue
         if lat is None or lng is None or accuracy_m is None or accuracy_m > MAX_ACCURACY_METERS:
             previous_time = None
             continue
