@@ -96,8 +96,8 @@ test('an overdue round', async ({ admin, guard, openPhone, site }) => {
     startedAt: shift.startedAt,
   };
   const page = await openPhone();
-  await page.route('**/api/patrol-alerts?*', (route) =>
-    route.fulfill({ json: { items: [alert], nextCursor: null } }),
+  await page.route('**/api/patrol-alerts?*', async (route) =>
+    route.fulfill({ json: { items: [alert], nextCursor: null }, response: await route.fetch() }),
   );
   await page.evaluate((tokens) => window.accountManager.signIn(tokens), admin.tokens);
   await captureScreen(page, 'rounds-dashboard');
@@ -106,4 +106,5 @@ test('an overdue round', async ({ admin, guard, openPhone, site }) => {
   await setOnline(page, false);
   await pressButton(page, 'Acknowledge');
   await captureScreen(page, 'rounds-alert-offline');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

@@ -9,17 +9,19 @@ import { CompletionRing } from '@/components/atoms/CompletionRing';
 import { Surface } from '@/components/atoms/Surface';
 
 interface Counter {
-  count: number | string;
+  count: number;
   isEmergency?: boolean;
   label: string;
+  total?: number;
 }
 
 /** Complete rounds, or scans for a night with no rounds. */
 function buildPatrolCounter({ checkpoints, roundCompletion, rounds }: NightSummary): Counter {
   if (rounds.length > 0) {
     return {
-      count: `${roundCompletion.completeCount}/${roundCompletion.totalCount}`,
+      count: roundCompletion.completeCount,
       label: 'rounds',
+      total: roundCompletion.totalCount,
     };
   }
   const scanCount = checkpoints.reduce((total, { scans }) => total + scans.length, 0);
@@ -44,14 +46,26 @@ export function NightFigures({ summary }: Props): ReactElement {
         caption="checked"
         color={completion.scannedCount > 0 ? 'success' : 'border'}
         count={completion.scannedCount}
-        size={96}
+        size={92}
         total={completion.totalCount}
       />
       <View style={styles.counters}>
-        {counters.map(({ count, isEmergency, label }) => (
-          <View accessible aria-label={`${count} ${label}`} key={label} role="group">
+        {counters.map(({ count, isEmergency, label, total }) => (
+          <View
+            accessible
+            aria-label={
+              total === undefined ? `${count} ${label}` : `${count} of ${total} ${label} complete`
+            }
+            key={label}
+            role="group"
+          >
             <AppText color={isEmergency ? 'dangerText' : 'text'} isCentered variant="subtitle">
               {count}
+              {total !== undefined && (
+                <AppText color="textSecondary" variant="label">
+                  /{total}
+                </AppText>
+              )}
             </AppText>
             <AppText color="textSecondary" isCentered variant="caption">
               {label}
