@@ -1,8 +1,9 @@
-import { fillField, findText, pressButton, setOnline } from '../support/actions';
+import { fillField, findText, openTab, pressButton, setOnline } from '../support/actions';
 import { signInDemoUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import {
   createIncident,
+  createIncidentWithMedia,
   expectPlaybackToAdvance,
   openIncident,
   uploadAttachment,
@@ -71,6 +72,24 @@ test('the longest incident, with missing media', async ({ admin, guard, openPhon
   await expect(page.getByRole('dialog')).toBeHidden();
   await scrollTo(page, 'Location');
   await captureScreen(page, 'incident-detail-closed');
+});
+
+test("the guard's own incident", async ({ guard, openPhone, site }) => {
+  await createIncidentWithMedia(guard, site);
+  const page = await openPhone(guard);
+  await openTab(page, 'History');
+  await openIncident(page, 'Broken lock on gate 2');
+  await captureScreen(page, 'incident-detail-guard');
+});
+
+test('an off-shift incident for the secretary', async ({ guard, openPhone, secretary, site }) => {
+  await createIncident(guard, site, {}, ['photo']);
+  const page = await openPhone(secretary);
+  await openIncident(page, 'Broken lock on gate 2');
+  await captureScreen(page, 'incident-detail-secretary');
+  await page.route('**/pdf', () => undefined);
+  await pressButton(page, 'Share incident');
+  await captureScreen(page, 'incident-detail-sharing');
 });
 
 test('an incident that does not load', async ({ openPhone }) => {

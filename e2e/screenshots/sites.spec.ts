@@ -1,6 +1,6 @@
-import { fillField, openSite, openTab, pressButton } from '../support/actions';
+import { fillField, findText, openSite, openTab, pressButton } from '../support/actions';
 import { generateEmail, signInDemoUser } from '../support/api';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
 test('a new site', async ({ admin, openPhone }) => {
@@ -40,4 +40,16 @@ test('a site with checkpoints', async ({ openPhone }) => {
   await captureScreen(page, 'site-people');
   await pressButton(page, 'Add someone from your team');
   await captureScreen(page, 'site-member-picker');
+});
+
+test('printing labels, busy and failed', async ({ admin, openPhone, site }) => {
+  const page = await openPhone(admin);
+  const heldRoutes = [];
+  await page.route('**/labels/pdf', (route) => heldRoutes.push(route));
+  await openSite(page, site.name);
+  await pressButton(page, 'Print all QR labels');
+  await captureScreen(page, 'site-labels-busy');
+  await heldRoutes[0].abort();
+  await expect(findText(page, /^No connection/)).toBeVisible();
+  await captureScreen(page, 'site-labels-error');
 });

@@ -12,6 +12,8 @@ import {
   pressControl,
   renderApp,
 } from '../../../../dev/testing/renderApp';
+import { createUploadingRig } from '../../../../dev/testing/reports';
+import { buildScanEntry } from '../../../../dev/testing/summary';
 import { createSignedInRig } from '../../../../dev/testing/TestRig';
 
 const STATUS_ROUTE = 'POST /incidents/{incident_id}/status';
@@ -66,6 +68,44 @@ describe('Incident detail', () => {
     await pushIncidentChange(rig);
 
     expect(screen.getByText('Not available')).toBeOnTheScreen();
+  });
+});
+
+describe("the guard's view", () => {
+  /** The phone holds the report's video, and has failed to upload it so far. */
+  async function openOwnIncident(otherAttachments = []) {
+    const { draft, rig } = await createUploadingRig(500);
+    const [{ id }] = rig.account.queues.uploads.getItems();
+    const video = buildAttachment('video', { id, uploadState: 'pending', url: null });
+    const incident = buildIncident({ attachments: [video, ...otherAttachments], id: draft.id });
+    serveIncident(rig, incident);
+    rig.server.setHandler('GET /history', () => ({
+      items: [{ ...buildScanEntry(), id: incident.id, incident, kind: 'incident' }],
+      nextCursor: null,
+    }));
+    await renderApp(rig);
+    await pressControl(/History/, 'tab');
+    await pressControl(/Broken lock/);
+  }
+
+  it('shows a queued file as an upload, not as pending media', async () => {
+    await openOwnIncident();
+
+    expect(screen.getByText('1 file to upload')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Media pending:/)).toBeNull();
+  });
+
+  it('names a pending file that this phone does not hold', async () => {
+    await openOwnIncident([buildAttachment('audio', { uploadState: 'pending', url: null })]);
+
+    expect(screen.getByText('Media pending: audio')).toBeOnTheScreen();
+  });
+
+  it('has no status control', async () => {
+    await openOwnIncident();
+
+    expect(screen.getByText('Incident 1042')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Start review' })).toBeNull();
   });
 });
 
