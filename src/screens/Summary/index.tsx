@@ -27,7 +27,7 @@ export function SummaryTab(): ReactElement {
           {site && <ShareReportButton pickedNight={pickedNight} siteId={site.id} />}
         </>
       }
-      overline={hasSitePicker ? undefined : site?.name}
+      overline={site?.name}
       title={hasSitePicker ? 'Summary' : 'Night summary'}
     >
       {site ? (

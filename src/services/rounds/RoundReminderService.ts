@@ -24,43 +24,25 @@ function getReminderTime({ dueAt, startsAt }: Round): number {
 export class RoundReminderService implements AccountService {
   /** The due time of the round whose reminder has been shown and not withdrawn. */
   private remindedDueAt: number | undefined;
-  private stopFunctions: (() => void)[] = [];
 
   constructor(private readonly core: AccountCore) {}
 
   start(): (() => void)[] {
-    const { role, store } = this.core;
+    const { location, role, store } = this.core;
     if (role !== 'guard') {
       return [];
     }
-    const unsubscribe = subscribeToState(
-      store,
-      (state) => selectActiveShift(state)?.id,
-      () => this.followActiveShift(),
-    );
-    this.followActiveShift();
-    return [unsubscribe, () => this.stopChecks()];
-  }
-
-  private followActiveShift(): void {
-    const { location, store } = this.core;
-    this.stopChecks();
-    if (!selectActiveShift(store.getState())?.roundIntervalMinutes) {
-      return;
-    }
-    const updateReminder = (): void => this.updateReminder();
-    // Fixes drive the check too, because Android may delay timers while the screen is off.
-    const timer = setInterval(updateReminder, CHECK_INTERVAL_MS);
-    this.stopFunctions = [
-      location.fixes.subscribe(updateReminder),
-      subscribeToState(store, (state) => state.shift.latestShift?.scans, updateReminder),
-      () => clearInterval(timer),
-    ];
-  }
-
-  private stopChecks(): void {
-    this.stopFunctions.splice(0).forEach((stop) => stop());
+    // A killed process may have left its reminder.
     this.withdrawReminder();
+    const updateReminder = (): void => this.updateReminder();
+    const timer = setInterval(updateReminder, CHECK_INTERVAL_MS);
+    return [
+      // Android may delay timers while the screen is off, but fixes still arrive.
+      location.fixes.subscribe(updateReminder),
+      subscribeToState(store, selectActiveShift, updateReminder),
+      () => clearInterval(timer),
+      () => this.withdrawReminder(),
+    ];
   }
 
   private updateReminder(): void {
