@@ -5,8 +5,8 @@ from dev.demo_data.sites import DemoFirm
 from night_patrol.core.context import Transaction
 from night_patrol.mail.delivery import finish_mail
 from night_patrol.mail.models import MailState, OutboxMail
+from night_patrol.sites.members import list_responsible_admins
 from night_patrol.sos.models import SosAlert, SosState
-from night_patrol.sos.routing import list_recipients
 
 ALERT_SHIFT_INDEX = 2
 
@@ -31,7 +31,7 @@ async def seed_sos(transaction: Transaction, firm: DemoFirm, demo_shifts: list[D
         resolved_at=started_at + timedelta(minutes=2),
     )
     transaction.session.add(alert)
-    for admin in await list_recipients(transaction.session, alert):
+    for admin in await list_responsible_admins(transaction.session, alert.site_id):
         mail = OutboxMail(
             recipient_id=admin.id,
             related_user_id=alert.guard_id,

@@ -37,6 +37,7 @@ function buildRequest(report: SubmittedReport): Schemas['IncidentCreate'] {
     lat: position?.lat ?? null,
     lng: position?.lng ?? null,
     occurredAt,
+    positionAt: position && new Date(position.timestamp).toISOString(),
     severity,
     shiftId: report.shiftId,
     siteId,

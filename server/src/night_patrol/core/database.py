@@ -12,6 +12,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_en
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 CONNECT_TIMEOUT_SECONDS = 5
+# Without it, a query on a connection that the network dropped would wait about 15 minutes.
+QUERY_TIMEOUT_SECONDS = 30
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4, sort_order=-1)]
 
@@ -41,11 +43,18 @@ class Base(DeclarativeBase):
     }
 
 
-def create_engine(database_url: str) -> AsyncEngine:
+def create_engine(
+    database_url: str, query_timeout_seconds: float | None = QUERY_TIMEOUT_SECONDS
+) -> AsyncEngine:
     # asyncpg parses database_url itself, so libpq parameters such as sslmode work.
     return create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=partial(asyncpg.connect, database_url, timeout=CONNECT_TIMEOUT_SECONDS),
+        async_creator=partial(
+            asyncpg.connect,
+            database_url,
+            timeout=CONNECT_TIMEOUT_SECONDS,
+            command_timeout=query_timeout_seconds,
+        ),
         hide_parameters=True,
         pool_size=10,
         max_overflow=5,
@@ -55,7 +64,7 @@ def create_engine(database_url: str) -> AsyncEngine:
 @asynccontextmanager
 async def open_connection(database_url: str) -> AsyncIterator[AsyncConnection]:
     """One connection in one transaction, for a command that runs outside the application."""
-    engine = create_engine(database_url)
+    engine = create_engine(database_url, query_timeout_seconds=None)
     try:
         async with engine.begin() as connection:
             yield connection

@@ -1,6 +1,6 @@
 """What every record written by a guard's phone has in common."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import TypeVar
 from uuid import UUID
 
@@ -10,6 +10,13 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from night_patrol.core.database import Base, PrimaryKey
 from night_patrol.core.errors import IdConflictError
+
+CLOCK_TOLERANCE = timedelta(minutes=2)
+
+
+def is_future_time(event_time: datetime, received_at: datetime) -> bool:
+    """Such a record is kept and flagged: the phone's clock was wrong."""
+    return event_time > received_at + CLOCK_TOLERANCE
 
 
 class GuardRecord(Base):

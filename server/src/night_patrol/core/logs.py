@@ -36,17 +36,25 @@ class RequestLogMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
         start_time = time.perf_counter()
+        # Stands when the route raises: Starlette sends that reply from outside this middleware.
+        status = 500
 
-        async def send_and_log(message: Message) -> None:
+        async def send_and_record_status(message: Message) -> None:
+            nonlocal status
+            status = message.get("status", status)
             await send(message)
-            if message["type"] == "http.response.start":
-                logger.info(
-                    "request",
-                    method=scope["method"],
-                    path=scope["path"],
-                    status=message["status"],
-                    duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
-                )
 
-        await self.app(scope, receive, send_and_log if scope["type"] == "http" else send)
+        try:
+            await self.app(scope, receive, send_and_record_status)
+        finally:
+            logger.info(
+                "request",
+                method=scope["method"],
+                path=scope["path"],
+                status=status,
+                duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
+            )

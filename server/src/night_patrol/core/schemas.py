@@ -72,6 +72,7 @@ def convert_to_utc(value: datetime) -> datetime:
 
 
 Timestamp = Annotated[AwareDatetime, AfterValidator(check_year), AfterValidator(convert_to_utc)]
+Night = Annotated[date, AfterValidator(check_year)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 AccuracyMeters = Annotated[float, Field(ge=0)]

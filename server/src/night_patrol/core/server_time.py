@@ -5,7 +5,7 @@ from night_patrol.core.clock import Clock
 
 
 class ServerTimeMiddleware:
-    """Adds `X-Server-Time`, in Unix milliseconds, to every reply.
+    """Adds `X-Server-Time`, in Unix milliseconds, to every reply but a 500.
 
     The app corrects its clock with it, and tells this API's replies from a Wi-Fi login page's.
     """

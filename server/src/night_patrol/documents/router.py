@@ -11,6 +11,7 @@ from night_patrol.auth.dependencies import VerifiedClaims
 from night_patrol.checkpoints.qr_payloads import format_qr_payload
 from night_patrol.checkpoints.service import list_checkpoints
 from night_patrol.core.context import Context
+from night_patrol.core.schemas import Night
 from night_patrol.documents.incident_report import render_incident_report
 from night_patrol.documents.label_sheet import Label, render_label_sheet
 from night_patrol.documents.night_report import render_night_report
@@ -19,7 +20,7 @@ from night_patrol.incidents.responses import build_incident_response
 from night_patrol.incidents.service import get_incident
 from night_patrol.sites.service import get_site
 from night_patrol.summary.default_night import choose_default_night
-from night_patrol.summary.router import Night, SiteId
+from night_patrol.summary.router import SiteId
 from night_patrol.summary.service import build_summary
 from night_patrol.users.models import Role
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, String, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from night_patrol.core.guard_records import GuardRecord
+from night_patrol.core.guard_records import GuardRecord, is_future_time
 from night_patrol.shifts.models import Shift
 from night_patrol.shifts.record_times import get_shift_end
 from night_patrol.sites.models import Site
@@ -47,3 +47,7 @@ class EmergencyResponse(GuardRecord):
     @property
     def after_shift_end(self) -> bool:
         return self.sent_at > get_shift_end(self.shift)
+
+    @property
+    def future_time(self) -> bool:
+        return is_future_time(self.sent_at, self.received_at)

@@ -29,5 +29,6 @@ class EmergencyResponseDetail(ShiftAlertDetail):
     sent_at: datetime
     received_at: datetime
     offline: bool
+    future_time: bool
     after_shift_end: bool = Field(description="Made after an end that the server imposed")
     ack_by_name: str | None = Field(default=None, validation_alias=AliasPath("ack_admin", "name"))

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, select, update
+from sqlalchemy import ColumnElement, Select, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -13,7 +13,10 @@ from night_patrol.emergency_responses.schemas import EmergencyResponseCreate
 from night_patrol.event_stream.schemas import PushMessage, PushTopic
 from night_patrol.shifts.record_times import require_time_in_shift
 from night_patrol.shifts.service import get_shift
-from night_patrol.sites.members import push_to_members
+from night_patrol.sites.members import (
+    match_arrived_after_archiving,
+    push_to_responsible_admins,
+)
 from night_patrol.users.locks import lock_user
 from night_patrol.users.models import Role
 
@@ -27,7 +30,12 @@ def select_visible_responses(caller: Caller) -> Select[EmergencyResponse]:
     )
     if caller.role == Role.GUARD:
         return query.where(EmergencyResponse.guard_id == caller.id)
-    return query.where(EmergencyResponse.site_id.in_(caller.site_ids))
+    is_visible: ColumnElement[bool] = EmergencyResponse.site_id.in_(caller.site_ids)
+    if caller.role == Role.ADMIN:
+        is_visible |= match_arrived_after_archiving(
+            EmergencyResponse.site_id, EmergencyResponse.received_at
+        )
+    return query.where(is_visible)
 
 
 async def get_response(
@@ -63,7 +71,7 @@ async def create_response(
         )
     )
     message = PushMessage(topic=PushTopic.EMERGENCY_RESPONSE, record_id=request.id, is_alert=True)
-    await push_to_members(transaction, shift.site_id, message, Role.ADMIN)
+    await push_to_responsible_admins(transaction, shift.site_id, message)
     return True
 
 
@@ -76,6 +84,6 @@ async def acknowledge_response(transaction: Transaction, admin: Caller, response
         .values(ack_by=admin.id, ack_at=transaction.now)
     )
     message = PushMessage(topic=PushTopic.EMERGENCY_RESPONSE, record_id=response.id)
-    await push_to_members(
-        transaction, response.site_id, message, Role.ADMIN, extra_user_ids=[response.guard_id]
+    await push_to_responsible_admins(
+        transaction, response.site_id, message, extra_user_ids=[response.guard_id]
     )

@@ -60,7 +60,7 @@ class ClientSocket:
         message = await self._websocket.receive()
         if message["type"] == "websocket.disconnect":
             raise WebSocketDisconnect(message["code"])
-        frame: Frame = message.get("bytes") or message.get("text") or ""
+        frame: Frame = message["text"] if message.get("bytes") is None else message["bytes"]
         return frame
 
     async def write_frames_forever(self) -> None:

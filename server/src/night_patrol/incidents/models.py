@@ -49,6 +49,7 @@ class Incident(GuardRecord):
     description: Mapped[str] = mapped_column(String(MAX_DESCRIPTION_LENGTH))
     lat: Mapped[float | None]
     lng: Mapped[float | None]
+    position_at: Mapped[datetime | None]
     occurred_at: Mapped[datetime]
     status: Mapped[IncidentStatus] = mapped_column(default=IncidentStatus.SUBMITTED)
     updated_at: Mapped[datetime]

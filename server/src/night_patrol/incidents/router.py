@@ -7,6 +7,7 @@ from night_patrol.auth.dependencies import CurrentAdmin, CurrentGuard, CurrentUs
 from night_patrol.core.context import RequestTransaction
 from night_patrol.core.guard_records import get_write_status
 from night_patrol.core.pagination import Page, RequestedPage, fetch_page
+from night_patrol.core.schemas import Night
 from night_patrol.incidents import service
 from night_patrol.incidents.models import Incident, IncidentStatus
 from night_patrol.incidents.responses import build_incident_list_items, build_incident_response
@@ -15,7 +16,6 @@ from night_patrol.incidents.schemas import (
     IncidentListItem,
     IncidentResponse,
     IncidentStatusUpdate,
-    Night,
 )
 
 router = APIRouter(prefix="/incidents", tags=["incidents"])

@@ -1,8 +1,8 @@
-from datetime import date, datetime
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from night_patrol.attachments.schemas import AttachmentDeclaration, AttachmentResponse
 from night_patrol.core.schemas import (
@@ -10,7 +10,6 @@ from night_patrol.core.schemas import (
     GuardRecordCreate,
     Positioned,
     Timestamp,
-    check_year,
     constrain_line,
     constrain_text,
 )
@@ -23,8 +22,6 @@ from night_patrol.incidents.models import (
     IncidentStatus,
 )
 
-Night = Annotated[date, AfterValidator(check_year)]
-
 
 class IncidentCreate(GuardRecordCreate, Positioned):
     site_id: UUID
@@ -34,6 +31,7 @@ class IncidentCreate(GuardRecordCreate, Positioned):
     title: Annotated[str, constrain_line(MAX_TITLE_LENGTH)]
     description: Annotated[str, constrain_text(MAX_DESCRIPTION_LENGTH)] = ""
     occurred_at: Timestamp
+    position_at: Timestamp | None = Field(default=None, description="When lat and lng were read")
     attachments: list[AttachmentDeclaration] = Field(
         default=[], description="Up to 5 files and one signature"
     )

@@ -22,7 +22,12 @@ from night_patrol.incidents.models import (
 from night_patrol.incidents.schemas import IncidentCreate, IncidentStatusUpdate
 from night_patrol.shifts.models import Shift
 from night_patrol.shifts.record_times import get_shift_end
-from night_patrol.sites.members import check_member_at, push_to_members
+from night_patrol.sites.members import (
+    check_member_at,
+    match_arrived_after_archiving,
+    push_to_members,
+    push_to_responsible_admins,
+)
 from night_patrol.sites.models import Site
 from night_patrol.summary.nights import compute_night_window
 from night_patrol.users.locks import lock_user
@@ -37,7 +42,10 @@ NEXT_STATUS = {
 def select_visible_incidents(caller: Caller) -> Select[Incident]:
     if caller.role == Role.GUARD:
         return select(Incident).where(Incident.guard_id == caller.id)
-    return select(Incident).where(Incident.site_id.in_(caller.site_ids))
+    is_visible: ColumnElement[bool] = Incident.site_id.in_(caller.site_ids)
+    if caller.role == Role.ADMIN:
+        is_visible |= match_arrived_after_archiving(Incident.site_id, Incident.received_at)
+    return select(Incident).where(is_visible)
 
 
 async def get_incident(session: AsyncSession, caller: Caller, incident_id: UUID) -> Incident:
@@ -173,7 +181,7 @@ async def push_incident_change(
     """Tell everyone who can see the incident. Only admins get the alert."""
     message = PushMessage(topic=PushTopic.INCIDENT, record_id=incident.id)
     admin_message = message.model_copy(update={"is_alert": is_alert})
-    await push_to_members(transaction, incident.site_id, admin_message, Role.ADMIN)
+    await push_to_responsible_admins(transaction, incident.site_id, admin_message)
     await push_to_members(
         transaction, incident.site_id, message, Role.SECRETARY, extra_user_ids=[incident.guard_id]
     )

@@ -24,7 +24,7 @@ class OutboxMail(Base):
 
     id: Mapped[PrimaryKey]
     recipient_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    # The user whom the content is about; deleting that user's data deletes the queued mail.
+    # The user whom the content is about; deleting that user's data cancels the queued mail.
     related_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     # Set on the mails from which an SOS alert's emailState is derived.
     sos_alert_id: Mapped[UUID | None] = mapped_column(ForeignKey("sos_alerts.id"), index=True)

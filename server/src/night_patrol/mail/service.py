@@ -1,3 +1,4 @@
+import re
 from collections.abc import Iterable
 from dataclasses import dataclass
 from uuid import UUID
@@ -18,6 +19,14 @@ templates = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
+
+
+def format_dial_string(phone: str) -> str:
+    """In a number written as +44 (0)20 7946 0000, the 0 is not dialed."""
+    return re.sub(r"[^\d+]", "", re.sub(r"^(\+\d+)\s*\(0\)", r"\1", phone))
+
+
+templates.filters["dial_string"] = format_dial_string
 
 
 @dataclass(frozen=True)
@@ -44,7 +53,7 @@ async def enqueue_mail(
     related_user_id: UUID,
     is_urgent: bool = False,
     sos_alert_id: UUID | None = None,
-) -> list[OutboxMail]:
+) -> None:
     """Queue one mail per recipient. They are sent only if `transaction` commits."""
     mails = [
         OutboxMail(
@@ -62,4 +71,3 @@ async def enqueue_mail(
     ]
     transaction.session.add_all(mails)
     await publish_notification(transaction.session, [MAIL_QUEUED_TOPIC])
-    return mails

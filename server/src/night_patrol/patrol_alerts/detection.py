@@ -1,7 +1,7 @@
 """Raises and clears alerts for all shifts at once, so storing a ping does no extra work."""
 
 from collections.abc import Sequence
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 from sqlalchemy import (
     ColumnElement,
@@ -20,7 +20,7 @@ from night_patrol.core.context import Transaction
 from night_patrol.patrol_alerts.mail import enqueue_ping_timeout_mail
 from night_patrol.patrol_alerts.models import PatrolAlert, PatrolAlertKind
 from night_patrol.patrol_alerts.service import push_alert_changes
-from night_patrol.pings.models import LocationPing
+from night_patrol.pings.guards_on_shift import select_last_ping
 from night_patrol.shifts.models import Shift, ShiftStatus
 
 PING_TIMEOUT = timedelta(minutes=10)
@@ -28,26 +28,18 @@ PING_TIMEOUT = timedelta(minutes=10)
 LOW_BATTERY_LEVEL = 0.155
 # The gap keeps a level that moves around 15% from raising a new alert at each crossing.
 RECOVERED_BATTERY_LEVEL = 0.2
-# A ping dated further ahead would hide a phone that stops.
-CLOCK_TOLERANCE = timedelta(minutes=2)
 
 
-def select_phone_states(now: datetime) -> Subquery:
+def select_phone_states() -> Subquery:
     """Each active shift with its last contact and battery level: one index probe a shift."""
-    last_ping = (
-        select(LocationPing.at, LocationPing.battery)
-        .where(LocationPing.shift_id == Shift.id, LocationPing.at <= now + CLOCK_TOLERANCE)
-        .order_by(LocationPing.at.desc())
-        .limit(1)
-        .lateral()
-    )
+    last_ping = select_last_ping()
     return (
         select(
             Shift.id.label("shift_id"),
             Shift.guard_id,
             Shift.site_id,
             # The start's arrival is a contact too: a shift begun offline sends its pings after it.
-            func.greatest(last_ping.c.at, Shift.received_at).label("last_contact_at"),
+            func.greatest(last_ping.c.seen_at, Shift.received_at).label("last_contact_at"),
             last_ping.c.battery,
         )
         .outerjoin(last_ping, true())
@@ -58,7 +50,7 @@ def select_phone_states(now: datetime) -> Subquery:
 
 async def check_ping_timeouts(transaction: Transaction) -> None:
     kind = PatrolAlertKind.PING_TIMEOUT
-    phones = select_phone_states(transaction.now)
+    phones = select_phone_states()
     is_timed_out = phones.c.last_contact_at <= transaction.now - PING_TIMEOUT
     await clear_alerts(transaction, kind, phones, ~is_timed_out)
     alerts = await raise_alerts(transaction, kind, phones, is_timed_out)
@@ -67,7 +59,7 @@ async def check_ping_timeouts(transaction: Transaction) -> None:
 
 async def check_battery_levels(transaction: Transaction) -> None:
     kind = PatrolAlertKind.LOW_BATTERY
-    phones = select_phone_states(transaction.now)
+    phones = select_phone_states()
     await clear_alerts(transaction, kind, phones, phones.c.battery >= RECOVERED_BATTERY_LEVEL)
     await raise_alerts(transaction, kind, phones, phones.c.battery < LOW_BATTERY_LEVEL)
 

@@ -22,7 +22,7 @@ INSERT_PINGS = text(f"""
         SELECT batch.*, caller.id AS guard_id,
             CASE
                 WHEN shifts.id IS NULL THEN 'not_found'
-                WHEN batch.at < shifts.started_at THEN 'outside_shift'
+                WHEN batch.at < LEAST(shifts.started_at, shifts.received_at) THEN 'outside_shift'
                 WHEN shifts.status = 'ended' AND batch.at > shifts.ended_at THEN 'outside_shift'
             END AS error_code
         FROM unnest(

@@ -1,16 +1,16 @@
 """Marks a doubtful scan for the admin. A flag never refuses a scan."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 
 from night_patrol.checkpoints.models import Checkpoint
 from night_patrol.core.geometry import compute_distance_meters
+from night_patrol.core.guard_records import is_future_time
 from night_patrol.scans.models import ScanFlag
 from night_patrol.scans.schemas import ScanCreate
 from night_patrol.shifts.models import Shift
 from night_patrol.shifts.record_times import get_shift_end
 
 MAX_DISTANCE_METERS = 100
-CLOCK_TOLERANCE = timedelta(minutes=2)
 
 
 def compute_scan_flags(
@@ -19,7 +19,7 @@ def compute_scan_flags(
     conditions = {
         ScanFlag.AFTER_SHIFT_END: scan.scanned_at > get_shift_end(shift),
         ScanFlag.DISTANT_POSITION: check_distant(scan, checkpoint),
-        ScanFlag.FUTURE_TIME: scan.scanned_at > received_at + CLOCK_TOLERANCE,
+        ScanFlag.FUTURE_TIME: is_future_time(scan.scanned_at, received_at),
         ScanFlag.MOCKED_POSITION: scan.mocked,
     }
     return [flag for flag, is_raised in conditions.items() if is_raised]

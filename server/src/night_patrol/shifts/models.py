@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from night_patrol.core.guard_records import GuardRecord
+from night_patrol.core.guard_records import GuardRecord, is_future_time
 
 MAX_SHIFT_DURATION = timedelta(hours=14)
 
@@ -37,6 +37,10 @@ class Shift(GuardRecord):
     round_interval_minutes: Mapped[int | None]
     # How many rounds the `round_overdue` job has checked.
     checked_round_count: Mapped[int] = mapped_column(server_default="0")
+
+    @property
+    def future_time(self) -> bool:
+        return is_future_time(self.started_at, self.received_at)
 
 
 SHIFT_END = func.coalesce(Shift.ended_at, Shift.started_at + MAX_SHIFT_DURATION)

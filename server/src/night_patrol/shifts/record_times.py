@@ -14,7 +14,8 @@ def require_time_in_shift(shift: Shift, field_name: str, event_time: datetime) -
     is_after_own_end = (
         shift.status == ShiftStatus.ENDED and shift.ended_at and event_time > shift.ended_at
     )
-    if event_time < shift.started_at or is_after_own_end:
+    # A start stamped in the future must not refuse records made after the clock was corrected.
+    if event_time < min(shift.started_at, shift.received_at) or is_after_own_end:
         message = f"{field_name} {event_time.isoformat()} is outside shift {shift.id}"
         raise ApiError(422, "outside_shift", message)
 

@@ -28,4 +28,5 @@ class ShiftResponse(ApiModel):
     ended_at: datetime | None
     status: ShiftStatus
     offline: bool
+    future_time: bool
     round_interval_minutes: int | None

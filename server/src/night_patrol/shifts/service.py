@@ -13,7 +13,7 @@ from night_patrol.shifts.models import MAX_SHIFT_DURATION, Shift, ShiftStatus
 from night_patrol.shifts.schemas import ShiftCreate
 from night_patrol.sites.members import check_member_at, push_to_members
 from night_patrol.sites.models import Site
-from night_patrol.users.locks import lock_user
+from night_patrol.users.locks import lock_active_user
 from night_patrol.users.models import Role
 
 # A start stamped in the future by a wrong clock must not end the shifts that really follow it.
@@ -41,7 +41,7 @@ async def start_shift(
     Of two overlapping shifts, the one that started earlier ends when the other starts.
     """
     session = transaction.session
-    await lock_user(session, guard_id)
+    await lock_active_user(session, guard_id)
     if stored_shift := await find_replayed_record(session, Shift, request.id, guard_id):
         return stored_shift, False
     if not await check_member_at(session, request.site_id, guard_id, request.started_at):

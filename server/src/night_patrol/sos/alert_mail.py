@@ -1,4 +1,3 @@
-import re
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 from urllib.parse import urlencode
@@ -42,16 +41,10 @@ def render_alert_mail(alert: SosResponse, now: datetime, *, is_reminder: bool) -
         f"{prefix}: {alert.guard_name}{site_suffix}, {started_at:%H:%M}",
         alert=alert,
         is_reminder=is_reminder,
-        dial_string=format_dial_string(alert.guard_phone or ""),
         local_time=f"{started_at:%H:%M %Z, %a} {started_at.day} {started_at:%b %Y}",
         delay=format_duration(delay) if delay > MAX_UNREPORTED_DELAY else None,
         position=describe_position(alert, now),
     )
-
-
-def format_dial_string(phone: str) -> str:
-    """In a number written as +44 (0)20 7946 0000, the 0 is not dialed."""
-    return re.sub(r"[^\d+]", "", re.sub(r"^(\+\d+)\s*\(0\)", r"\1", phone))
 
 
 def describe_position(alert: SosResponse, now: datetime) -> dict[str, str] | None:

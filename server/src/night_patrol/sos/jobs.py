@@ -8,9 +8,10 @@ from sqlalchemy import ColumnElement, exists, func, select
 from night_patrol.core.context import Transaction
 from night_patrol.core.jobs import PeriodicJob
 from night_patrol.mail.models import MailState, OutboxMail
+from night_patrol.sites.members import list_responsible_admins
 from night_patrol.sos.alert_mail import enqueue_alert_mail
 from night_patrol.sos.models import SosAlert, SosState
-from night_patrol.sos.routing import list_recipients, push_alarm
+from night_patrol.sos.routing import push_alarm
 
 PUSH_INTERVAL = timedelta(seconds=60)
 MAIL_DELAY = timedelta(minutes=2)
@@ -32,7 +33,9 @@ async def push_sos_reminders(transaction: Transaction) -> None:
     is_due = last_pushed_at <= transaction.now - PUSH_INTERVAL
     for alert in await lock_active_alerts(transaction, is_due):
         alert.reminder_pushed_at = transaction.now
-        await push_alarm(transaction, alert, await list_recipients(transaction.session, alert))
+        await push_alarm(
+            transaction, alert, await list_responsible_admins(transaction.session, alert.site_id)
+        )
 
 
 async def mail_sos_reminders(transaction: Transaction) -> None:
@@ -46,7 +49,7 @@ async def mail_sos_reminders(transaction: Transaction) -> None:
     )
     for alert in alerts:
         alert.reminder_mailed_at = transaction.now
-        admins = await list_recipients(transaction.session, alert)
+        admins = await list_responsible_admins(transaction.session, alert.site_id)
         await enqueue_alert_mail(transaction, alert, admins)
 
 

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from night_patrol.core.guard_records import GuardRecord
+from night_patrol.core.guard_records import GuardRecord, is_future_time
 
 
 class SosState(enum.StrEnum):
@@ -38,3 +38,7 @@ class SosAlert(GuardRecord):
     closed_by_admin: Mapped[bool] = mapped_column(default=False)
     reminder_pushed_at: Mapped[datetime | None]
     reminder_mailed_at: Mapped[datetime | None]
+
+    @property
+    def future_time(self) -> bool:
+        return is_future_time(self.started_at, self.received_at)

@@ -1,4 +1,4 @@
-"""An alert row holds no name or phone number, so deleting a user's data has none to erase."""
+"""Builds what each role sees of an alert."""
 
 from collections import defaultdict
 from collections.abc import Sequence
@@ -66,6 +66,7 @@ async def build_alert_responses(
         details = details_by_id[alert.id]
         response = SosResponse(
             **{name: getattr(alert, name) for name in STORED_FIELD_NAMES},
+            future_time=alert.future_time,
             guard_name=details.guard_name,
             guard_phone=details.guard_phone,
             site_name=details.site_name,

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from night_patrol.auth.caller import Caller
 from night_patrol.core.context import Transaction
 from night_patrol.event_stream.schemas import PushMessage, PushTopic
-from night_patrol.sites.members import select_active_members
+from night_patrol.sites.members import list_responsible_admins
 from night_patrol.sites.models import Site, SiteMembership
 from night_patrol.sos.models import SosAlert, SosState
 from night_patrol.users.models import Role, User
@@ -34,18 +34,6 @@ async def choose_site_id(
         .order_by(is_named_site.desc(), SiteMembership.started_at.desc())
         .limit(1)
     )
-
-
-async def list_recipients(session: AsyncSession, alert: SosAlert) -> Sequence[User]:
-    """The site's admins, or every active admin when there is no site or it was archived."""
-    if alert.site_id:
-        site_admins = await session.scalars(select_active_members(alert.site_id, Role.ADMIN))
-        if recipients := site_admins.all():
-            return recipients
-    all_admins = await session.scalars(
-        select(User).where(User.role == Role.ADMIN, User.active, User.password_hash.is_not(None))
-    )
-    return all_admins.all()
 
 
 def select_visible_alerts(caller: Caller) -> Select[SosAlert]:
@@ -75,5 +63,5 @@ async def push_refresh(transaction: Transaction, alert: SosAlert, user_ids: list
 
 
 async def push_alert_change(transaction: Transaction, alert: SosAlert) -> None:
-    admins = await list_recipients(transaction.session, alert)
+    admins = await list_responsible_admins(transaction.session, alert.site_id)
     await push_refresh(transaction, alert, [alert.guard_id, *(admin.id for admin in admins)])

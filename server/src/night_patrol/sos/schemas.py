@@ -52,6 +52,7 @@ class SosResponse(ApiModel):
     started_at: datetime
     received_at: datetime
     offline: bool
+    future_time: bool
     lat: float | None
     lng: float | None
     position_at: datetime | None

@@ -10,12 +10,12 @@ from night_patrol.core.errors import NotFoundError
 from night_patrol.core.guard_records import find_replayed_record
 from night_patrol.shifts.models import Shift
 from night_patrol.shifts.service import select_visible_shifts
+from night_patrol.sites.members import list_responsible_admins
 from night_patrol.sos.alert_mail import enqueue_alert_mail
 from night_patrol.sos.closure import close_acknowledged_alerts, mark_resolved
 from night_patrol.sos.models import SosAlert, SosState
 from night_patrol.sos.routing import (
     choose_site_id,
-    list_recipients,
     push_alarm,
     push_alert_change,
     push_refresh,
@@ -52,7 +52,7 @@ async def create_alert(
         apply_position(alert, position, transaction.now)
     session.add(alert)
 
-    admins = await list_recipients(session, alert)
+    admins = await list_responsible_admins(session, alert.site_id)
     await enqueue_alert_mail(transaction, alert, admins)
     await push_alarm(transaction, alert, admins)
     await push_refresh(transaction, alert, [guard.id])

@@ -1,13 +1,11 @@
-from datetime import date
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from pydantic import AfterValidator
 
 from night_patrol.auth.dependencies import CurrentAdminOrSecretary
 from night_patrol.core.context import RequestTransaction
-from night_patrol.core.schemas import check_year
+from night_patrol.core.schemas import Night
 from night_patrol.sites.service import get_site
 from night_patrol.summary import service
 from night_patrol.summary.completion import compute_completion, fetch_checkpoint_states
@@ -17,7 +15,6 @@ from night_patrol.summary.schemas import Completion, SummaryResponse
 
 router = APIRouter(prefix="/summary", tags=["summary"])
 
-Night = Annotated[date, AfterValidator(check_year)]
 SiteId = Annotated[UUID, Query(alias="siteId")]
 
 

@@ -14,12 +14,12 @@ from night_patrol.core.context import Transaction
 from night_patrol.incidents.models import Incident
 from night_patrol.shifts.models import Shift, ShiftStatus
 from night_patrol.sites.models import SiteMembership
-from night_patrol.users.models import User
+from night_patrol.users.models import CAN_SIGN_IN, User
 from night_patrol.users.schemas import UserDetailResponse, UserFilter, UserResponse, UserStatus
 from night_patrol.users.scope import HAS_SITE, check_all_sites_managed, select_managed_users
 
 STATUS_CONDITIONS = {
-    UserStatus.ACTIVE: User.active & User.password_hash.is_not(None),
+    UserStatus.ACTIVE: CAN_SIGN_IN,
     UserStatus.INVITED: User.active & User.password_hash.is_(None),
     UserStatus.DEACTIVATED: ~User.active,
 }

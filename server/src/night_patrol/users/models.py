@@ -39,3 +39,6 @@ class User(Base):
     @property
     def invitation_pending(self) -> bool:
         return self.password_hash is None
+
+
+CAN_SIGN_IN = User.active & User.password_hash.is_not(None)

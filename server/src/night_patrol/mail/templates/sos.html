@@ -7,7 +7,7 @@
 <p><strong>Nobody has acknowledged this SOS yet.</strong></p>
 {% endif %}
 {% if alert.guard_phone %}
-<a href="tel:{{ dial_string }}" style="{{ button_style }}; background: #d92d4b">Call {{ alert.guard_phone }}</a>
+<a href="tel:{{ alert.guard_phone | dial_string }}" style="{{ button_style }}; background: #d92d4b">Call {{ alert.guard_phone }}</a>
 {% endif %}
 {% if position %}
 <a href="{{ position.map_url }}" style="{{ button_style }}; background: #4a66db">Open the map</a>
