@@ -13,6 +13,7 @@ import { colors, radii, spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { Surface } from '@/components/atoms/Surface';
+import { useVoiceOverAnnouncement } from '@/hooks/accessibility/useVoiceOverAnnouncement';
 import { useRoundProgress } from '@/hooks/shift';
 import { useSite } from '@/hooks/sites';
 import { formatTime } from '@/utils/timeFormats';
@@ -60,6 +61,7 @@ export function ScanResultCard({ outcome, shift }: Props): ReactElement {
   const { detail, title } = describeOutcome(outcome, progress, useSite(shift.siteId)?.timezone);
   const Icon = OUTCOME_ICONS[outcome.kind];
   const instructions = outcome.kind === 'logged' ? outcome.checkpoint.instructions : null;
+  useVoiceOverAnnouncement(`${title}. ${detail}`);
 
   return (
     <Surface style={styles.card}>

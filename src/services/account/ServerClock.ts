@@ -6,6 +6,8 @@ const TOLERANCE_MS = 5000;
 
 /** The phone's clock, corrected by the last known difference from the server's. */
 export class ServerClock {
+  /** The time of the server's latest reply since launch, in Unix milliseconds. */
+  lastServerTime: number | undefined;
   private offsetMs = 0;
 
   constructor(private readonly storage: AccountStorage) {}
@@ -24,6 +26,7 @@ export class ServerClock {
   }
 
   synchronize(serverTime: number): void {
+    this.lastServerTime = serverTime;
     if (Math.abs(serverTime - this.getTime()) > TOLERANCE_MS) {
       this.offsetMs = serverTime - Date.now();
       void this.storage.writeValue(STORAGE_KEY, this.offsetMs);

@@ -34,7 +34,7 @@ export class QuickResponseService implements AccountService {
 
   /** Queues nothing when there is no active shift. */
   async sendResponse(preset: Schemas['ResponsePreset'], note: string): Promise<void> {
-    const { clock, location, store } = this.core;
+    const { location, store } = this.core;
     const shift = selectActiveShift(store.getState());
     if (!shift) {
       return;
@@ -45,7 +45,7 @@ export class QuickResponseService implements AccountService {
       lng: location.lastFix?.lng ?? null,
       note: note || null,
       preset,
-      sentAt: getShiftTime(shift, clock),
+      sentAt: getShiftTime(shift, this.core),
       shiftId: shift.id,
     };
     const label = `Quick response: ${RESPONSE_PRESETS[preset].label}`;

@@ -56,14 +56,14 @@ export class ScanService {
   }
 
   async recordScan(qrPayload: string): Promise<ScanOutcome> {
-    const { clock, store } = this.core;
+    const { store } = this.core;
     const siteId = selectActiveShift(store.getState())?.siteId;
     const checkpoint = siteId ? await this.findCheckpoint(siteId, qrPayload) : undefined;
     const shift = selectActiveShift(store.getState());
     if (!shift || !checkpoint) {
       return { kind: 'unknown' };
     }
-    const scannedAt = getShiftTime(shift, clock);
+    const scannedAt = getShiftTime(shift, this.core);
     const recentScan = findRecentScan(shift.scans, checkpoint.id, scannedAt);
     if (recentScan) {
       return { checkpoint, kind: 'duplicate', scannedAt: recentScan.scannedAt };

@@ -101,12 +101,12 @@ export class ShiftService implements AccountService {
 
   /** Ends the active shift, if there is one, at `endedAt` or else now. */
   async endShift(endedAt?: string): Promise<void> {
-    const { clock, store } = this.core;
+    const { store } = this.core;
     const shift = selectActiveShift(store.getState());
     if (!shift) {
       return;
     }
-    const body = { endedAt: endedAt ?? getShiftTime(shift, clock), shiftId: shift.id };
+    const body = { endedAt: endedAt ?? getShiftTime(shift, this.core), shiftId: shift.id };
     const write = this.ends.enqueue({
       body,
       dependsOn: shift.id,

@@ -70,7 +70,7 @@ export class PingReporter {
   }
 
   private async enqueuePing(reports: ShiftReports, fix: null | PositionFix): Promise<void> {
-    const { adapters, clock } = this.core;
+    const { adapters } = this.core;
     const battery = await adapters.device.getBatteryLevel().catch(() => null);
     // The shift ended in the meantime, and the server would reject a later ping.
     if (this.reports !== reports) {
@@ -78,7 +78,7 @@ export class PingReporter {
     }
     const body = {
       accuracyM: fix?.accuracyM ?? null,
-      at: getShiftTime(reports.shift, clock),
+      at: getShiftTime(reports.shift, this.core),
       battery,
       id: generateUuid(),
       lat: fix?.lat ?? null,

@@ -15,7 +15,6 @@ from sqlalchemy import (
     and_,
     bindparam,
     case,
-    exists,
     func,
     select,
     true,
@@ -27,7 +26,7 @@ from sqlalchemy.types import NullType
 from night_patrol.core.context import Transaction
 from night_patrol.emergency_responses.models import EmergencyResponse
 from night_patrol.incidents.models import Incident
-from night_patrol.incidents.responses import LIST_ITEM_QUERY
+from night_patrol.incidents.responses import LIST_ITEM_QUERY, build_list_item
 from night_patrol.incidents.schemas import IncidentListItem
 from night_patrol.pings.models import LocationPing
 from night_patrol.scans.models import PatrolScan, ScanFlag
@@ -130,15 +129,9 @@ PINGS_QUERY = (
     .where(Shift.id.in_(bindparam("shift_ids")), PING_ARRAYS.c.unix_time.is_not(None))
 )
 
-IS_INCIDENT_ON_SHIFT = exists().where(
-    Shift.id == Incident.shift_id, Incident.occurred_at.between(Shift.started_at, SHIFT_END)
-)
-INCIDENTS_QUERY = (
-    LIST_ITEM_QUERY.add_columns(IS_INCIDENT_ON_SHIFT.label("is_on_shift"))
-    .where(Incident.site_id == SITE_ID, match_window(Incident.occurred_at))
-    .order_by(Incident.occurred_at, Incident.number)
-)
-NO_POSITION = {"lat": None, "lng": None}
+INCIDENTS_QUERY = LIST_ITEM_QUERY.where(
+    Incident.site_id == SITE_ID, match_window(Incident.occurred_at)
+).order_by(Incident.occurred_at, Incident.number)
 
 SOS_ALERTS_QUERY = (
     select(
@@ -199,12 +192,7 @@ async def fetch_site_records(
         scans=list(map(ScanRow._make, scan_rows.all())),
         rounds=await fetch_rounds(transaction, shifts),
         pings_by_shift_id={shift_id: ShiftPings(*arrays) for shift_id, *arrays in ping_rows},
-        incidents=[
-            IncidentListItem.model_validate(
-                row._asdict() | ({} if row.is_on_shift else NO_POSITION)
-            )
-            for row in incident_rows
-        ],
+        incidents=[build_list_item(row, hides_off_shift=True) for row in incident_rows],
         sos_alerts=list(map(SummarySosAlert.model_validate, sos_rows)),
         quick_responses=list(map(SummaryQuickResponse.model_validate, response_rows)),
     )

@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
+import { useVoiceOverAnnouncement } from '@/hooks/accessibility/useVoiceOverAnnouncement';
 
 interface Props {
   message: null | string | undefined;
 }
 
 export function InlineError({ message }: Props): null | ReactElement {
+  useVoiceOverAnnouncement(message);
   if (!message) {
     return null;
   }

@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing, tintColor } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
+import { useVoiceOverAnnouncement } from '@/hooks/accessibility/useVoiceOverAnnouncement';
 import { useAccount, useAccountState } from '@/hooks/account/contexts';
 import { useSite } from '@/hooks/sites';
 import { useQueueValue } from '@/hooks/sync';
@@ -36,6 +37,7 @@ export function DeliverySteps({ alert, sos }: Props): ReactElement {
   const steps = sos.sentAt
     ? describeSentSos(sos.sentAt, alert)
     : [describeUnsentSos({ isExpired, isOnline, isStalled })];
+  useVoiceOverAnnouncement(steps.map(({ label }) => label).join('. '));
 
   return (
     <View aria-live="polite" style={styles.card}>

@@ -179,6 +179,23 @@ describe("the phone's clock is 3 hours fast", () => {
     ]);
   });
 
+  it('stamps the right time again after a start that was made with the wrong one', async () => {
+    const rig = await createRigWithCheckpoints(1);
+    rig.phone.device.setOnline(false);
+    jest.setSystemTime(Date.now() + 3 * HOUR_MS);
+    rig.server.clockOffsetMs = -3 * HOUR_MS;
+    await rig.startShift();
+    rig.phone.device.setOnline(true);
+    await advanceTime();
+
+    await scanCheckpoints(rig, [1]);
+    await advanceTime(15_000);
+
+    expect(rig.server.getRecords('POST /scans')).toMatchObject([
+      { scannedAt: '2027-01-08T22:00:00.000Z' },
+    ]);
+  });
+
   it('counts a fix in satellite time as current', async () => {
     const rig = await createRigWithFastClock();
 

@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+/** Speaks each new `message` on iOS, which ignores the `aria-live` that Android reads. */
+export function useVoiceOverAnnouncement(message: null | string | undefined): void {
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+}
