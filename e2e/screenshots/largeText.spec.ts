@@ -9,7 +9,7 @@ const FONT_SCALE = 1.3;
 
 /**
  * Runs in the page. A browser has no system text size, so this scales each Text and TextInput.
- * It skips the tab bar, whose labels have a lower `maxFontSizeMultiplier`.
+ * It cannot read `maxFontSizeMultiplier`, so it skips the tab bar and overstates rings and tiles.
  */
 function scaleText(fontScale) {
   function scaleNewElements() {

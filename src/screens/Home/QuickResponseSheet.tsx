@@ -48,7 +48,9 @@ function PresetTile({ isSelected, onPress, preset }: TileProps): ReactElement {
       style={[styles.tile, isSelected && { borderColor: colors[tone] }]}
     >
       <IconTile icon={icon} tone={tone} />
-      <AppText variant="bodyStrong">{label}</AppText>
+      <AppText maxFontSizeMultiplier={1.2} variant="bodyStrong">
+        {label}
+      </AppText>
     </Touchable>
   );
 }
