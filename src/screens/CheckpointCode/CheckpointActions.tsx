@@ -61,21 +61,19 @@ export function CheckpointActions({ checkpoint }: Props): ReactElement {
       </RowGroup>
       <ConfirmSheet
         confirmLabel="Replace"
-        error={replacement.error}
-        isBusy={replacement.isPending}
         isVisible={openSheet === 'replace'}
         message="The label on site stops working at once. Print the new one and put it up."
+        mutation={replacement}
         onCancel={() => setOpenSheet(null)}
         onConfirm={() => replacement.mutate(checkpoint.id, { onSuccess: handleReplaced })}
         title="Replace this code?"
       />
       <ConfirmSheet
         confirmLabel="Delete"
-        error={deletion.error}
-        isBusy={deletion.isPending}
         isDestructive
         isVisible={openSheet === 'delete'}
         message="Its code stops working. Past nights keep their scans."
+        mutation={deletion}
         onCancel={() => setOpenSheet(null)}
         onConfirm={() => deletion.mutate(checkpoint.id)}
         title={`Delete ${checkpoint.name}?`}

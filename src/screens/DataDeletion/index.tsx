@@ -82,11 +82,10 @@ export function DataDeletionScreen(): ReactElement {
       </ScrollBody>
       <ConfirmSheet
         confirmLabel="Send request"
-        error={request.error}
-        isBusy={request.isPending}
         isDestructive
         isVisible={isConfirming}
         message="You will no longer be able to sign in. Your reports stay, as by “Former user”."
+        mutation={request}
         onCancel={() => setIsConfirming(false)}
         onConfirm={() => request.mutate(undefined, { onSuccess: () => setIsConfirming(false) })}
         title="Delete your data?"

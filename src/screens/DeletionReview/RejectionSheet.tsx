@@ -29,10 +29,9 @@ export function RejectionSheet({ isVisible, onClose, onRejected, requestId }: Pr
   return (
     <ConfirmSheet
       confirmLabel="Reject request"
-      error={rejection.error}
-      isBusy={rejection.isPending}
       isVisible={isVisible}
       message="They will see your reason, and can ask again."
+      mutation={rejection}
       onCancel={onClose}
       onConfirm={handleSubmit(({ reason }) => rejection.mutate(reason, { onSuccess: onRejected }))}
       title="Keep their data?"

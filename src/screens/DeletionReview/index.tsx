@@ -77,11 +77,10 @@ export function DeletionReviewScreen({
       </ScrollBody>
       <ConfirmSheet
         confirmLabel="Delete their data"
-        error={approval.error}
-        isBusy={approval.isPending}
         isDestructive
         isVisible={openSheet === 'approve'}
         message="It is erased at once, and this cannot be undone. Their reports stay, as by “Former user”."
+        mutation={approval}
         onCancel={() => setOpenSheet(null)}
         onConfirm={() =>
           approval.mutate(undefined, { onSuccess: () => leaveWithMessage('Data deleted') })

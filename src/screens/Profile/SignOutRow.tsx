@@ -50,12 +50,11 @@ export function SignOutRow(): ReactElement {
       <ListRow leading={icon} onPress={() => setIsConfirming(true)} title="Sign out" />
       <ConfirmSheet
         confirmLabel="Sign out"
-        error={signOut.error}
-        isBusy={signOut.isPending}
         isVisible={isConfirming}
         message={
           isOnShift ? 'This ends your shift.' : 'You will need your password to sign in again.'
         }
+        mutation={signOut}
         onCancel={() => setIsConfirming(false)}
         onConfirm={signOut.mutate}
         title="Sign out?"

@@ -83,11 +83,10 @@ export function SitePeople({ header, siteId }: Props): ReactElement {
       {userToRemove && (
         <ConfirmSheet
           confirmLabel="Remove from site"
-          error={update.error}
-          isBusy={update.isPending}
           isDestructive
           isVisible
           message="They lose access to this site, and a shift here ends. What they recorded stays."
+          mutation={update}
           onCancel={closeConfirmation}
           onConfirm={() => removeUser(userToRemove)}
           title={`Remove ${userToRemove.name}?`}

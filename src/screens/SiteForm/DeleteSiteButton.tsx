@@ -35,11 +35,10 @@ export function DeleteSiteButton({ site }: Props): ReactElement {
       />
       <ConfirmSheet
         confirmLabel="Delete"
-        error={deletion.error}
-        isBusy={deletion.isPending}
         isDestructive
         isVisible={isConfirming}
         message="Its QR codes stop working, shifts there end, and nobody can open its records in the app."
+        mutation={deletion}
         onCancel={() => setIsConfirming(false)}
         onConfirm={() => deletion.mutate(site.id, { onSuccess: handleDeleted })}
         title={`Delete ${site.name}?`}

@@ -42,11 +42,10 @@ export function ActivationButton({ user }: Props): ReactElement {
       )}
       <ConfirmSheet
         confirmLabel="Deactivate now"
-        error={update.error}
-        isBusy={update.isPending}
         isDestructive
         isVisible={isConfirming}
         message="They are signed out at once. Anything unsent stays on their phone, and goes if you reactivate them."
+        mutation={update}
         onCancel={() => setIsConfirming(false)}
         onConfirm={() =>
           update.mutate(

@@ -60,11 +60,10 @@ export function InvitationActions({ user }: Props): ReactElement {
       />
       <ConfirmSheet
         confirmLabel="Revoke"
-        error={revocation.error}
-        isBusy={revocation.isPending}
         isDestructive
         isVisible={isConfirming}
         message="Their code stops working. You can invite the same address again."
+        mutation={revocation}
         onCancel={() => setIsConfirming(false)}
         onConfirm={() => revocation.mutate(user.id)}
         title={`Revoke ${user.name}’s invitation?`}

@@ -37,14 +37,13 @@ export function UserSitesRow({ user }: Props): ReactElement {
       {editedSiteIds && (
         <ConfirmSheet
           confirmLabel="Save sites"
-          error={update.error}
-          isBusy={update.isPending}
           isVisible
           message={
             user.invitationPending
               ? 'After a change, resend the invitation.'
               : 'Removing a site ends their shift there.'
           }
+          mutation={update}
           onCancel={closeSheet}
           onConfirm={() =>
             update.mutate({ siteIds: editedSiteIds, userId: user.id }, { onSuccess: closeSheet })

@@ -9,11 +9,11 @@ interface Props {
   cancelLabel?: string;
   children?: ReactNode;
   confirmLabel: string;
-  error?: Error | null;
-  isBusy?: boolean;
   isDestructive?: boolean;
   isVisible: boolean;
   message: string;
+  /** What `onConfirm` starts. The sheet shows its progress and error, and Cancel clears the error. */
+  mutation?: { error: Error | null; isPending: boolean; reset: () => void };
   onCancel: () => void;
   onConfirm: () => void;
   title: string;
@@ -23,26 +23,32 @@ export function ConfirmSheet({
   cancelLabel = 'Cancel',
   children,
   confirmLabel,
-  error,
-  isBusy,
   isDestructive,
   isVisible,
   message,
+  mutation,
   onCancel,
   onConfirm,
   title,
 }: Props): ReactElement {
+  function handleCancel(): void {
+    if (mutation?.error) {
+      mutation.reset();
+    }
+    onCancel();
+  }
+
   return (
-    <Sheet isVisible={isVisible} onClose={onCancel} subtitle={message} title={title}>
+    <Sheet isVisible={isVisible} onClose={handleCancel} subtitle={message} title={title}>
       {children}
-      <InlineError message={error && describeError(error)} />
+      <InlineError message={mutation?.error && describeError(mutation.error)} />
       <Button
-        isBusy={isBusy}
+        isBusy={mutation?.isPending}
         label={confirmLabel}
         onPress={onConfirm}
         variant={isDestructive ? 'danger' : 'primary'}
       />
-      <Button label={cancelLabel} onPress={onCancel} variant="secondary" />
+      <Button label={cancelLabel} onPress={handleCancel} variant="secondary" />
     </Sheet>
   );
 }
