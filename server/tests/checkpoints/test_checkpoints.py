@@ -2,7 +2,7 @@ import asyncio
 import hashlib
 import re
 
-from night_patrol.checkpoints import service
+from night_patrol.checkpoints.models import Checkpoint
 from night_patrol.checkpoints.qr_payloads import format_qr_payload
 
 
@@ -45,12 +45,19 @@ async def test_deleted_checkpoint_leaves_the_list(client, admin, site, checkpoin
     assert await list_checkpoints(client, site, admin) == []
 
 
-async def test_checkpoint_past_the_limit_is_refused(client, admin, site, checkpoint, monkeypatch):
-    monkeypatch.setattr(service, "MAX_CHECKPOINTS_PER_SITE", 1)
+async def test_checkpoint_501_is_refused_with_the_limit(client, admin, site, context):
+    columns = {"site_id": site.id, "name": "A", "secret": "", "active": True}
+    async with context.begin_transaction() as transaction:
+        transaction.session.add_all(
+            Checkpoint(order=order, created_at=transaction.now, **columns) for order in range(500)
+        )
 
     response = await client.post(f"/sites/{site.id}/checkpoints", json={"name": "B"}, auth=admin)
 
-    assert response.json()["errorCode"] == "too_many_checkpoints"
+    assert response.json() == {
+        "errorCode": "too_many_checkpoints",
+        "message": "a site holds at most 500 checkpoints",
+    }
 
 
 async def test_concurrent_reorders_both_succeed(client, factory, admin, site):

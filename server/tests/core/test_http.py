@@ -12,6 +12,16 @@ async def test_body_past_the_limit_is_refused_with_the_limit(client):
     assert (response.status_code, response.json()["message"]) == (413, "body exceeds 1048576 bytes")
 
 
+async def test_body_with_no_declared_length_is_refused_at_the_limit(client):
+    async def generate_endless_body():
+        while True:
+            yield bytes(64 * 1024)
+
+    response = await client.post("/auth/login", content=generate_endless_body())
+
+    assert (response.status_code, response.json()["message"]) == (413, "body exceeds 1048576 bytes")
+
+
 async def test_invalid_json_is_refused(client):
     headers = {"Content-Type": "application/json"}
 

@@ -25,6 +25,16 @@ async def test_invalid_token_closes_the_socket(start_worker):
         assert await wait_for_close_code(socket) == CloseCode.UNAUTHENTICATED
 
 
+async def test_frame_past_the_limit_is_refused_with_the_limit(start_worker, guard):
+    worker = await start_worker()
+
+    async with worker.open_ready_socket("/events", guard) as socket:
+        await socket.send(bytes(16 * 1024 + 1))
+
+        assert await wait_for_close_code(socket) == 1009
+        assert "limit of 16384 bytes" in socket.close_reason
+
+
 async def test_access_change_closes_the_socket(start_worker, client, admin, guard):
     worker = await start_worker()
 
