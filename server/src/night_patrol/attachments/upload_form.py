@@ -3,8 +3,8 @@
 import asyncio
 from uuid import UUID
 
+from anyio import CapacityLimiter, to_thread
 from fastapi import Request
-from fastapi.concurrency import run_in_threadpool
 from python_multipart import MultipartParser
 from python_multipart.exceptions import FormParserError
 from python_multipart.multipart import parse_options_header
@@ -18,6 +18,9 @@ from night_patrol.core.errors import ApiError
 MAX_FORM_OVERHEAD_BYTES = 64 * 1024
 # A phone that loses coverage never closes its connection.
 CHUNK_TIMEOUT_SECONDS = 300
+
+# Uploads take turns, so that they use one core and an SOS waits behind one chunk at most.
+write_limiter = CapacityLimiter(1)
 
 UPLOAD_FORM_SCHEMA = {
     "type": "object",
@@ -53,7 +56,7 @@ class UploadForm:
         try:
             parser = self._create_parser(request.headers.get("content-type"))
             while chunk := await asyncio.wait_for(anext(chunks), CHUNK_TIMEOUT_SECONDS):
-                await run_in_threadpool(parser.write, chunk)
+                await to_thread.run_sync(parser.write, chunk, limiter=write_limiter)
         except (ClientDisconnect, TimeoutError) as error:
             raise ApiError(408, "upload_interrupted", "body stopped before its end") from error
         except FormParserError as error:
