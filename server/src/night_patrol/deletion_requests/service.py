@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, exists, or_, select, update
+from sqlalchemy import Select, exists, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from night_patrol.auth.caller import Caller
@@ -18,11 +18,11 @@ from night_patrol.users.scope import list_site_ids, require_all_sites_managed, s
 
 
 def select_visible_requests(caller: Caller) -> Select[DeletionRequest]:
-    is_visible = DeletionRequest.user_id == caller.id
-    if caller.role == Role.ADMIN:
-        managed_user_ids = select_managed_users(caller).with_only_columns(User.id)
-        is_visible = or_(is_visible, DeletionRequest.user_id.in_(managed_user_ids))
-    return select(DeletionRequest).where(is_visible)
+    if caller.role != Role.ADMIN:
+        return select(DeletionRequest).where(DeletionRequest.user_id == caller.id)
+    managed_user_ids = select_managed_users(caller).with_only_columns(User.id)
+    user_ids = managed_user_ids.union_all(select(literal(caller.id)))
+    return select(DeletionRequest).where(DeletionRequest.user_id.in_(user_ids))
 
 
 async def create_request(transaction: Transaction, user_id: UUID) -> tuple[DeletionRequest, bool]:

@@ -58,4 +58,4 @@ async def fetch_guards_on_shift(
         .where(Shift.status == ShiftStatus.ACTIVE, Shift.site_id.in_(site_ids))
         .order_by(User.name, User.id)
     )
-    return [GuardOnShift.model_validate(row) for row in rows]
+    return [GuardOnShift.model_validate(row._asdict()) for row in rows]

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, exists, or_, select
+from sqlalchemy import Select, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -21,15 +21,15 @@ def select_managed_users(admin: Caller) -> Select[User]:
 
     Every admin manages a user with no site whose inviter is no longer active, or nobody would.
     """
-    inviter = aliased(User)
-    is_inviter_inactive = exists().where(inviter.id == User.invited_by_id, ~inviter.active)
-    return select(User).where(
-        User.deleted_at.is_(None),
-        or_(
-            HAS_SITE.where(SiteMembership.site_id.in_(admin.site_ids)),
-            or_(User.invited_by_id == admin.id, is_inviter_inactive) & ~HAS_SITE,
-        ),
+    member_ids = select(SiteMembership.user_id).where(
+        SiteMembership.is_current, SiteMembership.site_id.in_(admin.site_ids)
     )
+    inviter = aliased(User)
+    inviter_ids = select(inviter.id).where((inviter.id == admin.id) | ~inviter.active)
+    invited_ids = select(User.id).where(User.invited_by_id.in_(inviter_ids), ~HAS_SITE)
+    # With OR in place of the union, PostgreSQL would test every user of the firm.
+    managed_ids = member_ids.union_all(invited_ids)
+    return select(User).where(User.deleted_at.is_(None), User.id.in_(managed_ids))
 
 
 async def get_managed_user(session: AsyncSession, admin: Caller, user_id: UUID) -> User:
