@@ -69,6 +69,10 @@ ROUTERS = [
     health_router,
 ]
 
+# With 10,000 sockets open, a full collection stalls a worker for over a second, and a middle one
+# grows with every timer made since the last. These make the first rare and the second small.
+GC_THRESHOLDS = (700, 1, 1000)
+
 PERIODIC_JOBS = [
     *attachments_jobs.JOBS,
     *auth_jobs.JOBS,
@@ -139,4 +143,5 @@ def create_worker_app() -> FastAPI:
     app = create_default_app(Settings())
     # Otherwise each full collection traverses every object made at import and stalls the worker.
     gc.freeze()
+    gc.set_threshold(*GC_THRESHOLDS)
     return app

@@ -63,13 +63,14 @@ class ClientSocket:
         frame: Frame = message["text"] if message.get("bytes") is None else message["bytes"]
         return frame
 
+    async def send_heartbeats_forever(self) -> None:
+        while True:
+            await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
+            self.send_frame(HEARTBEAT_FRAME)
+
     async def write_frames_forever(self) -> None:
         while True:
-            try:
-                async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
-                    frame = await self._outgoing_frames.get()
-            except TimeoutError:
-                frame = HEARTBEAT_FRAME
+            frame = await self._outgoing_frames.get()
             if isinstance(frame, bytes):
                 await self._websocket.send_bytes(frame)
             else:
@@ -90,6 +91,7 @@ async def serve_socket(websocket: WebSocket, context: AppContext, handler: Socke
         async with asyncio.TaskGroup() as task_group:
             tasks = [
                 task_group.create_task(socket.write_frames_forever()),
+                task_group.create_task(socket.send_heartbeats_forever()),
                 task_group.create_task(authenticate_and_handle(socket, context, handler)),
             ]
             await socket.close_code

@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import AsyncIterator, Iterable, Iterator
 from contextlib import asynccontextmanager, contextmanager, suppress
+from itertools import islice
 from uuid import UUID
 
 import structlog
@@ -21,6 +22,8 @@ logger = structlog.get_logger()
 # The rest of the pool stays free for HTTP requests, however many sockets join at once.
 MAX_POOLED_CONNECTIONS = 3
 RENEWAL_INTERVAL_SECONDS = 5
+# Reading the members of a thousand channels at once would block the event loop for over 100 ms.
+MAX_CHANNELS_PER_REFRESH = 25
 
 
 class TalkHub:
@@ -31,7 +34,8 @@ class TalkHub:
         self._rooms: dict[UUID, Room] = {}
         # The sockets whose connection row is committed, by connection id.
         self._stored_sockets: dict[UUID, ClientSocket] = {}
-        self._stale_channel_ids: set[UUID] = set()
+        # A set that keeps its order, so that the oldest change is refreshed first.
+        self._stale_channel_ids: dict[UUID, None] = {}
         self._has_stale_channels = asyncio.Event()
 
     @asynccontextmanager
@@ -75,8 +79,8 @@ class TalkHub:
         """Renew this worker's connections, and remove those that any worker left to expire."""
         sockets = dict(self._stored_sockets)
         async with self.begin_transaction() as transaction:
-            renewed_ids = await service.renew_connections(transaction, list(sockets))
-        for connection_id in sockets.keys() - renewed_ids:
+            expired_ids = await service.renew_connections(transaction, list(sockets))
+        for connection_id in expired_ids:
             sockets[connection_id].request_close(CloseCode.RECONNECT)
         async with self.begin_transaction() as transaction:
             await service.remove_expired_connections(transaction)
@@ -117,14 +121,16 @@ class TalkHub:
                 await service.remove_connections(session, participant.channel, is_participant)
 
     def _invalidate_presence(self, channel_ids: Iterable[UUID]) -> None:
-        self._stale_channel_ids.update(channel_ids)
+        self._stale_channel_ids.update(dict.fromkeys(channel_ids))
         if self._stale_channel_ids:
             self._has_stale_channels.set()
 
     async def _refresh_presence(self) -> None:
-        channel_ids = list(self._stale_channel_ids)
-        self._stale_channel_ids.clear()
-        self._has_stale_channels.clear()
+        channel_ids = list(islice(self._stale_channel_ids, MAX_CHANNELS_PER_REFRESH))
+        for channel_id in channel_ids:
+            del self._stale_channel_ids[channel_id]
+        if not self._stale_channel_ids:
+            self._has_stale_channels.clear()
         async with self.begin_transaction() as transaction:
             members_by_channel = await service.load_members(transaction.session, channel_ids)
         for channel_id, members in members_by_channel.items():

@@ -1,10 +1,10 @@
 """Presence and the active speaker. They live in PostgreSQL, so that all workers agree."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, select, update
+from sqlalchemy import ARRAY, ColumnElement, Uuid, delete, exists, func, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -59,17 +59,18 @@ async def remove_connections(
     await publish_notification(session, [channel.presence_topic])
 
 
-async def renew_connections(
-    transaction: Transaction, connection_ids: Collection[UUID]
-) -> set[UUID]:
-    """Return the ids that still have a row."""
-    renewed_ids = await transaction.session.scalars(
+async def renew_connections(transaction: Transaction, connection_ids: list[UUID]) -> Sequence[UUID]:
+    """Return the ids that no longer have a row."""
+    # One array in and usually no row out, because a worker holds thousands of connections.
+    requested_ids = select(func.unnest(literal(connection_ids, ARRAY(Uuid))))
+    renewed = (
         update(TalkConnection)
-        .where(TalkConnection.id.in_(connection_ids))
+        .where(TalkConnection.id.in_(requested_ids))
         .values(expires_at=transaction.now + CONNECTION_TTL)
         .returning(TalkConnection.id)
+        .cte()
     )
-    return set(renewed_ids)
+    return (await transaction.session.scalars(requested_ids.except_(select(renewed.c.id)))).all()
 
 
 async def remove_expired_connections(transaction: Transaction) -> None:
