@@ -21,6 +21,7 @@ START_TIMEOUT_SECONDS = 60
 class ServerProcess:
     process: asyncio.subprocess.Process
     address: str
+    log_path: Path
 
     @property
     def url(self) -> str:
@@ -68,7 +69,7 @@ async def run_server_process(
             stderr=log_file,
             start_new_session=True,
         )
-    server = ServerProcess(process, f"127.0.0.1:{port}")
+    server = ServerProcess(process, f"127.0.0.1:{port}", log_path)
     try:
         await wait_until_healthy(server.url)
         yield server
