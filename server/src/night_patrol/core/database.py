@@ -54,6 +54,8 @@ def create_engine(
             database_url,
             timeout=CONNECT_TIMEOUT_SECONDS,
             command_timeout=query_timeout_seconds,
+            # Compiling a short query whose row count is overestimated takes up to 400 ms.
+            server_settings={"jit": "off"},
         ),
         hide_parameters=True,
         pool_size=10,

@@ -9,7 +9,7 @@ from night_patrol.core.context import Transaction
 from night_patrol.patrol_alerts.detection import mark_alerts_cleared
 from night_patrol.patrol_alerts.models import PatrolAlert, PatrolAlertKind
 from night_patrol.patrol_alerts.service import push_alert_changes
-from night_patrol.rounds.queries import Round, count_due_rounds, disable_jit
+from night_patrol.rounds.queries import Round, count_due_rounds
 from night_patrol.shifts.models import Shift, ShiftStatus
 
 # Time for a last-second scan, or the scans queued behind an offline start, to arrive.
@@ -46,7 +46,6 @@ async def raise_overdue_round_alerts(transaction: Transaction) -> None:
         .join_from(Shift, numbers, true())
         .where(has_unchecked_round, exists(due_round.select_unscanned_ids()))
     )
-    await disable_jit(transaction.session)
     alerts = await transaction.session.scalars(
         insert(PatrolAlert)
         .from_select(list(values), rows)

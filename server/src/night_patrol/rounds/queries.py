@@ -19,23 +19,13 @@ from sqlalchemy import (
     literal,
     or_,
     select,
-    text,
 )
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from night_patrol.checkpoints.models import Checkpoint, CheckpointActivePeriod
 from night_patrol.scans.models import PatrolScan
 from night_patrol.shifts.models import SHIFT_END, Shift
 
 MINUTE = literal(timedelta(minutes=1), Interval)
-
-
-async def disable_jit(session: AsyncSession) -> None:
-    """Call before a query over a series of round numbers. It lasts until the transaction ends.
-
-    PostgreSQL assumes 1,000 rows for each series, and would spend 400 ms compiling the query.
-    """
-    await session.execute(text("SET LOCAL jit = off"))
 
 
 def count_due_rounds(until: datetime | SQLColumnExpression[datetime]) -> ColumnElement[int]:

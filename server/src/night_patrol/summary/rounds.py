@@ -8,7 +8,7 @@ from uuid import UUID
 from sqlalchemy import DateTime, bindparam, func, select, true
 
 from night_patrol.core.context import Transaction
-from night_patrol.rounds.queries import Round, count_due_rounds, disable_jit
+from night_patrol.rounds.queries import Round, count_due_rounds
 from night_patrol.shifts.models import SHIFT_END, Shift
 from night_patrol.summary.schemas import (
     RoundCompletion,
@@ -64,7 +64,6 @@ async def fetch_rounds(
     shift_ids = [shift.id for shift in shifts if shift.round_interval_minutes]
     if not shift_ids:
         return []
-    await disable_jit(transaction.session)
     rows = await transaction.session.execute(
         ROUNDS_QUERY, {"now": transaction.now, "shift_ids": shift_ids}
     )
