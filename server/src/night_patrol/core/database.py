@@ -58,8 +58,11 @@ def create_engine(
             server_settings={"jit": "off"},
         ),
         hide_parameters=True,
-        pool_size=10,
-        max_overflow=5,
+        pool_size=15,
+        # An overflow connection is closed after each use, so a burst would reconnect constantly.
+        max_overflow=0,
+        # The most recently used connection already holds the prepared statements.
+        pool_use_lifo=True,
     )
 
 
