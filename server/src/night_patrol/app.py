@@ -71,7 +71,7 @@ ROUTERS = [
 
 # With 10,000 sockets open, a full collection stalls a worker for over a second, and a middle one
 # grows with every timer made since the last. These make the first rare and the second small.
-GC_THRESHOLDS = (700, 1, 1000)
+GC_THRESHOLDS = (1500, 1, 5000)
 
 PERIODIC_JOBS = [
     *attachments_jobs.JOBS,

@@ -3,7 +3,16 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, FromClause, distinct, func, select, true
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    FromClause,
+    bindparam,
+    distinct,
+    func,
+    select,
+    true,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from night_patrol.checkpoints.models import Checkpoint
@@ -25,9 +34,7 @@ def select_last_ping(*conditions: ColumnElement[bool]) -> FromClause:
     )
 
 
-async def fetch_guards_on_shift(
-    session: AsyncSession, site_ids: Iterable[UUID]
-) -> list[GuardOnShift]:
+def select_guards_on_shift() -> Executable:
     last_ping = select_last_ping()
     last_position = select_last_ping(LocationPing.lat.is_not(None))
     scanned_count = (
@@ -36,7 +43,7 @@ async def fetch_guards_on_shift(
         .where(PatrolScan.shift_id == Shift.id, Checkpoint.active)
     )
     total_count = select(func.count()).where(Checkpoint.site_id == Shift.site_id, Checkpoint.active)
-    rows = await session.execute(
+    return (
         select(
             Shift.id.label("shift_id"),
             Shift.site_id,
@@ -55,7 +62,17 @@ async def fetch_guards_on_shift(
         .join_from(Shift, User)
         .outerjoin(last_ping, true())
         .outerjoin(last_position, true())
-        .where(Shift.status == ShiftStatus.ACTIVE, Shift.site_id.in_(site_ids))
+        .where(Shift.status == ShiftStatus.ACTIVE, Shift.site_id.in_(bindparam("site_ids")))
         .order_by(User.name, User.id)
     )
+
+
+# Built once, because building it takes longer than running it.
+GUARDS_QUERY = select_guards_on_shift()
+
+
+async def fetch_guards_on_shift(
+    session: AsyncSession, site_ids: Iterable[UUID]
+) -> list[GuardOnShift]:
+    rows = await session.execute(GUARDS_QUERY, {"site_ids": list(site_ids)})
     return [GuardOnShift.model_validate(row._asdict()) for row in rows]

@@ -15,15 +15,14 @@ from night_patrol.event_stream.client_socket import READY_FRAME, ClientSocket, C
 from night_patrol.talk import service
 from night_patrol.talk.models import TalkChannel, TalkConnection
 from night_patrol.talk.room import Participant, Room
-from night_patrol.talk.schemas import TalkPresenceFrame
 
 logger = structlog.get_logger()
 
 # The rest of the pool stays free for HTTP requests, however many sockets join at once.
 MAX_POOLED_CONNECTIONS = 3
 RENEWAL_INTERVAL_SECONDS = 5
-# Reading the members of a thousand channels at once would block the event loop for over 100 ms.
-MAX_CHANNELS_PER_REFRESH = 25
+# Reading the members of a thousand channels at once would hold the event loop and a connection.
+MAX_CHANNELS_PER_REFRESH = 100
 
 
 class TalkHub:
@@ -133,9 +132,9 @@ class TalkHub:
             self._has_stale_channels.clear()
         async with self.begin_transaction() as transaction:
             members_by_channel = await service.load_members(transaction.session, channel_ids)
-        for channel_id, members in members_by_channel.items():
+        for channel_id, members_json in members_by_channel.items():
             if room := self._rooms.get(channel_id):
-                room.send_presence(TalkPresenceFrame(members=members).model_dump_json())
+                room.send_presence(f'{{"type":"presence","members":{members_json}}}')
 
     async def _refresh_presence_forever(self) -> None:
         while True:

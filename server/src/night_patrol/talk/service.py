@@ -4,16 +4,27 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, delete, exists, func, literal, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Text,
+    Uuid,
+    delete,
+    exists,
+    func,
+    literal,
+    select,
+    update,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from night_patrol.core.context import Transaction
 from night_patrol.core.notifications import publish_notification
 from night_patrol.sites.models import SiteMembership
 from night_patrol.talk.models import TalkChannel, TalkConnection
-from night_patrol.talk.schemas import TalkMember, TalkSpeaker, TalkSpeakerFrame
-from night_patrol.users.models import User
+from night_patrol.talk.schemas import TalkSpeaker, TalkSpeakerFrame
+from night_patrol.users.models import CAN_SIGN_IN, User
 
 CONNECTION_TTL = timedelta(seconds=15)
 
@@ -134,28 +145,23 @@ async def lock_channel(session: AsyncSession, channel: TalkChannel) -> None:
     )
 
 
-async def load_members(
-    session: AsyncSession, channel_ids: Sequence[UUID]
-) -> dict[UUID, list[TalkMember]]:
-    """Each channel's current members who can sign in, by channel id."""
+async def load_members(session: AsyncSession, channel_ids: Sequence[UUID]) -> dict[UUID, str]:
+    """Each channel's current members who can sign in, as a JSON array of TalkMember.
+
+    PostgreSQL builds the text, so an unchanged channel costs the worker one string comparison.
+    """
     is_online = exists().where(
         TalkConnection.channel_id == TalkChannel.id, TalkConnection.user_id == User.id
     )
+    member = func.json_build_object(
+        "id", User.id, "name", User.name, "role", User.role, "isOnline", is_online
+    )
+    members_json = func.json_agg(aggregate_order_by(member, User.name, User.id)).cast(Text)
     rows = await session.execute(
-        select(TalkChannel.id, User.id, User.name, User.role, is_online)
+        select(TalkChannel.id, members_json)
         .join(SiteMembership, SiteMembership.site_id == TalkChannel.site_id)
         .join(User, User.id == SiteMembership.user_id)
-        .where(
-            TalkChannel.id.in_(channel_ids),
-            SiteMembership.is_current,
-            User.active,
-            User.password_hash.is_not(None),
-        )
-        .order_by(User.name, User.id)
+        .where(TalkChannel.id.in_(channel_ids), SiteMembership.is_current, CAN_SIGN_IN)
+        .group_by(TalkChannel.id)
     )
-    members: dict[UUID, list[TalkMember]] = {channel_id: [] for channel_id in channel_ids}
-    for channel_id, user_id, name, role, has_connection in rows:
-        members[channel_id].append(
-            TalkMember(id=user_id, name=name, role=role, is_online=has_connection)
-        )
-    return members
+    return dict(rows.all())
