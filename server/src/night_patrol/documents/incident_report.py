@@ -58,7 +58,9 @@ def build_facts(incident: IncidentResponse) -> Flowable:
         },
         {
             "Number": str(incident.number),
-            "Position": f"{incident.lat:.5f}, {incident.lng:.5f}" if has_position else "Not available",
+            "Position": f"{incident.lat:.5f}, {incident.lng:.5f}"
+            if has_position
+            else "Not available",
             "Received": format_date_time(incident.received_at, incident.timezone),
         },
     ]
