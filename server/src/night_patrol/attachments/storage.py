@@ -17,6 +17,8 @@ logger = structlog.get_logger()
 
 # On the same file system as the stored files, so that a rename is atomic.
 TEMPORARY_DIRECTORY_NAME = "tmp"
+# Syncing a whole file at once would stall PostgreSQL's commits on the same disk, an SOS's too.
+SYNC_INTERVAL_BYTES = 2 * 1024 * 1024
 
 
 @contextmanager
@@ -51,6 +53,7 @@ class IncomingFile:
     def __init__(self, media_directory: Path) -> None:
         self.path = media_directory / TEMPORARY_DIRECTORY_NAME / uuid4().hex
         self.size_bytes = 0
+        self._synced_bytes = 0
         self._media_directory = media_directory
         self._hash = hashlib.sha256()
         self.path.parent.mkdir(parents=True, exist_ok=True)
@@ -65,11 +68,14 @@ class IncomingFile:
         self._file.write(chunk)
         self._hash.update(chunk)
         self.size_bytes += len(chunk)
+        if self.size_bytes - self._synced_bytes >= SYNC_INTERVAL_BYTES:
+            self.sync_to_disk()
 
     @translate_storage_errors()
     def sync_to_disk(self) -> None:
         self._file.flush()
         os.fsync(self._file.fileno())
+        self._synced_bytes = self.size_bytes
 
     @translate_storage_errors()
     def move_to_key(self, file_key: str) -> None:
