@@ -10,7 +10,7 @@ from dev.demo_data.sites import DemoFirm
 from night_patrol.attachments.inspection import inspect_file
 from night_patrol.attachments.models import Attachment, AttachmentKind
 from night_patrol.attachments.schemas import AttachmentDeclaration
-from night_patrol.attachments.service import keep_file
+from night_patrol.attachments.service import persist_file
 from night_patrol.attachments.storage import IncomingFile
 from night_patrol.core.context import Transaction
 from night_patrol.incidents.models import IncidentCategory, IncidentSeverity, IncidentStatus
@@ -139,5 +139,5 @@ def store_sample(transaction: Transaction, attachment: Attachment) -> None:
     file = IncomingFile(transaction.settings.media_directory)
     file.write_chunk(SAMPLE_PATHS[attachment.kind].read_bytes())
     file.sync_to_disk()
-    keep_file(attachment, file, inspect_file(file.path, attachment.kind))
+    persist_file(attachment, file, inspect_file(file.path, attachment.kind))
     file.remove_temporary_file()

@@ -19,7 +19,7 @@ from night_patrol.core.errors import DATABASE_ERRORS, ApiError
 from night_patrol.core.logs import configure_logging
 from night_patrol.core.settings import DatabaseSettings, Settings
 from night_patrol.core.uvicorn_options import UVICORN_OPTIONS
-from night_patrol.migrations.runner import check_schema_current, upgrade_database
+from night_patrol.migrations.runner import is_schema_current, upgrade_database
 from night_patrol.users.models import Role
 from night_patrol.users.schemas import UserName, ValidEmail
 from night_patrol.users.service import insert_user
@@ -54,7 +54,7 @@ def report_errors() -> Iterator[None]:
 
 
 def require_current_schema(database_url: str) -> None:
-    if not asyncio.run(check_schema_current(database_url)):
+    if not asyncio.run(is_schema_current(database_url)):
         exit_with_error("the database schema is not current; run `night-patrol migrate`")
 
 

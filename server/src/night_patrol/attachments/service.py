@@ -53,12 +53,12 @@ async def store_file(
         # A concurrent attempt may have finished during the inspection.
         if check_replay(attachment, file):
             return attachment
-        await to_thread.run_sync(keep_file, attachment, file, properties)
+        await to_thread.run_sync(persist_file, attachment, file, properties)
         await push_incident_change(transaction, incident)
     return attachment
 
 
-def keep_file(attachment: Attachment, file: IncomingFile, properties: MediaProperties) -> None:
+def persist_file(attachment: Attachment, file: IncomingFile, properties: MediaProperties) -> None:
     """Move `file` to its permanent name, which blocks, and describe it in `attachment`."""
     attachment.file_key = build_file_key(attachment.id)
     file.move_to_key(attachment.file_key)

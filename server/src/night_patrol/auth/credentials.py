@@ -16,7 +16,7 @@ from night_patrol.auth.throttling import (
     Attempt,
     clear_attempts,
     count_attempt,
-    require_attempts_left,
+    enforce_attempt_limit,
     throttle_failures,
 )
 from night_patrol.auth.tokens import AccessClaims
@@ -24,7 +24,7 @@ from night_patrol.auth.verification_codes import (
     CODE_LIFETIMES,
     get_code_owner,
     issue_code,
-    void_codes,
+    revoke_codes,
 )
 from night_patrol.core.context import AppContext, Transaction
 from night_patrol.core.errors import ApiError
@@ -72,14 +72,14 @@ async def change_password(
         await load_caller(transaction, claims)
         user = await transaction.session.get_one(User, claims.user_id)
         user.password_hash = password_hash
-        await void_codes(transaction.session, user.id)
+        await revoke_codes(transaction.session, user.id)
         await revoke_sessions(transaction.session, user.id, kept_session_id=claims.session_id)
 
 
 async def request_password_reset(transaction: Transaction, email: str, client_ip: str) -> None:
     """Behaves the same for the caller whether or not `email` has an account."""
     attempt = Attempt("reset_request", email, client_ip)
-    await require_attempts_left(transaction, attempt)
+    await enforce_attempt_limit(transaction, attempt)
     # The counter's row lock also serializes concurrent requests for one address.
     await count_attempt(transaction, attempt)
     if user := await find_active_user(transaction, email):
@@ -104,7 +104,7 @@ async def confirm_password_reset(
     async with context.begin_transaction() as transaction:
         user = await get_code_owner(transaction, request.email, request.verification_code)
         user.password_hash = password_hash
-        await void_codes(transaction.session, user.id)
+        await revoke_codes(transaction.session, user.id)
         await revoke_sessions(transaction.session, user.id)
         await clear_attempts(transaction, PASSWORD_ACTION, request.email)
         return await start_session(transaction, user)

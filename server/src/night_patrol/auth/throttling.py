@@ -22,7 +22,7 @@ MAX_ATTEMPTS_PER_ADDRESS = 10
 MAX_ATTEMPTS_PER_IP = 100
 
 # Attempts wait here before they are checked, so a concurrent burst cannot outrun its counter.
-attempt_slots = asyncio.Semaphore(MAX_CONCURRENT_HASHES)
+attempt_semaphore = asyncio.Semaphore(MAX_CONCURRENT_HASHES)
 
 
 @dataclass(frozen=True)
@@ -45,7 +45,7 @@ def build_limits(transaction: Transaction, attempt: Attempt) -> dict[str, int]:
     }
 
 
-async def require_attempts_left(transaction: Transaction, attempt: Attempt) -> None:
+async def enforce_attempt_limit(transaction: Transaction, attempt: Attempt) -> None:
     limits = build_limits(transaction, attempt)
     counters = await transaction.session.scalars(
         select(AttemptCounter).where(
@@ -88,9 +88,9 @@ async def clear_attempts(transaction: Transaction, action: str, email: str) -> N
 @asynccontextmanager
 async def throttle_failures(context: AppContext, attempt: Attempt) -> AsyncIterator[None]:
     """Refuse with 429 past a limit. An ApiError raised by the block counts as a failure."""
-    async with attempt_slots:
+    async with attempt_semaphore:
         async with context.begin_transaction() as transaction:
-            await require_attempts_left(transaction, attempt)
+            await enforce_attempt_limit(transaction, attempt)
         try:
             yield
         except ApiError:

@@ -61,5 +61,5 @@ async def get_code_owner(transaction: Transaction, email: str, code: str) -> Use
     return user
 
 
-async def void_codes(session: AsyncSession, user_id: UUID) -> None:
+async def revoke_codes(session: AsyncSession, user_id: UUID) -> None:
     await session.execute(delete(VerificationCode).where(VerificationCode.user_id == user_id))

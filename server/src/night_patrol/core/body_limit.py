@@ -22,7 +22,7 @@ class BodyLimitMiddleware:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         received_bytes = 0
 
-        def check_body_size(size_bytes: int) -> None:
+        def enforce_body_limit(size_bytes: int) -> None:
             max_body_bytes = scope.get(SCOPE_KEY, MAX_JSON_BODY_BYTES)
             if size_bytes > max_body_bytes:
                 raise ApiError(413, "body_too_large", f"body exceeds {max_body_bytes} bytes")
@@ -30,10 +30,10 @@ class BodyLimitMiddleware:
         async def receive_within_limit() -> Message:
             nonlocal received_bytes
             if received_bytes == 0:
-                check_body_size(int(Headers(scope=scope).get("content-length", 0)))
+                enforce_body_limit(int(Headers(scope=scope).get("content-length", 0)))
             message = await receive()
             received_bytes += len(message.get("body", b""))
-            check_body_size(received_bytes)
+            enforce_body_limit(received_bytes)
             return message
 
         await self.app(scope, receive_within_limit if scope["type"] == "http" else receive, send)

@@ -60,7 +60,7 @@ def constrain_text(max_length: int, min_length: int = 0) -> StringConstraints:
     )
 
 
-def check_year(value: date) -> date:
+def validate_year(value: date) -> date:
     """Keeps date arithmetic inside the range that Python and PostgreSQL share."""
     if not MIN_YEAR <= value.year <= MAX_YEAR:
         raise ValueError(f"year must be between {MIN_YEAR} and {MAX_YEAR}")
@@ -71,8 +71,8 @@ def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
-Timestamp = Annotated[AwareDatetime, AfterValidator(check_year), AfterValidator(convert_to_utc)]
-Night = Annotated[date, AfterValidator(check_year)]
+Timestamp = Annotated[AwareDatetime, AfterValidator(validate_year), AfterValidator(convert_to_utc)]
+Night = Annotated[date, AfterValidator(validate_year)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 AccuracyMeters = Annotated[float, Field(ge=0)]
@@ -92,7 +92,7 @@ class Positioned(ApiModel):
     lng: Longitude | None = None
 
     @model_validator(mode="after")
-    def check_whole_position(self) -> Self:
+    def validate_whole_position(self) -> Self:
         is_one_omitted = len({"lat", "lng"} & self.model_fields_set) == 1
         if is_one_omitted or (self.lat is None) != (self.lng is None):
             raise ValueError("lat and lng must both be numbers, both be null or both be omitted")

@@ -23,7 +23,7 @@ from night_patrol.incidents.schemas import IncidentCreate, IncidentStatusUpdate
 from night_patrol.shifts.models import Shift
 from night_patrol.shifts.record_times import get_shift_end
 from night_patrol.sites.members import (
-    check_member_at,
+    is_member_at,
     match_arrived_after_archiving,
     push_to_members,
     push_to_responsible_admins,
@@ -81,7 +81,7 @@ async def create_incident(
     await lock_user(session, guard_id)
     if stored_incident := await find_replayed_record(session, Incident, request.id, guard_id):
         return stored_incident, False
-    if not await check_member_at(session, request.site_id, guard_id, request.occurred_at):
+    if not await is_member_at(session, request.site_id, guard_id, request.occurred_at):
         raise NotFoundError("site", request.site_id)
     require_valid_declarations(request.attachments)
 

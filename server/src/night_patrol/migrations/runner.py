@@ -21,7 +21,7 @@ async def upgrade_database(database_url: str) -> None:
         await connection.run_sync(run_upgrade)
 
 
-async def check_schema_current(database_url: str) -> bool:
+async def is_schema_current(database_url: str) -> bool:
     def compare_revisions(connection: Connection) -> bool:
         head = ScriptDirectory.from_config(build_alembic_config(connection)).get_current_head()
         return MigrationContext.configure(connection).get_current_revision() == head

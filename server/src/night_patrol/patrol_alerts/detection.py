@@ -48,7 +48,7 @@ def select_phone_states() -> Subquery:
     )
 
 
-async def check_ping_timeouts(transaction: Transaction) -> None:
+async def update_ping_timeout_alerts(transaction: Transaction) -> None:
     kind = PatrolAlertKind.PING_TIMEOUT
     phones = select_phone_states()
     is_timed_out = phones.c.last_contact_at <= transaction.now - PING_TIMEOUT
@@ -57,7 +57,7 @@ async def check_ping_timeouts(transaction: Transaction) -> None:
     await enqueue_ping_timeout_mail(transaction, [alert.id for alert in alerts])
 
 
-async def check_battery_levels(transaction: Transaction) -> None:
+async def update_low_battery_alerts(transaction: Transaction) -> None:
     kind = PatrolAlertKind.LOW_BATTERY
     phones = select_phone_states()
     await clear_alerts(transaction, kind, phones, phones.c.battery >= RECOVERED_BATTERY_LEVEL)

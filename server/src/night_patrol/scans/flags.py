@@ -18,14 +18,14 @@ def compute_scan_flags(
 ) -> list[ScanFlag]:
     conditions = {
         ScanFlag.AFTER_SHIFT_END: scan.scanned_at > get_shift_end(shift),
-        ScanFlag.DISTANT_POSITION: check_distant(scan, checkpoint),
+        ScanFlag.DISTANT_POSITION: is_position_distant(scan, checkpoint),
         ScanFlag.FUTURE_TIME: is_future_time(scan.scanned_at, received_at),
         ScanFlag.MOCKED_POSITION: scan.mocked,
     }
     return [flag for flag, is_raised in conditions.items() if is_raised]
 
 
-def check_distant(scan: ScanCreate, checkpoint: Checkpoint) -> bool:
+def is_position_distant(scan: ScanCreate, checkpoint: Checkpoint) -> bool:
     if scan.lat is None or scan.lng is None or checkpoint.lat is None or checkpoint.lng is None:
         return False
     distance = compute_distance_meters((scan.lat, scan.lng), (checkpoint.lat, checkpoint.lng))

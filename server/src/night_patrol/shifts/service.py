@@ -11,7 +11,7 @@ from night_patrol.core.guard_records import find_replayed_record
 from night_patrol.event_stream.schemas import PushMessage, PushTopic
 from night_patrol.shifts.models import MAX_SHIFT_DURATION, Shift, ShiftStatus
 from night_patrol.shifts.schemas import ShiftCreate
-from night_patrol.sites.members import check_member_at, push_to_members
+from night_patrol.sites.members import is_member_at, push_to_members
 from night_patrol.sites.models import Site
 from night_patrol.users.locks import lock_active_user
 from night_patrol.users.models import Role
@@ -44,7 +44,7 @@ async def start_shift(
     await lock_active_user(session, guard_id)
     if stored_shift := await find_replayed_record(session, Shift, request.id, guard_id):
         return stored_shift, False
-    if not await check_member_at(session, request.site_id, guard_id, request.started_at):
+    if not await is_member_at(session, request.site_id, guard_id, request.started_at):
         raise NotFoundError("site", request.site_id)
 
     await auto_end_shifts(
@@ -75,7 +75,7 @@ async def find_imposed_end(transaction: Transaction, shift: Shift) -> datetime |
     )
     if next_start:
         return next_start
-    is_member = await check_member_at(
+    is_member = await is_member_at(
         transaction.session, shift.site_id, shift.guard_id, transaction.now
     )
     return None if is_member else transaction.now

@@ -77,7 +77,7 @@ async def push_to_members(
     await transaction.push_gateway.send(user_ids, message, session=transaction.session)
 
 
-async def check_member_at(
+async def is_member_at(
     session: AsyncSession, site_id: UUID, user_id: UUID, event_time: datetime
 ) -> bool:
     """Whether the user is a member now, or left after `event_time`."""

@@ -16,14 +16,14 @@ def get_timezone_names() -> set[str]:
     return available_timezones() - {"Factory", "localtime"}
 
 
-def check_timezone(name: str) -> str:
+def validate_timezone(name: str) -> str:
     if name not in get_timezone_names():
         raise ValueError(f"{name!r} is not an IANA time zone such as 'Europe/London'")
     return name
 
 
 SiteName = Annotated[str, constrain_line(MAX_SITE_NAME_LENGTH)]
-Timezone = Annotated[str, constrain_line(64), AfterValidator(check_timezone)]
+Timezone = Annotated[str, constrain_line(64), AfterValidator(validate_timezone)]
 RoundIntervalMinutes = Annotated[int, Field(ge=15, le=720)]
 
 

@@ -78,7 +78,7 @@ async def build_alert_responses(
         )
         if role == Role.SECRETARY:
             response.guard_phone = None
-            if not check_position_on_shift(alert, details.Shift):
+            if not is_position_on_shift(alert, details.Shift):
                 response.lat = response.lng = None
                 response.position_at = response.nearest_checkpoint_name = None
         responses.append(response)
@@ -100,7 +100,7 @@ def derive_email_state(
     return MailState.FAILED
 
 
-def check_position_on_shift(alert: SosAlert, shift: Shift | None) -> bool:
+def is_position_on_shift(alert: SosAlert, shift: Shift | None) -> bool:
     if not shift or not alert.position_at or shift.site_id != alert.site_id:
         return False
     return shift.started_at <= alert.position_at <= get_shift_end(shift)

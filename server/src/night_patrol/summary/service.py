@@ -100,7 +100,7 @@ def build_period_summary(
         quick_responses=[
             response for response in records.quick_responses if response.sent_at in window
         ],
-        shifts=[shift for shift in records.shifts if check_shift_overlap(shift, window, now)],
+        shifts=[shift for shift in records.shifts if is_shift_in_window(shift, window, now)],
         scan_points=[
             point
             for checkpoint in checkpoints
@@ -131,7 +131,7 @@ def build_checkpoint_row(
     )
 
 
-def check_shift_overlap(shift: SummaryShift, window: TimeWindow, now: datetime) -> bool:
+def is_shift_in_window(shift: SummaryShift, window: TimeWindow, now: datetime) -> bool:
     worked_until = shift.ended_at or min(now, shift.started_at + MAX_SHIFT_DURATION)
     return shift.started_at in window or shift.started_at < window.start < worked_until
 

@@ -1,7 +1,7 @@
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from night_patrol.auth.sessions import revoke_sessions
-from night_patrol.auth.verification_codes import void_codes
+from night_patrol.auth.verification_codes import revoke_codes
 from night_patrol.core.context import Transaction
 from night_patrol.shifts.models import Shift
 from night_patrol.shifts.service import auto_end_shifts
@@ -24,6 +24,6 @@ async def deactivate_user(transaction: Transaction, user: User) -> None:
     user.active = False
     user.push_token = None
     await revoke_sessions(session, user.id)
-    await void_codes(session, user.id)
+    await revoke_codes(session, user.id)
     await auto_end_shifts(transaction, Shift.guard_id == user.id)
     await close_acknowledged_alerts(transaction, user.id)

@@ -16,7 +16,7 @@ from night_patrol.shifts.models import Shift, ShiftStatus
 from night_patrol.sites.models import SiteMembership
 from night_patrol.users.models import CAN_SIGN_IN, User
 from night_patrol.users.schemas import UserDetailResponse, UserFilter, UserResponse, UserStatus
-from night_patrol.users.scope import HAS_SITE, check_all_sites_managed, select_managed_users
+from night_patrol.users.scope import HAS_SITE, are_all_sites_managed, select_managed_users
 
 STATUS_CONDITIONS = {
     UserStatus.ACTIVE: CAN_SIGN_IN,
@@ -90,5 +90,5 @@ async def build_user_detail(
     return UserDetailResponse(
         **dict(await build_user_response(session, admin, user)),
         **result.one()._asdict(),
-        has_other_sites=not await check_all_sites_managed(session, admin, user.id),
+        has_other_sites=not await are_all_sites_managed(session, admin, user.id),
     )

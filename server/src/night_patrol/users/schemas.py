@@ -18,14 +18,14 @@ from night_patrol.users.models import (
 MAX_SITES_PER_REQUEST = 1000
 
 
-def check_email_syntax(email: str) -> str:
+def validate_email_syntax(email: str) -> str:
     # test_environment skips the DNS lookup and allows .test domains.
     validate_email(email, test_environment=True)
     return email
 
 
 Email = Annotated[str, constrain_line(MAX_EMAIL_LENGTH), AfterValidator(str.lower)]
-ValidEmail = Annotated[Email, AfterValidator(check_email_syntax)]
+ValidEmail = Annotated[Email, AfterValidator(validate_email_syntax)]
 UserName = Annotated[str, constrain_line(MAX_USER_NAME_LENGTH)]
 Phone = Annotated[
     str,

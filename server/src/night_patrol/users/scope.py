@@ -54,12 +54,12 @@ async def list_site_ids(session: AsyncSession, user_id: UUID) -> list[UUID]:
     return sorted(site_ids)
 
 
-async def check_all_sites_managed(session: AsyncSession, admin: Caller, user_id: UUID) -> bool:
+async def are_all_sites_managed(session: AsyncSession, admin: Caller, user_id: UUID) -> bool:
     return admin.site_ids.issuperset(await list_site_ids(session, user_id))
 
 
 async def require_all_sites_managed(session: AsyncSession, admin: Caller, user_id: UUID) -> None:
     """For an action on the whole account, which would also affect another admin's site."""
-    if not await check_all_sites_managed(session, admin, user_id):
+    if not await are_all_sites_managed(session, admin, user_id):
         message = f"user {user_id} also belongs to a site that the caller does not administer"
         raise ApiError(403, "user_has_other_sites", message)

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from night_patrol.auth.caller import Caller
 from night_patrol.auth.models import CodePurpose
-from night_patrol.auth.verification_codes import CODE_LIFETIMES, issue_code, void_codes
+from night_patrol.auth.verification_codes import CODE_LIFETIMES, issue_code, revoke_codes
 from night_patrol.core.context import Transaction
 from night_patrol.core.errors import ApiError
 from night_patrol.mail.service import enqueue_mail, render_mail
@@ -19,7 +19,7 @@ from night_patrol.users.locks import lock_active_user
 from night_patrol.users.models import Role, User
 from night_patrol.users.schemas import InvitationResponse, ProfileUpdate, UserInvite, UserUpdate
 from night_patrol.users.scope import (
-    check_all_sites_managed,
+    are_all_sites_managed,
     list_site_ids,
     require_all_sites_managed,
 )
@@ -94,7 +94,7 @@ async def send_invitation(
         lifetime_days=CODE_LIFETIMES[CodePurpose.INVITATION].days,
     )
     await enqueue_mail(transaction, [user], content, related_user_id=user.id)
-    may_see_code = await check_all_sites_managed(transaction.session, admin, user.id)
+    may_see_code = await are_all_sites_managed(transaction.session, admin, user.id)
     return InvitationResponse(
         **dict(await build_user_response(transaction.session, admin, user)),
         verification_code=code if may_see_code else None,
@@ -139,4 +139,4 @@ async def assign_sites(
     for site_id in sorted(current_site_ids - set(site_ids)):
         await remove_member(transaction, site_id, user)
     # Whoever saw an open code must not gain the new sites with it.
-    await void_codes(transaction.session, user.id)
+    await revoke_codes(transaction.session, user.id)
