@@ -1,7 +1,7 @@
 import type { SocketFrame, SocketHandlers, TransportAdapter } from '@/adapters/transport';
 import type { Schemas } from '@/data/types';
 
-const ABNORMAL_CLOSE_CODE = 1006;
+import { ABNORMAL_CLOSE_CODE } from './transport';
 
 type ServerFrame =
   Schemas['TalkPresenceFrame' | 'TalkSpeakerFrame' | 'TalkTransmissionFrame'] | { type: 'ready' };

@@ -4,7 +4,6 @@ import { Emitter } from '@/utils/Emitter';
 
 export class FakePushGateway implements PushGateway {
   isConnected = false;
-  readonly registeredTokens: string[] = [];
   readonly sends: { payload: PushMessage; userIds: string[] }[] = [];
   private readonly connections = new Emitter();
   private readonly messages = new Emitter<[PushMessage]>();
@@ -20,8 +19,8 @@ export class FakePushGateway implements PushGateway {
     this.isConnected = false;
   }
 
-  async register(token: string): Promise<void> {
-    this.registeredTokens.push(token);
+  register(): Promise<void> {
+    return Promise.resolve();
   }
 
   /** The server's side: records the send and delivers it to this phone. */

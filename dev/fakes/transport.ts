@@ -1,7 +1,7 @@
 import type { TransportAdapter } from '@/adapters/transport';
 import type { FakeDevice } from './device';
 
-const ABNORMAL_CLOSE_CODE = 1006;
+export const ABNORMAL_CLOSE_CODE = 1006;
 
 /** Fails requests and drops sockets while `device` is offline. */
 export function gateTransport(transport: TransportAdapter, device: FakeDevice): TransportAdapter {

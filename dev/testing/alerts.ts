@@ -1,9 +1,10 @@
 import type { PatrolAlert } from '@/data/alerts';
-import type { SosAlert } from '@/data/sos';
 import type { EmergencyResponse } from '@/data/responses';
+import type { SosAlert } from '@/data/sos';
 import type { Schemas } from '@/data/types';
 
 import { SITE_ID } from './records';
+import { buildSosAlert } from './sos';
 import { advanceTime, TestRig } from './TestRig';
 
 const START_TIME = '2027-01-08T22:00:00Z';
@@ -21,24 +22,16 @@ const COMMON_FIELDS = {
 };
 
 export function buildOpenSos(fields: Partial<SosAlert> = {}): SosAlert {
-  return {
+  return buildSosAlert({
     ...COMMON_FIELDS,
-    ackByName: null,
-    closedByAdmin: false,
-    emailSentAt: null,
-    emailState: 'queued',
-    id: 'sos-1',
     lat: 51.5,
     lng: 0.02,
     nearestCheckpointName: 'Loading dock',
-    offline: false,
     positionAt: START_TIME,
     receivedAt: START_TIME,
-    resolvedAt: null,
     startedAt: START_TIME,
-    state: 'active',
     ...fields,
-  };
+  });
 }
 
 export function buildResponse(fields: Partial<EmergencyResponse> = {}): EmergencyResponse {

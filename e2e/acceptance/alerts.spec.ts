@@ -2,9 +2,10 @@ import { fillField, findText, pressButton, setOnline, startShift } from '../supp
 import { postSos } from '../support/alerts';
 import { createUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { checkRinging } from '../support/sos';
 
 function expectRinging(page, isRinging) {
-  return expect.poll(() => page.evaluate(() => window.phone.alarm.isRinging)).toBe(isRinging);
+  return expect.poll(() => checkRinging(page)).toBe(isRinging);
 }
 
 test('a quick response made offline reaches the admin, and the guard sees the acknowledgement', async ({

@@ -6,6 +6,7 @@ import {
   openSite,
   pressButton,
   scanCheckpoint,
+  setOnline,
   showCode,
   startShift,
 } from '../support/actions';
@@ -157,6 +158,17 @@ test.describe('Shift', () => {
     await pressButton(patrolPage, 'End shift now');
 
     await expect.poll(() => fetchShifts(guard)).toMatchObject([{ status: 'ended' }]);
+  });
+
+  test('Scan stays in view under a banner on a small phone', async ({ patrolPage, site }) => {
+    await patrolPage.setViewportSize({ height: 568, width: 320 });
+    await setOnline(patrolPage, false);
+    await scanCheckpoint(patrolPage, site.checkpoints[0].qrPayload);
+
+    await expect(findText(patrolPage, /^No network/)).toBeVisible();
+    await expect(patrolPage.getByRole('button', { name: 'Scan checkpoint' })).toBeInViewport({
+      ratio: 1,
+    });
   });
 
   test('a replacement phone resumes it', async ({ guard, openPhone, patrolPage, site }) => {

@@ -12,15 +12,26 @@ async function signIn(page, email, password) {
 }
 
 test.describe('Users', () => {
-  test('search narrows the list', async ({ admin, guard, openPhone, secretary }) => {
+  test('search narrows the list', async ({ admin, guard, openPhone, secretary: _secretary }) => {
     const page = await openPhone(admin);
     await openUsers(page);
     await expect(findText(page, 'Mei Chen')).toBeVisible();
 
     await page.getByLabel('Search').fill(guard.email);
 
-    await expect(findText(page, 'Mei Chen'), secretary.email).toBeHidden();
+    await expect(findText(page, 'Mei Chen')).toBeHidden();
     await expect(findText(page, 'Amara Okafor')).toBeVisible();
+  });
+
+  test('leaving an invitation with a changed role asks first', async ({ admin, openPhone }) => {
+    const page = await openPhone(admin);
+    await openUsers(page);
+    await pressButton(page, 'Invite someone');
+    await page.getByRole('radio', { name: 'Secretary' }).click();
+
+    await pressButton(page, 'Back');
+
+    await expect(findText(page, 'Discard changes?')).toBeVisible();
   });
 
   test('a revoked invitation leaves the list', async ({ admin, openPhone, site }) => {

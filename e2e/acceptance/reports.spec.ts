@@ -1,4 +1,4 @@
-import { findText, pressButton, setOnline, startShift } from '../support/actions';
+import { findText, pressButton, setOnline, signInWithTokens, startShift } from '../support/actions';
 import { createUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { expectPlaybackToAdvance, fetchIncidents, openIncident } from '../support/incidents';
@@ -22,27 +22,31 @@ async function waitForCompleteIncident(admin) {
   return admin.callApi('GET', `/incidents/${id}`);
 }
 
-test('check 8: the admin plays the audio and video of a signed report', async ({
-  admin,
-  guard,
-  openPhone,
-}) => {
-  const guardPage = await openPhone(guard);
-  await startShift(guardPage);
-  await startReport(guardPage, TITLE);
-  await recordAudio(guardPage);
-  await recordVideo(guardPage);
-  await signReport(guardPage, STROKES);
+test.describe('Check 8: incident with media', () => {
+  test('the admin plays the audio and video of a signed report', async ({
+    admin,
+    guard,
+    openPhone,
+  }) => {
+    const guardPage = await openPhone(guard);
+    await startShift(guardPage);
+    await startReport(guardPage, TITLE);
+    await recordAudio(guardPage);
+    await recordVideo(guardPage);
+    await signReport(guardPage, STROKES);
 
-  await pressButton(guardPage, 'Submit report');
+    await pressButton(guardPage, 'Submit report');
 
-  const { attachments } = await waitForCompleteIncident(admin);
-  expect(attachments.find(({ kind }) => kind === 'audio').durationS).toBeCloseTo(20, 0);
-  const adminPage = await openPhone(admin);
-  await openIncident(adminPage, TITLE);
-  await expectPlaybackToAdvance(adminPage, 'audio');
-  await expectPlaybackToAdvance(adminPage, 'video');
-  await expect(adminPage.getByRole('img', { name: 'Signature of Amara Okafor' }).last()).toBeVisible();
+    const { attachments } = await waitForCompleteIncident(admin);
+    expect(attachments.find(({ kind }) => kind === 'audio').durationS).toBeCloseTo(20, 0);
+    const adminPage = await openPhone(admin);
+    await openIncident(adminPage, TITLE);
+    await expectPlaybackToAdvance(adminPage, 'audio');
+    await expectPlaybackToAdvance(adminPage, 'video');
+    await expect(
+      adminPage.getByRole('img', { name: 'Signature of Amara Okafor' }).last(),
+    ).toBeVisible();
+  });
 });
 
 test('the stored signature holds the drawn strokes and nothing else', async ({
@@ -65,14 +69,16 @@ test('the stored signature holds the drawn strokes and nothing else', async ({
   }).toEqual({ betweenStrokes: false, firstStroke: true, guideLine: false, secondStroke: true });
 });
 
-test('check 9: a video of 90 seconds is rejected', async ({ guard, openPhone }) => {
-  const page = await openPhone(guard);
-  await pressButton(page, 'Report incident');
+test.describe('Check 9: length limit', () => {
+  test('a video of 90 seconds is rejected', async ({ guard, openPhone }) => {
+    const page = await openPhone(guard);
+    await pressButton(page, 'Report incident');
 
-  await pickFromLibrary(page, 'longVideo');
+    await pickFromLibrary(page, 'longVideo');
 
-  await expect(findText(page, 'Video max 60 s')).toBeVisible();
-  await expect(findText(page, '0 of 5')).toBeVisible();
+    await expect(findText(page, 'Video max 60 s')).toBeVisible();
+    await expect(findText(page, '0 of 5')).toBeVisible();
+  });
 });
 
 test('a 101 MB file is refused and the report still submits', async ({
@@ -127,15 +133,13 @@ test('a report submitted offline arrives with its photo after a restart', async 
 test("guard B sees none of guard A's drafts", async ({ admin, guard, openPhone, site }) => {
   const secondGuard = await createUser(admin, 'guard', 'Tomas Berg', [site.id]);
   const page = await openPhone(guard);
-  const signIn = (user) =>
-    page.evaluate((tokens) => window.accountManager.signIn(tokens), user.tokens);
   await startReport(page, TITLE);
   await expect(findText(page, 'Draft saved')).toBeVisible();
 
-  await signIn(secondGuard);
+  await signInWithTokens(page, secondGuard);
 
   await expect(findText(page, /, Tomas$/)).toBeVisible();
   await expect(findText(page, TITLE)).toHaveCount(0);
-  await signIn(guard);
+  await signInWithTokens(page, guard);
   await expect(findText(page, TITLE)).toBeVisible();
 });

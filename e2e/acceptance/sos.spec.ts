@@ -20,48 +20,51 @@ async function expectAdminAlerted(admin, adminPage) {
     .toEqual([expect.stringContaining('Amara Okafor at Harbour Yard')]);
 }
 
-test('check 6: an SOS rings, and the admin gets an e-mail, a push and an active alert', async ({
-  admin,
-  guard,
-  openPhone,
-}) => {
-  const adminPage = await openPhone(admin);
-  const guardPage = await openPhone(guard);
+test.describe('Check 6: SOS online', () => {
+  test('an SOS rings, and the admin gets an e-mail, a push and an active alert', async ({
+    admin,
+    guard,
+    openPhone,
+  }) => {
+    const adminPage = await openPhone(admin);
+    const guardPage = await openPhone(guard);
 
-  await raiseSos(guardPage);
+    await raiseSos(guardPage);
 
-  expect(await checkRinging(guardPage)).toBe(true);
-  await expectAdminAlerted(admin, adminPage);
-  await expect(findText(guardPage, 'Admins e-mailed')).toBeVisible();
-  expect(await fetchSosAlerts(admin)).toMatchObject([{ lat: 51.5062, state: 'active' }]);
+    expect(await checkRinging(guardPage)).toBe(true);
+    await expectAdminAlerted(admin, adminPage);
+    await expect(findText(guardPage, 'Admins e-mailed')).toBeVisible();
+    expect(await fetchSosAlerts(admin)).toMatchObject([{ lat: 51.5062, state: 'active' }]);
+  });
 });
 
-test('check 7: an offline SOS rings at once, and arrives after reconnecting', async ({
-  admin,
-  guard,
-  openPhone,
-}) => {
-  const adminPage = await openPhone(admin);
-  const guardPage = await openPhone(guard);
-  await setOnline(guardPage, false);
+test.describe('Check 7: SOS offline', () => {
+  test('an offline SOS rings at once, and arrives after reconnecting', async ({
+    admin,
+    guard,
+    openPhone,
+  }) => {
+    const adminPage = await openPhone(admin);
+    const guardPage = await openPhone(guard);
+    await setOnline(guardPage, false);
 
-  await raiseSos(guardPage);
+    await raiseSos(guardPage);
 
-  expect(await checkRinging(guardPage)).toBe(true);
-  await expect(findText(guardPage, 'SOS queued, no network')).toBeVisible();
-  expect(await fetchSosAlerts(admin)).toEqual([]);
+    expect(await checkRinging(guardPage)).toBe(true);
+    await expect(findText(guardPage, 'SOS queued, no network')).toBeVisible();
+    expect(await fetchSosAlerts(admin)).toEqual([]);
 
-  await setOnline(guardPage, true);
+    await setOnline(guardPage, true);
 
-  await expectAdminAlerted(admin, adminPage);
-  expect(await fetchSosAlerts(admin)).toMatchObject([{ offline: true, state: 'active' }]);
+    await expectAdminAlerted(admin, adminPage);
+    expect(await fetchSosAlerts(admin)).toMatchObject([{ offline: true, state: 'active' }]);
+  });
 });
 
-test('a 1.5-second hold does nothing', async ({ context, guard, openPhone }) => {
-  // A paused clock keeps the hold at 1.5 s on a slow machine.
-  await context.clock.install();
+test('a 1.5-second hold does nothing', async ({ guard, openPhone }) => {
   const page = await openPhone(guard);
   await expect(findText(page, 'Off shift')).toBeVisible();
+  // A paused clock keeps the hold at 1.5 s on a slow machine.
   await page.clock.pauseAt(Date.now() + 30_000);
 
   await beginHold(page, 'SOS');

@@ -4,10 +4,11 @@ import {
   openTab,
   pressButton,
   setOnline,
+  signInWithTokens,
   startShift,
 } from '../support/actions';
-import { postResponse, postShift, postSos } from '../support/alerts';
-import { createSite, createUser } from '../support/api';
+import { postResponse, postSos } from '../support/alerts';
+import { createSite, createUser, postShift } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { buildLongText, captureScreen } from '../support/screenshots';
 
@@ -23,9 +24,6 @@ function editListReply(page, pattern, editItems) {
 }
 
 test.slow();
-test.afterEach(({ context }) =>
-  Promise.all(context.pages().map((page) => page.unrouteAll({ behavior: 'ignoreErrors' }))),
-);
 
 test("an admin's SOS", async ({ admin, guard, openPhone }) => {
   await admin.callApi('PATCH', '/me', { phone: '+44 7700 900101' });
@@ -71,7 +69,7 @@ test('quick responses and patrol alerts', async ({ admin, guard, openPhone, site
   await editListReply(page, '**/api/patrol-alerts?*', () =>
     ['ping_timeout', 'low_battery'].map((kind) => ({ ...patrolAlert, id: kind, kind })),
   );
-  await page.evaluate((tokens) => window.accountManager.signIn(tokens), admin.tokens);
+  await signInWithTokens(page, admin);
   await captureScreen(page, 'admin-attention');
   await pressButton(page, /^No signal/);
   await captureScreen(page, 'admin-patrol-alert');

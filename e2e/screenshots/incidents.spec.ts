@@ -1,4 +1,11 @@
-import { fillField, findText, openTab, pressButton, setOnline } from '../support/actions';
+import {
+  fillField,
+  findText,
+  openTab,
+  pressButton,
+  scrollToText,
+  setOnline,
+} from '../support/actions';
 import { signInDemoUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import {
@@ -10,16 +17,10 @@ import {
 } from '../support/incidents';
 import { buildLongText, captureScreen } from '../support/screenshots';
 
-async function scrollTo(page, text) {
-  await findText(page, text)
-    .last()
-    .evaluate((element) => element.scrollIntoView());
-}
-
 test("the dashboard's incidents", async ({ openPhone }) => {
   const page = await openPhone(await signInDemoUser('daniel'));
   await expect(findText(page, 'Person on the roof')).toBeVisible();
-  await scrollTo(page, 'Incidents');
+  await scrollToText(page, 'Incidents');
   await captureScreen(page, 'incident-feed');
   await pressButton(page, 'Any date');
   await captureScreen(page, 'incident-feed-dates');
@@ -39,7 +40,7 @@ test('an incident with media', async ({ openPhone }) => {
   await pressButton(page, 'View photo');
   await captureScreen(page, 'incident-photo');
   await pressButton(page, 'Close');
-  await scrollTo(page, 'Not yet');
+  await scrollToText(page, 'Not yet');
   await captureScreen(page, 'incident-detail-timeline');
   await pressButton(page, 'Close with a note');
   await pressButton(page, 'Close incident');
@@ -61,7 +62,7 @@ test('the longest incident, with missing media', async ({ admin, guard, openPhon
   await uploadAttachment(guard, attachments[3]);
   const page = await openPhone(admin);
   await expect(findText(page, 'Media failed')).toBeVisible();
-  await scrollTo(page, 'Incidents');
+  await scrollToText(page, 'Incidents');
   await captureScreen(page, 'incident-feed-longest');
   await openIncident(page, 'Fence down');
   await captureScreen(page, 'incident-detail-longest');
@@ -70,7 +71,7 @@ test('the longest incident, with missing media', async ({ admin, guard, openPhon
   await fillField(page, 'Closing note', 'The fence is repaired, and the police have the photos.');
   await pressButton(page, 'Close incident');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await scrollTo(page, 'Location');
+  await scrollToText(page, 'Location');
   await captureScreen(page, 'incident-detail-closed');
 });
 

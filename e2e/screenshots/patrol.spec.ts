@@ -1,10 +1,12 @@
 import {
   denyPermission,
+  findText,
   openTab,
   pressButton,
   scanCheckpoint,
   setOnline,
   showCode,
+  signInWithTokens,
   startShift,
 } from '../support/actions';
 import { createSite, createUser } from '../support/api';
@@ -39,6 +41,9 @@ test('a shift', async ({ admin, openPhone }) => {
   await pressButton(page, 'Done');
   await openTab(page, 'Patrol');
   await captureScreen(page, 'patrol-offline');
+  await page.evaluate(() => window.accountManager.account.queryClient.invalidateQueries());
+  await expect(findText(page, /^Showing what was saved/)).toBeVisible();
+  await captureScreen(page, 'patrol-saved-data');
   await showCode(page, checkpoints[4].qrPayload);
   await captureScreen(page, 'scan-duplicate');
   await pressButton(page, 'Done');
@@ -72,7 +77,7 @@ test('the patrol while loading and failed', async ({ guard, openPhone }) => {
   const page = await openPhone();
   const heldRoutes = [];
   await page.route('**/checkpoints', (route) => heldRoutes.push(route));
-  await page.evaluate((tokens) => window.accountManager.signIn(tokens), guard.tokens);
+  await signInWithTokens(page, guard);
   await captureScreen(page, 'home-checkpoints-loading');
   await openTab(page, 'Patrol');
   await captureScreen(page, 'patrol-loading');
@@ -92,6 +97,7 @@ test('denied permissions', async ({ guard, openPhone }) => {
   await pressButton(page, 'End shift');
   await captureScreen(page, 'home-end-shift');
   await pressButton(page, 'End shift now');
+  await captureScreen(page, 'home-last-shift');
   for (const name of ['location', 'backgroundLocation', 'preciseLocation', 'batteryExemption']) {
     await denyPermission(page, name);
   }

@@ -1,7 +1,8 @@
-import { denyPermission, fillField, findText, pressButton } from '../support/actions';
+import { denyPermission, fillField, pressButton, scrollToText } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { fetchIncidents } from '../support/incidents';
 import { drawStroke, pickFromLibrary, recordAudio, startReport } from '../support/reports';
+import { replyWith } from '../support/routes';
 import { buildLongText, captureScreen } from '../support/screenshots';
 
 const SIGNATURE_POINTS = Array.from({ length: 50 }, (_, index) => [
@@ -9,18 +10,8 @@ const SIGNATURE_POINTS = Array.from({ length: 50 }, (_, index) => [
   0.55 + (0.25 - index * 0.004) * Math.sin(index * 0.8),
 ]);
 
-function scrollTo(locator) {
-  return locator.evaluate((element) => element.scrollIntoView());
-}
-
 function refuseRequests(page, url, errorCode) {
-  return page.route(url, (route) =>
-    route.fulfill({
-      headers: { 'x-server-time': String(Date.now()) },
-      json: { errorCode, message: 'Refused by the test' },
-      status: 422,
-    }),
-  );
+  return page.route(url, replyWith(422, { errorCode, message: 'Refused by the test' }));
 }
 
 test('a report', async ({ guard, openPhone }) => {
@@ -30,7 +21,7 @@ test('a report', async ({ guard, openPhone }) => {
   await pressButton(page, 'Audio');
   await captureScreen(page, 'report-audio');
   await pressButton(page, 'Stop recording');
-  await scrollTo(findText(page, 'Category'));
+  await scrollToText(page, 'Category');
   await captureScreen(page, 'report-form');
   await pressButton(page, 'Video');
   await pressButton(page, 'Start recording');
@@ -38,7 +29,7 @@ test('a report', async ({ guard, openPhone }) => {
   await pressButton(page, 'Stop recording');
   await pressButton(page, 'Photo');
   await pickFromLibrary(page, 'longVideo');
-  await scrollTo(findText(page, 'Evidence'));
+  await scrollToText(page, 'Evidence');
   await captureScreen(page, 'report-evidence');
 });
 
@@ -52,7 +43,7 @@ test('the time and the signature', async ({ guard, openPhone }) => {
   await drawStroke(page, SIGNATURE_POINTS);
   await captureScreen(page, 'report-signature');
   await pressButton(page, 'Use this signature');
-  await scrollTo(findText(page, 'When and where'));
+  await scrollToText(page, 'When and where');
   await captureScreen(page, 'report-signed');
 });
 
@@ -67,7 +58,7 @@ test('errors and denied permissions', async ({ guard, openPhone }) => {
   await captureScreen(page, 'report-errors');
   await pressButton(page, 'Audio');
   await pressButton(page, 'Use my position');
-  await scrollTo(findText(page, 'Evidence'));
+  await scrollToText(page, 'Evidence');
   await captureScreen(page, 'report-denied');
 });
 
@@ -79,7 +70,7 @@ test('drafts', async ({ guard, openPhone }) => {
   await refuseRequests(page, '**/api/incidents', 'not_found');
   await startReport(page, 'Broken lock');
   await pressButton(page, 'Submit report');
-  await scrollTo(findText(page, '1 report not accepted'));
+  await scrollToText(page, '1 report not accepted');
   await captureScreen(page, 'home-drafts');
   await pressButton(page, /^1 report not accepted/);
   await captureScreen(page, 'drafts');
@@ -102,7 +93,7 @@ test('a refused upload', async ({ guard, openPhone }) => {
   await expect.poll(() => fetchIncidents(guard)).toHaveLength(1);
   await page.getByRole('tab', { name: 'History' }).click();
   await pressButton(page, /^Broken lock/);
-  await scrollTo(findText(page, '1 file to upload'));
+  await scrollToText(page, '1 file to upload');
   await captureScreen(page, 'report-upload-failed');
   // A request that is never answered.
   await page.route('**/attachments', () => undefined);

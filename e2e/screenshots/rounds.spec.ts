@@ -1,6 +1,5 @@
-import { findText, openSite, pressButton, setOnline } from '../support/actions';
-import { postShift } from '../support/alerts';
-import { signInDemoUser } from '../support/api';
+import { findText, openSite, pressButton, setOnline, signInWithTokens } from '../support/actions';
+import { postShift, signInDemoUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 import { scrollList } from '../support/summary';
@@ -52,15 +51,13 @@ test('28 rounds for each of two guards', async ({ openPhone }) => {
     const response = await route.fetch();
     await route.fulfill({ json: addHalfHourRounds(await response.json()), response });
   });
-  const { tokens } = await signInDemoUser('mei');
-  await page.evaluate((userTokens) => window.accountManager.signIn(userTokens), tokens);
+  await signInWithTokens(page, await signInDemoUser('mei'));
   await openLastNight(page);
   await captureScreen(page, 'rounds-many');
   await scrollList(page, 380);
   await captureScreen(page, 'rounds-many-table');
   await pressButton(page, /^Reception/);
   await captureScreen(page, 'rounds-many-sheet');
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
 
 test("a site's round interval", async ({ admin, openPhone, site }) => {
@@ -99,12 +96,11 @@ test('an overdue round', async ({ admin, guard, openPhone, site }) => {
   await page.route('**/api/patrol-alerts?*', async (route) =>
     route.fulfill({ json: { items: [alert], nextCursor: null }, response: await route.fetch() }),
   );
-  await page.evaluate((tokens) => window.accountManager.signIn(tokens), admin.tokens);
+  await signInWithTokens(page, admin);
   await captureScreen(page, 'rounds-dashboard');
   await pressButton(page, /^Round overdue/);
   await captureScreen(page, 'rounds-alert');
   await setOnline(page, false);
   await pressButton(page, 'Acknowledge');
   await captureScreen(page, 'rounds-alert-offline');
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

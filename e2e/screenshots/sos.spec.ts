@@ -29,8 +29,7 @@ test('an SOS', async ({ admin, guard, openPhone }) => {
   await captureScreen(await openPhone(guard), 'sos-other-phone');
 });
 
-test('the holds', async ({ context, guard, openPhone }) => {
-  await context.clock.install();
+test('the holds', async ({ guard, openPhone }) => {
   const page = await openPhone(guard);
   await expect(findText(page, 'Off shift')).toBeVisible();
   await page.clock.pauseAt(Date.now() + 30_000);

@@ -1,16 +1,10 @@
-import { findText, openSite, openTab, pressButton, startShift } from '../support/actions';
+import { findText, openSite, pressButton, signInWithTokens } from '../support/actions';
+import { postResponse } from '../support/alerts';
+import { postShift } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { openUser, openUsers } from '../support/people';
+import { replyWith } from '../support/routes';
 import { captureScreen } from '../support/screenshots';
-
-function replyWith(status, json) {
-  return (route) =>
-    route.fulfill({ headers: { 'x-server-time': String(Date.now()) }, json, status });
-}
-
-async function signIn(page, user) {
-  await page.evaluate((tokens) => window.accountManager.signIn(tokens), user.tokens);
-}
 
 const API_FAULTS = {
   error: replyWith(500, { errorCode: 'internal_error', message: '' }),
@@ -28,7 +22,7 @@ for (const [state, handleRoute] of Object.entries(API_FAULTS)) {
   test(`a guard's tabs, ${state}`, async ({ guard, openPhone }) => {
     const page = await openPhone();
     await page.route('**/api/**', handleRoute);
-    await signIn(page, guard);
+    await signInWithTokens(page, guard);
     await captureState(page, 'home');
     for (const tabName of ['Patrol', 'History', 'Profile']) {
       await openTab(page, tabName);
@@ -39,7 +33,7 @@ for (const [state, handleRoute] of Object.entries(API_FAULTS)) {
   test(`an admin's tabs, ${state}`, async ({ admin, openPhone }) => {
     const page = await openPhone();
     await page.route('**/api/**', handleRoute);
-    await signIn(page, admin);
+    await signInWithTokens(page, admin);
     await captureState(page, 'dashboard');
     await openUsers(page);
     await captureState(page, 'users');
@@ -76,6 +70,38 @@ test('an unknown user', async ({ admin, guard, openPhone }) => {
   await captureScreen(page, 'user-unknown');
 });
 
+test('a deletion request whose user does not load', async ({ admin, guard, openPhone }) => {
+  await guard.callApi('POST', '/deletion-requests');
+  const page = await openPhone(admin);
+  await page.route(`**/api/users/${guard.id}`, API_FAULTS.error);
+  await openUsers(page);
+  await pressButton(page, /Asks for deletion/);
+  await expect(findText(page, 'Could not load this')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Approve' })).toBeDisabled();
+  await captureScreen(page, 'deletion-review-error');
+});
+
+test("a site's figure that does not load", async ({ admin, openPhone, site }) => {
+  const page = await openPhone(admin);
+  await page.route(/completion/, API_FAULTS.error);
+  await openSite(page, site.name);
+  await expect(findText(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'site-figure-error');
+  await page.unroute(/completion/);
+  await pressButton(page, /^Retry loading/);
+  await expect(findText(page, '0/3')).toBeVisible();
+});
+
+test('a quick response for a deleted site', async ({ admin, guard, openPhone, site }) => {
+  const shift = await postShift(guard, site);
+  await admin.callApi('DELETE', `/sites/${site.id}`);
+  await postResponse(guard, shift, 'fire');
+  const page = await openPhone(admin);
+  await expect(findText(page, 'No sites yet')).toBeVisible();
+  await expect(findText(page, 'Fire/smoke: Amara Okafor')).toBeVisible();
+  await captureScreen(page, 'dashboard-no-sites-alert');
+});
+
 test('a checkpoint and a site deleted while open', async ({ admin, openPhone, site }) => {
   const page = await openPhone(admin);
   await openSite(page, site.name);
@@ -96,7 +122,7 @@ test('a screen that crashes', async ({ guard, page }) => {
   await page.route('**/api/sites', replyWith(200, [null]));
   await page.goto(process.env.E2E_PREVIEW_URL);
 
-  await signIn(page, guard);
+  await signInWithTokens(page, guard);
 
   await expect(findText(page, 'Something went wrong')).toBeVisible();
   await captureScreen(page, 'crash');

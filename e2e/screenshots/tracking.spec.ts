@@ -6,10 +6,12 @@ import {
   pressButton,
   scanCheckpoint,
   setOnline,
+  signInWithTokens,
   startShift,
 } from '../support/actions';
-import { createSite, createUser, signInDemoUser } from '../support/api';
+import { createSite, createUser, postShift, signInDemoUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { replyWith } from '../support/routes';
 import { buildLongText, captureScreen } from '../support/screenshots';
 import { createTrackedShift, moveNorth } from '../support/tracking';
 
@@ -25,7 +27,7 @@ test('tracking warnings', async ({ guard, openPhone }) => {
 
 test('a shift about to end', async ({ guard, openPhone, site }) => {
   const startedAt = new Date(Date.now() - (14 * 60 - 12) * 60_000).toISOString();
-  await guard.callApi('POST', '/shifts', { id: randomUUID(), siteId: site.id, startedAt });
+  await postShift(guard, site, startedAt);
   const page = await openPhone(guard);
   await expect(findText(page, 'Start a new shift')).toBeVisible();
   await captureScreen(page, 'home-shift-ending');
@@ -36,12 +38,9 @@ test('unsent items', async ({ admin, openPhone }) => {
   const { checkpoints, id } = await createSite(admin, 'Harbour Yard', names);
   const page = await openPhone(await createUser(admin, 'guard', 'Amara Okafor', [id]));
   await startShift(page);
-  await page.route('**/api/scans', (route) =>
-    route.fulfill({
-      headers: { 'x-server-time': String(Date.now()) },
-      json: { errorCode: 'unknown_checkpoint', message: '' },
-      status: 422,
-    }),
+  await page.route(
+    '**/api/scans',
+    replyWith(422, { errorCode: 'unknown_checkpoint', message: '' }),
   );
   await scanCheckpoint(page, checkpoints[0].qrPayload);
   await expect(findText(page, '1 item could not be sent.')).toBeVisible();
@@ -112,7 +111,7 @@ test('the demo guard and an SOS on the map', async ({ admin, guard, openPhone, s
 test('guards on shift, loading and failed', async ({ admin, openPhone, site: _site }) => {
   const page = await openPhone();
   await page.route('**/api/guards-on-shift*', () => undefined);
-  await page.evaluate((tokens) => window.accountManager.signIn(tokens), admin.tokens);
+  await signInWithTokens(page, admin);
   await captureScreen(page, 'guards-loading');
   await page.route('**/api/guards-on-shift*', (route) => route.abort());
   await page.reload();

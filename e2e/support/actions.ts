@@ -21,6 +21,17 @@ export async function fillField(page, label, text) {
   await page.getByRole('textbox', { exact: true, name: label }).fill(text);
 }
 
+export async function scrollToText(page, text) {
+  await findText(page, text)
+    .last()
+    .evaluate((element) => element.scrollIntoView());
+}
+
+/** Skips the sign-in form. */
+export async function signInWithTokens(page, user) {
+  await page.evaluate((tokens) => window.accountManager.signIn(tokens), user.tokens);
+}
+
 export async function openSite(page, name) {
   await openTab(page, 'Manage');
   await pressButton(page, new RegExp(`^${name}`));

@@ -7,14 +7,6 @@ function getIsoTime() {
   return new Date().toISOString();
 }
 
-export function postShift(guard, site) {
-  return guard.callApi('POST', '/shifts', {
-    id: randomUUID(),
-    siteId: site.id,
-    startedAt: getIsoTime(),
-  });
-}
-
 export function postSos(guard, fields = {}) {
   return guard.callApi('POST', '/sos', {
     id: randomUUID(),

@@ -70,6 +70,10 @@ export async function createSite(
   return { ...site, checkpoints };
 }
 
+export function postShift(guard, site, startedAt = new Date().toISOString()) {
+  return guard.callApi('POST', '/shifts', { id: randomUUID(), siteId: site.id, startedAt });
+}
+
 export async function fetchShifts(guard) {
   return (await guard.callApi('GET', '/shifts')).items;
 }

@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
+import { signInWithTokens } from './actions';
 import { createSite, createUser, signInDemoUser } from './api';
 
 /** Printed by libraries in a browser, not by the app. */
@@ -39,10 +40,12 @@ export const test = base.extend({
       });
       await page.goto(process.env.E2E_PREVIEW_URL);
       if (user) {
-        await page.evaluate((tokens) => window.accountManager.signIn(tokens), user.tokens);
+        await signInWithTokens(page, user);
       }
       return page;
     });
+    // A route handler that is still running would otherwise fail the test as its context closes.
+    await Promise.all(pages.map((page) => page.unrouteAll({ behavior: 'ignoreErrors' })));
     await Promise.all(pages.map((page) => page.context().close()));
     expect(problems).toEqual([]);
   },

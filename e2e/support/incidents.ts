@@ -51,8 +51,8 @@ export function uploadAttachment(guard, attachment, fileName = SAMPLES[attachmen
   });
 }
 
-export async function createIncidentWithMedia(guard, site, fields = {}) {
-  const incident = await createIncident(guard, site, fields, Object.keys(SAMPLES));
+export async function createIncidentWithMedia(guard, site) {
+  const incident = await createIncident(guard, site, {}, Object.keys(SAMPLES));
   for (const attachment of incident.attachments) {
     expect((await uploadAttachment(guard, attachment)).status).toBe(200);
   }

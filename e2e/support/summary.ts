@@ -4,21 +4,21 @@ import { expect } from '@playwright/test';
 import { DateTime } from 'luxon';
 
 import { pressButton } from './actions';
+import { postShift } from './api';
 
-/** A time in the night that started `nightsAgo` dates before today, at a site in London. */
-export function getPastTime(hour, minute = 0, nightsAgo = 2) {
-  return DateTime.now()
-    .setZone('Europe/London')
-    .minus({ days: nightsAgo })
-    .set({ hour, minute, second: 0 });
+// Read once, so that all times are on one date even if midnight passes during a test.
+const PAST_DATE = DateTime.now().setZone('Europe/London').minus({ days: 2 });
+
+/** A time on the date two days ago, at a site in London. */
+export function getPastTime(hour, minute = 0) {
+  return PAST_DATE.set({ hour, minute, second: 0 });
 }
 
 /** Its methods take Luxon times. */
 export async function startPastShift(guard, site, startedAt) {
-  const shiftId = randomUUID();
+  const { id: shiftId } = await postShift(guard, site, startedAt);
   const sendRecord = (path, body) =>
     guard.callApi('POST', path, { id: randomUUID(), lat: 51.5062, lng: 0.0201, shiftId, ...body });
-  await guard.callApi('POST', '/shifts', { id: shiftId, siteId: site.id, startedAt });
   return {
     endShift: (endedAt) => guard.callApi('POST', `/shifts/${shiftId}/end`, { endedAt }),
     id: shiftId,

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { postShift } from './api';
+
 const MINUTE_MS = 60_000;
 
 function formatPastTime(ageMinutes) {
@@ -8,12 +10,7 @@ function formatPastTime(ageMinutes) {
 
 /** Starts a shift an hour ago through the API, and posts `pings`, each `ageMinutes` old. */
 export async function createTrackedShift(guard, site, pings) {
-  const shiftId = randomUUID();
-  await guard.callApi('POST', '/shifts', {
-    id: shiftId,
-    siteId: site.id,
-    startedAt: formatPastTime(60),
-  });
+  const { id: shiftId } = await postShift(guard, site, formatPastTime(60));
   await guard.callApi('POST', '/pings', {
     pings: pings.map(({ ageMinutes = 0, ...fields }) => ({
       at: formatPastTime(ageMinutes),

@@ -8,6 +8,8 @@ export interface PermissionState {
   /** Undefined until the first check has finished. */
   isGranted: boolean | undefined;
   openSettings: () => Promise<void>;
+  /** Opens the settings when the request is refused. Resolves to whether it was granted. */
+  requestOrOpenSettings: () => Promise<boolean>;
   requestPermission: () => Promise<boolean>;
 }
 
@@ -20,13 +22,24 @@ export function useGrantedPermission(name: PermissionName): PermissionState {
     queryKey: ['permission', name],
     staleTime: 0,
   });
-  return {
-    isGranted: query.data,
-    openSettings: () => permissions.openSettings(name),
-    async requestPermission() {
-      const isGranted = await permissions.requestPermission(name);
-      await queryClient.invalidateQueries({ queryKey: ['permission'] });
-      return isGranted;
-    },
-  };
+
+  function openSettings(): Promise<void> {
+    return permissions.openSettings(name);
+  }
+
+  async function requestPermission(): Promise<boolean> {
+    const isGranted = await permissions.requestPermission(name);
+    await queryClient.invalidateQueries({ queryKey: ['permission'] });
+    return isGranted;
+  }
+
+  async function requestOrOpenSettings(): Promise<boolean> {
+    const isGranted = await requestPermission();
+    if (!isGranted) {
+      await openSettings();
+    }
+    return isGranted;
+  }
+
+  return { isGranted: query.data, openSettings, requestOrOpenSettings, requestPermission };
 }

@@ -20,7 +20,7 @@ import { filterRoundScans, findRoundAt } from '@/utils/rounds';
 
 const ROUND_REFRESH_INTERVAL_MS = 5000;
 
-export interface RoundProgress extends PatrolProgress {
+export interface CurrentRoundProgress extends PatrolProgress {
   round?: Round;
 }
 
@@ -44,7 +44,7 @@ export function usePatrolProgress(siteId: string, shift: GuardShift | null): Pat
 }
 
 /** The progress of the current round, or of the whole shift if it has no round interval. */
-export function useRoundProgress(siteId: string, shift: GuardShift | null): RoundProgress {
+export function useRoundProgress(siteId: string, shift: GuardShift | null): CurrentRoundProgress {
   const checkpoints = useCheckpointsQuery(siteId).data;
   const now = useCurrentTime(ROUND_REFRESH_INTERVAL_MS);
   const roundStart = shift ? findRoundAt(shift, now)?.startsAt : undefined;

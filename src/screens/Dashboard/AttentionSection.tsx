@@ -10,7 +10,6 @@ import { SectionTitle } from '@/components/molecules/SectionTitle';
 import { useCurrentTime } from '@/hooks/account/useCurrentTime';
 import { useOpenShiftAlerts, useOpenSosQuery } from '@/hooks/alerts';
 
-import { AlertSetupNotices } from './AlertSetupNotices';
 import { ShiftAlertRow } from './ShiftAlertRow';
 
 const INITIAL_ROW_COUNT = 4;
@@ -56,7 +55,6 @@ export function AttentionSection({ siteId }: Props): ReactElement {
           onPress={refetch}
         />
       )}
-      <AlertSetupNotices />
     </>
   );
 }

@@ -89,9 +89,9 @@ export function IncidentFeed({ header, siteId }: Props): ReactElement {
           </View>
           {dateOption === 'pickedNight' && (
             <NightPicker
+              caption="08:00 to 08:00"
               night={pickedNight}
               onChange={setPickedNight}
-              state={undefined}
               timezone={timezone}
             />
           )}

@@ -14,6 +14,10 @@ import { announceError } from '@/components/molecules/toast';
 import { useAcknowledgeShiftAlert } from '@/hooks/alerts';
 import { formatAge } from '@/utils/timeFormats';
 
+function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 interface Props {
   alert: ShiftAlert;
   now: number;
@@ -41,7 +45,7 @@ export function ShiftAlertRow({ alert, now }: Props): ReactElement {
             </AppText>
           )}
           <AppText color="textSecondary" numberOfLines={1} variant="caption">
-            {formatAge(now - Date.parse(occurredAt))}, {record.siteName}
+            {capitalizeFirstLetter(formatAge(now - Date.parse(occurredAt)))}, {record.siteName}
           </AppText>
         </View>
       </Touchable>

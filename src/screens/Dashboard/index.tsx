@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 
-import { QueryFallback } from '@/components/molecules/QueryFallback';
-import { NoSitesMessage } from '@/components/organisms/NoSitesMessage';
 import { SitePicker } from '@/components/organisms/SitePicker';
+import { SitesFallback } from '@/components/organisms/SitesFallback';
 import { ScrollBody } from '@/components/templates/ScrollBody';
 import { TabScreen } from '@/components/templates/TabScreen';
 import { useSite, useSitesQuery } from '@/hooks/sites';
 
+import { AlertSetupNotices } from './AlertSetupNotices';
 import { AttentionSection } from './AttentionSection';
 import { GuardsOnShift } from './GuardsOnShift';
 import { IncidentFeed } from './IncidentFeed';
@@ -31,6 +31,7 @@ export function DashboardTab(): ReactElement {
             <>
               <OpenSosCards />
               <AttentionSection siteId={siteId} />
+              <AlertSetupNotices />
               <GuardsOnShift siteId={siteId} />
             </>
           }
@@ -39,7 +40,9 @@ export function DashboardTab(): ReactElement {
       ) : (
         <ScrollBody onRefresh={sitesQuery.refetch}>
           <OpenSosCards />
-          {sitesQuery.data ? <NoSitesMessage /> : <QueryFallback query={sitesQuery} />}
+          {/* A phone that was offline can still send an alert for a deleted site. */}
+          <AttentionSection siteId={undefined} />
+          <SitesFallback />
         </ScrollBody>
       )}
     </TabScreen>

@@ -12,7 +12,9 @@ import { AccessLossWarnings } from '@/components/molecules/AccessLossWarnings';
 import { DeletionEffects } from '@/components/molecules/DeletionEffects';
 import { ListRow } from '@/components/molecules/ListRow';
 import { NoticeBanner } from '@/components/molecules/NoticeBanner';
+import { QueryFallback } from '@/components/molecules/QueryFallback';
 import { RowGroup } from '@/components/molecules/RowGroup';
+import { RowsSkeleton } from '@/components/molecules/RowsSkeleton';
 import { announceSuccess } from '@/components/molecules/toast';
 import { ConfirmSheet } from '@/components/organisms/ConfirmSheet';
 import { ScrollBody } from '@/components/templates/ScrollBody';
@@ -32,7 +34,8 @@ export function DeletionReviewScreen({
 }: StackScreenProps<'DeletionReview'>): ReactElement {
   const { dueAt, id, requestedAt, user, userId } = route.params.request;
   const now = useCurrentTime(60_000);
-  const detail = useUserQuery(userId).data;
+  const userQuery = useUserQuery(userId);
+  const detail = userQuery.data;
   const approval = useApproveDeletion(id);
   const [openSheet, setOpenSheet] = useState<'approve' | 'reject' | null>(null);
 
@@ -47,7 +50,7 @@ export function DeletionReviewScreen({
       footer={
         <>
           <Button
-            isDisabled={detail?.hasOtherSites}
+            isDisabled={!detail || detail.hasOtherSites}
             label="Approve"
             onPress={() => setOpenSheet('approve')}
             variant="danger"
@@ -69,7 +72,11 @@ export function DeletionReviewScreen({
         {detail?.hasOtherSites && (
           <NoticeBanner icon={InfoIcon} message={describeErrorCode('user_has_other_sites')} />
         )}
-        {detail && <AccessLossWarnings user={detail} />}
+        {detail ? (
+          <AccessLossWarnings user={detail} />
+        ) : (
+          <QueryFallback query={userQuery} skeleton={<RowsSkeleton rowCount={1} />} />
+        )}
         <AppText color="textSecondary">
           If nobody answers, their data is deleted 30 days after the request.
         </AppText>

@@ -5,20 +5,15 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod';
 
-import { spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
-import { Button } from '@/components/atoms/Button';
-import { InlineError } from '@/components/atoms/InlineError';
 import {
   EMAIL_INPUT_PROPS,
   FormField,
   PASSWORD_INPUT_PROPS,
 } from '@/components/molecules/FormField';
-import { ScrollBody } from '@/components/templates/ScrollBody';
-import { StackScreen } from '@/components/templates/StackScreen';
+import { FormScreen } from '@/components/templates/FormScreen';
 import { fieldRules } from '@/data/generated/fieldRules';
 import { useConfirmCode } from '@/hooks/auth';
-import { describeError } from '@/utils/errorMessages';
 import {
   defineTextField,
   emailField,
@@ -44,49 +39,44 @@ export function EnterCodeScreen({ route }: StackScreenProps<'EnterCode'>): React
   });
 
   return (
-    <StackScreen
-      footer={
-        <>
-          <InlineError message={confirmation.error && describeError(confirmation.error)} />
-          <Button
-            isBusy={confirmation.isPending}
-            label="Set password and sign in"
-            onPress={handleSubmit((values) => confirmation.mutate(values))}
-          />
-        </>
-      }
+    <FormScreen
+      hasChanges={false}
+      mutation={confirmation}
+      onSubmit={handleSubmit((values) => confirmation.mutate(values))}
+      // Signing in replaces the navigator, so there is no screen to go back to.
+      onSuccess={() => undefined}
+      submitLabel="Set password and sign in"
       title="Enter your code"
     >
-      <ScrollBody gap={spacing.large}>
-        <AppText color="textSecondary">
-          {resetEmail
-            ? 'If this address has an account, a code is on its way. It works for 30 minutes.'
-            : 'The code is in your invitation e-mail. Your admin can also give it to you.'}
-        </AppText>
-        <FormField
-          {...EMAIL_INPUT_PROPS}
-          autoComplete="email"
-          control={control}
-          label="E-mail"
-          name="email"
-        />
-        <FormField
-          autoCapitalize="characters"
-          autoComplete="one-time-code"
-          autoCorrect={false}
-          control={control}
-          label="Code"
-          name="verificationCode"
-        />
-        <FormField
-          {...PASSWORD_INPUT_PROPS}
-          autoComplete="new-password"
-          control={control}
-          hint={NEW_PASSWORD_HINT}
-          label="New password"
-          name="password"
-        />
-      </ScrollBody>
-    </StackScreen>
+      <AppText color="textSecondary">
+        {resetEmail
+          ? 'If this address has an account, a code is on its way. It works for 30 minutes.'
+          : 'The code is in your invitation e-mail. Your admin can also give it to you.'}
+      </AppText>
+      <FormField
+        {...EMAIL_INPUT_PROPS}
+        autoComplete="email"
+        control={control}
+        label="E-mail"
+        name="email"
+        textContentType="username"
+      />
+      <FormField
+        autoCapitalize="characters"
+        autoComplete="one-time-code"
+        autoCorrect={false}
+        control={control}
+        label="Code"
+        name="verificationCode"
+      />
+      <FormField
+        {...PASSWORD_INPUT_PROPS}
+        autoComplete="new-password"
+        control={control}
+        hint={NEW_PASSWORD_HINT}
+        label="New password"
+        name="password"
+      />
+    </FormScreen>
   );
 }

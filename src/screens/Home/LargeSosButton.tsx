@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import SirenIcon from 'lucide-react-native/icons/siren';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing, tintColor } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
@@ -11,18 +11,18 @@ import { HoldRing } from '@/components/atoms/HoldRing';
 import { HoldControl } from '@/components/molecules/HoldControl';
 import { useAccount } from '@/hooks/account/contexts';
 
-const MIN_TALL_WINDOW_HEIGHT = 700;
+import { useIsShortWindow } from './useIsShortWindow';
 
 export function LargeSosButton(): ReactElement {
   const { sos } = useAccount();
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
-  const ringSize = isTall ? 64 : 48;
+  const isShortWindow = useIsShortWindow();
+  const ringSize = isShortWindow ? 48 : 64;
   return (
     <HoldControl
       actionLabel="Send SOS"
       label="SOS"
       onComplete={() => sos.raiseSos()}
-      style={[styles.button, { padding: isTall ? spacing.large : spacing.medium }]}
+      style={[styles.button, { padding: isShortWindow ? spacing.medium : spacing.large }]}
     >
       {(progress) => (
         <>

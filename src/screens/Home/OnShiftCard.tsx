@@ -58,11 +58,16 @@ export function OnShiftCard({ shift, timezone }: Props): ReactElement {
           <AppText color="textSecondary" style={styles.secondLabel} variant="overline">
             Last scan
           </AppText>
-          <AppText>
-            {lastStop?.lastScan
-              ? `${lastStop.checkpoint.name}, ${formatTime(lastStop.lastScan.scannedAt, timezone)}`
-              : 'None yet'}
-          </AppText>
+          {lastStop?.lastScan ? (
+            <View style={styles.lastScan}>
+              <AppText numberOfLines={2} style={styles.lastScanName}>
+                {lastStop.checkpoint.name},
+              </AppText>
+              <AppText>{formatTime(lastStop.lastScan.scannedAt, timezone)}</AppText>
+            </View>
+          ) : (
+            <AppText>None yet</AppText>
+          )}
         </View>
       </View>
       {round && stops.length > 0 && (
@@ -88,6 +93,8 @@ const styles = StyleSheet.create({
   endButton: { marginRight: -spacing.medium },
   facts: { flex: 1, gap: 2 },
   header: { alignItems: 'center', flexDirection: 'row', gap: spacing.small },
+  lastScan: { columnGap: spacing.tiny, flexDirection: 'row', flexWrap: 'wrap' },
+  lastScanName: { flexShrink: 1 },
   progress: { alignItems: 'center', flexDirection: 'row', gap: spacing.large },
   secondLabel: { marginTop: spacing.small },
 });

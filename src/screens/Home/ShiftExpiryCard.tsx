@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import type { GuardShift } from '@/store/shift';
 
+import { useNavigation } from '@react-navigation/native';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import { StyleSheet } from 'react-native';
 
@@ -19,6 +21,7 @@ const ENDED_NOTICE_MS = 3_600_000;
 
 /** Shown around the 14-hour end, with a way to carry on in one tap. */
 export function ShiftExpiryCard(): null | ReactElement {
+  const navigation = useNavigation();
   const { shifts } = useAccount();
   const shift = useAccountState((state) => state.shift.latestShift);
   const site = useSite(shift?.siteId);
@@ -35,6 +38,16 @@ export function ShiftExpiryCard(): null | ReactElement {
     return null;
   }
   const remainingMinutes = Math.max(1, Math.ceil((expiry - now) / 60_000));
+
+  async function startNewShift({ endedAt, siteId }: GuardShift): Promise<void> {
+    if (endedAt && !location.isGranted) {
+      // Off shift, Home has no location warning. That screen explains the missing permission.
+      navigation.navigate('StartShift', { siteId });
+    } else if (location.isGranted || (await location.requestOrOpenSettings())) {
+      await shifts.startNextShift();
+    }
+  }
+
   return (
     <Surface style={styles.card}>
       <ListRow
@@ -45,12 +58,13 @@ export function ShiftExpiryCard(): null | ReactElement {
         }
         titleColor="warning"
       />
-      <Button
-        isDisabled={!site || !location.isGranted}
-        label="Start a new shift"
-        onPress={() => shifts.startNextShift()}
-        variant="secondary"
-      />
+      {site && (
+        <Button
+          label="Start a new shift"
+          onPress={() => startNewShift(shift)}
+          variant="secondary"
+        />
+      )}
     </Surface>
   );
 }

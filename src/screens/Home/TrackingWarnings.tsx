@@ -33,12 +33,6 @@ function LocationWarning(): null | ReactElement {
     },
   ].find(({ isGranted }) => isGranted === false);
 
-  async function grantLocation(): Promise<void> {
-    if (!(await location.requestPermission())) {
-      await location.openSettings();
-    }
-  }
-
   if (gpsStatus === 'off') {
     return (
       <NoticeBanner
@@ -53,7 +47,7 @@ function LocationWarning(): null | ReactElement {
       <NoticeBanner
         icon={MapPinOffIcon}
         message="Location is not allowed. Allow it so your team can find you."
-        onPress={grantLocation}
+        onPress={location.requestOrOpenSettings}
         tone="dangerText"
       />
     );

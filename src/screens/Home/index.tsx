@@ -2,8 +2,11 @@ import type { ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/assets/theme';
 import { InitialsAvatar } from '@/components/atoms/InitialsAvatar';
+import { ScanButton } from '@/components/molecules/ScanButton';
 import { ScrollBody } from '@/components/templates/ScrollBody';
 import { TabScreen } from '@/components/templates/TabScreen';
 import { useAccount } from '@/hooks/account/contexts';
@@ -20,6 +23,7 @@ import { LargeSosButton } from './LargeSosButton';
 import { QuickResponseStatus } from './QuickResponseStatus';
 import { ShiftSection } from './ShiftSection';
 import { TrackingWarnings } from './TrackingWarnings';
+import { useIsShortWindow } from './useIsShortWindow';
 
 export function HomeTab(): ReactElement {
   const { queryClient, shifts } = useAccount();
@@ -27,12 +31,19 @@ export function HomeTab(): ReactElement {
   const site = useGuardSite();
   const isOnShift = Boolean(useActiveShift());
   const greeting = formatGreeting(useCurrentTime(60_000), site?.timezone);
+  // On a short screen, banners and long names would push Scan out of view, so it is fixed.
+  const isScanInFooter = useIsShortWindow();
   const bodyRef = useRef<ScrollView>(null);
 
   return (
     <TabScreen
       accessory={isOnShift ? <GpsStatusPill /> : name && <InitialsAvatar name={name} />}
-      footer={<LargeSosButton />}
+      footer={
+        <View style={styles.footer}>
+          {isOnShift && isScanInFooter && <ScanButton />}
+          <LargeSosButton />
+        </View>
+      }
       overline={name ? `${greeting}, ${getFirstName(name)}` : greeting}
       showsOwnSos
       title={site?.name ?? 'Night Patrol'}
@@ -44,6 +55,7 @@ export function HomeTab(): ReactElement {
         <TrackingWarnings />
         <QuickResponseStatus />
         <ShiftSection />
+        {isOnShift && !isScanInFooter && <ScanButton style={styles.largeScanButton} />}
         {/* On a small phone the response's status is above the visible area. */}
         {(isOnShift || site) && (
           <ActionTiles onResponseSent={() => bodyRef.current?.scrollTo({ y: 0 })} />
@@ -53,3 +65,8 @@ export function HomeTab(): ReactElement {
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.medium },
+  largeScanButton: { minHeight: 68 },
+});

@@ -3,10 +3,9 @@ import type { RecorderOutcome } from './useRecorder';
 
 import SquareIcon from 'lucide-react-native/icons/square';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '@/assets/theme';
 import { Button } from '@/components/atoms/Button';
+import { LevelBars } from '@/components/atoms/LevelBars';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useAdapters } from '@/hooks/account/contexts';
 import { MAX_DURATIONS_S } from '@/utils/reportRules';
@@ -15,8 +14,6 @@ import { RecordingClock } from './RecordingClock';
 import { useRecorder } from './useRecorder';
 
 const BAR_COUNT = 32;
-const MIN_BAR_HEIGHT = 4;
-const MAX_BAR_HEIGHT = 64;
 
 interface Props {
   onFinished: (outcome: RecorderOutcome) => void;
@@ -44,27 +41,9 @@ export function AudioRecorderSheet({ onFinished }: Props): ReactElement {
       subtitle="You can play it back before you submit."
       title="Recording audio"
     >
-      <View aria-hidden style={styles.levels}>
-        {levels.map((level, index) => (
-          <View
-            key={index}
-            style={[styles.bar, { height: Math.max(MIN_BAR_HEIGHT, level * MAX_BAR_HEIGHT) }]}
-          />
-        ))}
-      </View>
+      <LevelBars barWidth={4} color="accentText" height={64} levels={levels} />
       <RecordingClock elapsedMs={recorder.elapsedMs} maxDurationS={MAX_DURATIONS_S.audio} />
       <Button icon={SquareIcon} label="Stop recording" onPress={recorder.finish} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { backgroundColor: colors.accentText, borderRadius: radii.round, width: 4 },
-  levels: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: spacing.tiny,
-    height: MAX_BAR_HEIGHT,
-    justifyContent: 'center',
-  },
-});

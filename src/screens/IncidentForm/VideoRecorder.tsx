@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import type { StartRecording } from '@/adapters/mediaCapture';
 import type { RecorderOutcome } from './useRecorder';
 
-import FlashlightIcon from 'lucide-react-native/icons/flashlight';
 import SquareIcon from 'lucide-react-native/icons/square';
 import VideoIcon from 'lucide-react-native/icons/video';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing, tintColor } from '@/assets/theme';
+import { colors, radii, spacing } from '@/assets/theme';
 import { Button } from '@/components/atoms/Button';
-import { IconButton } from '@/components/atoms/IconButton';
+import { TorchButton } from '@/components/molecules/TorchButton';
 import { FullScreenModal } from '@/components/templates/FullScreenModal';
 import { useAdapters } from '@/hooks/account/contexts';
 import { MAX_DURATIONS_S } from '@/utils/reportRules';
@@ -39,13 +38,7 @@ export function VideoRecorder({ onFinished }: Props): ReactElement {
           />
           {camera?.hasTorch && (
             <View style={styles.torch}>
-              <IconButton
-                backgroundColor={isTorchOn ? colors.warning : tintColor('black', 0.6)}
-                color={isTorchOn ? 'background' : 'text'}
-                icon={FlashlightIcon}
-                label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-                onPress={() => setIsTorchOn(!isTorchOn)}
-              />
+              <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
             </View>
           )}
         </View>

@@ -4,15 +4,13 @@ import type { ReportDraft } from '@/utils/reportRules';
 
 import { useState } from 'react';
 
-import { QueryFallback } from '@/components/molecules/QueryFallback';
-import { NoSitesMessage } from '@/components/organisms/NoSitesMessage';
+import { SitesFallback } from '@/components/organisms/SitesFallback';
 import { RemovedRecordScreen } from '@/components/templates/RemovedRecordScreen';
 import { ScrollBody } from '@/components/templates/ScrollBody';
 import { StackScreen } from '@/components/templates/StackScreen';
 import { useAccount } from '@/hooks/account/contexts';
 import { useDrafts } from '@/hooks/drafts';
 import { useGuardSite } from '@/hooks/shift';
-import { useSitesQuery } from '@/hooks/sites';
 
 import { FORM_TITLE, ReportForm } from './ReportForm';
 
@@ -25,7 +23,6 @@ function SavedDraftForm({ draftId }: { draftId: string }): ReactElement {
 
 function NewDraftForm({ checkpointName }: { checkpointName?: string }): ReactElement {
   const { reports } = useAccount();
-  const sitesQuery = useSitesQuery();
   const site = useGuardSite();
   const [draft, setDraft] = useState<ReportDraft>();
   if (site && !draft) {
@@ -36,7 +33,7 @@ function NewDraftForm({ checkpointName }: { checkpointName?: string }): ReactEle
   ) : (
     <StackScreen title={FORM_TITLE}>
       <ScrollBody>
-        {sitesQuery.data ? <NoSitesMessage /> : <QueryFallback query={sitesQuery} />}
+        <SitesFallback />
       </ScrollBody>
     </StackScreen>
   );

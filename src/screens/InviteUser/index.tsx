@@ -62,7 +62,7 @@ export function InviteUserScreen({
         <SectionTitle title="Role" />
         <SegmentedControl
           label="Role"
-          onChange={(role) => setValue('role', role)}
+          onChange={(role) => setValue('role', role, { shouldDirty: true })}
           options={ROLE_OPTIONS}
           value={watch('role')}
         />
@@ -73,7 +73,7 @@ export function InviteUserScreen({
       <View style={styles.section}>
         <SectionTitle title="Sites" />
         <SiteChips
-          onChange={(siteIds) => setValue('siteIds', siteIds)}
+          onChange={(siteIds) => setValue('siteIds', siteIds, { shouldDirty: true })}
           siteIds={watch('siteIds')}
         />
       </View>

@@ -4,12 +4,12 @@ import type { Site } from '@/data/sites';
 import { useNavigation } from '@react-navigation/native';
 import PlayIcon from 'lucide-react-native/icons/play';
 import RouteIcon from 'lucide-react-native/icons/route';
-import ScanQrCodeIcon from 'lucide-react-native/icons/scan-qr-code';
 
 import { Button } from '@/components/atoms/Button';
 import { CompletionBar } from '@/components/atoms/CompletionBar';
 import { Pill } from '@/components/atoms/Pill';
 import { RoundDuePill } from '@/components/molecules/RoundDuePill';
+import { ScanButton } from '@/components/molecules/ScanButton';
 import { StateMessage } from '@/components/molecules/StateMessage';
 import { RowList } from '@/components/organisms/RowList';
 import { TabScreen } from '@/components/templates/TabScreen';
@@ -50,11 +50,7 @@ export function SitePatrol({ site }: Props): ReactElement {
       accessory={renderStatus()}
       footer={
         shift ? (
-          <Button
-            icon={ScanQrCodeIcon}
-            label="Scan checkpoint"
-            onPress={() => navigation.navigate('Scan')}
-          />
+          <ScanButton />
         ) : (
           <Button
             icon={PlayIcon}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { QueryFallback } from '@/components/molecules/QueryFallback';
-import { NoSitesMessage } from '@/components/organisms/NoSitesMessage';
+import { SitesFallback } from '@/components/organisms/SitesFallback';
 import { ScrollBody } from '@/components/templates/ScrollBody';
 import { TabScreen } from '@/components/templates/TabScreen';
 import { useGuardSite } from '@/hooks/shift';
@@ -18,7 +17,7 @@ export function PatrolTab(): ReactElement {
   return (
     <TabScreen title="Patrol">
       <ScrollBody onRefresh={sitesQuery.refetch}>
-        {sitesQuery.data ? <NoSitesMessage /> : <QueryFallback query={sitesQuery} />}
+        <SitesFallback />
       </ScrollBody>
     </TabScreen>
   );

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import type { GuardShift } from '@/store/shift';
 
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import FlashlightIcon from 'lucide-react-native/icons/flashlight';
 import XIcon from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { colors, radii, sizes, spacing, tintColor } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { IconButton } from '@/components/atoms/IconButton';
 import { Surface } from '@/components/atoms/Surface';
+import { TorchButton } from '@/components/molecules/TorchButton';
 import { useAdapters } from '@/hooks/account/contexts';
 
 import { OUTCOME_COLORS, ScanResultCard } from './ScanResultCard';
@@ -66,15 +66,7 @@ export function CameraScanner({ onCameraError, shift }: Props): ReactElement {
             </AppText>
           </View>
           <View style={styles.torch}>
-            {hasTorch && (
-              <IconButton
-                backgroundColor={isTorchOn ? colors.warning : SCRIM_COLOR}
-                color={isTorchOn ? 'background' : 'text'}
-                icon={FlashlightIcon}
-                label={isTorchOn ? 'Turn torch off' : 'Turn torch on'}
-                onPress={() => setIsTorchOn(!isTorchOn)}
-              />
-            )}
+            {hasTorch && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
           </View>
         </View>
         <Viewfinder color={outcome ? OUTCOME_COLORS[outcome.kind] : 'white'} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { RoundProgress } from '@/hooks/shift';
+import type { CurrentRoundProgress } from '@/hooks/shift';
 import type { ScanOutcome } from '@/services/shift/ScanService';
 import type { GuardShift } from '@/store/shift';
 
@@ -28,7 +28,7 @@ const OUTCOME_LABELS = { duplicate: 'Repeated', logged: 'Logged', unknown: 'Not 
 
 function describeOutcome(
   outcome: ScanOutcome,
-  { round, scannedCount, stops }: RoundProgress,
+  { round, scannedCount, stops }: CurrentRoundProgress,
   timezone?: string,
 ): { detail: string; title: string } {
   if (outcome.kind === 'unknown') {

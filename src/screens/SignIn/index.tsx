@@ -61,6 +61,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
           name="email"
           onSubmitEditing={() => setFocus('password')}
           returnKeyType="next"
+          textContentType="username"
         />
         <FormField
           {...PASSWORD_INPUT_PROPS}

@@ -3,14 +3,16 @@ import type { Site } from '@/data/sites';
 
 import GlobeIcon from 'lucide-react-native/icons/globe';
 import RepeatIcon from 'lucide-react-native/icons/repeat';
+import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import UsersIcon from 'lucide-react-native/icons/users';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '@/assets/theme';
+import { colors, radii, spacing, tintColor } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { CompletionRing } from '@/components/atoms/CompletionRing';
 import { SkeletonBlock } from '@/components/atoms/SkeletonBlock';
 import { Surface } from '@/components/atoms/Surface';
+import { Touchable } from '@/components/atoms/Touchable';
 import { useCompletionQuery } from '@/hooks/summary';
 import { formatRoundInterval } from '@/utils/rounds';
 import { formatSiteStaff, formatTimezone } from '@/utils/textFormats';
@@ -21,8 +23,38 @@ interface Props {
   site: Site;
 }
 
+function TonightCompletion({ site }: Props): ReactElement {
+  const { data: completion, errorUpdateCount, refetch } = useCompletionQuery(site.id);
+
+  if (completion) {
+    return (
+      <CompletionRing
+        caption="tonight"
+        count={completion.scannedCount}
+        size={RING_SIZE}
+        total={completion.totalCount}
+      />
+    );
+  }
+  // Each poll clears the query's `error` while it runs, so the count keeps Retry on screen.
+  if (errorUpdateCount > 0) {
+    return (
+      <Touchable
+        aria-label="Retry loading tonight’s figure"
+        onPress={() => refetch()}
+        style={styles.retry}
+      >
+        <RotateCwIcon color={colors.warning} size={22} />
+        <AppText allowFontScaling={false} color="warning" variant="captionStrong">
+          Retry
+        </AppText>
+      </Touchable>
+    );
+  }
+  return <SkeletonBlock borderRadius={radii.round} height={RING_SIZE} width={RING_SIZE} />;
+}
+
 export function SiteOverview({ site }: Props): ReactElement {
-  const completion = useCompletionQuery(site.id).data;
   const facts = [
     { icon: GlobeIcon, text: formatTimezone(site.timezone) },
     { icon: RepeatIcon, text: formatRoundInterval(site.roundIntervalMinutes) },
@@ -31,16 +63,7 @@ export function SiteOverview({ site }: Props): ReactElement {
 
   return (
     <Surface style={styles.overview}>
-      {completion ? (
-        <CompletionRing
-          caption="tonight"
-          count={completion.scannedCount}
-          size={RING_SIZE}
-          total={completion.totalCount}
-        />
-      ) : (
-        <SkeletonBlock borderRadius={radii.round} height={RING_SIZE} width={RING_SIZE} />
-      )}
+      <TonightCompletion site={site} />
       <View style={styles.facts}>
         {facts.map(({ icon: Icon, text }) => (
           <View key={text} style={styles.fact}>
@@ -60,4 +83,13 @@ const styles = StyleSheet.create({
   facts: { flex: 1, gap: spacing.small },
   factText: { flex: 1 },
   overview: { alignItems: 'center', flexDirection: 'row', gap: spacing.large },
+  retry: {
+    alignItems: 'center',
+    backgroundColor: tintColor('warning'),
+    borderRadius: radii.round,
+    gap: spacing.tiny,
+    height: RING_SIZE,
+    justifyContent: 'center',
+    width: RING_SIZE,
+  },
 });

@@ -12,8 +12,8 @@ import { RemovedRecordScreen } from '@/components/templates/RemovedRecordScreen'
 import { StackScreen } from '@/components/templates/StackScreen';
 import { useSite } from '@/hooks/sites';
 
-import { CheckpointActions } from './CheckpointActions';
 import { SiteCheckpoints } from './SiteCheckpoints';
+import { SiteCheckpointsFooter } from './SiteCheckpointsFooter';
 import { SiteOverview } from './SiteOverview';
 import { SitePeople } from './SitePeople';
 
@@ -49,7 +49,7 @@ export function SiteScreen({ navigation, route }: StackScreenProps<'Site'>): Rea
       }
       footer={
         section === 'checkpoints' ? (
-          <CheckpointActions site={site} />
+          <SiteCheckpointsFooter site={site} />
         ) : (
           <Button
             icon={UserPlusIcon}

@@ -34,8 +34,8 @@ function getStatus({ isMissed, scans }: Schemas['SummaryCheckpoint']): keyof typ
 }
 
 /** The columns after the name grow with the text size, so that they stay aligned. */
-function useColumnStyle(): { width: number } {
-  return { width: COLUMN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE) };
+function useColumnStyle(): { minWidth: number } {
+  return { minWidth: COLUMN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE) };
 }
 
 export function CheckpointTableHeader({ hasRounds }: { hasRounds: boolean }): ReactElement {

@@ -18,6 +18,12 @@ import { MAP_HEIGHT } from './PeriodMap';
 import { buildSummaryItems } from './summaryItems';
 import { SummaryItemView } from './SummaryItemView';
 
+const STATE_CAPTIONS = {
+  finished: '18:00 to 08:00',
+  in_progress: 'In progress, until 08:00',
+  upcoming: 'Starts at 18:00',
+};
+
 interface Props {
   onPickNight: (night: string) => void;
   /** Undefined until the user picks one. The server then chooses. */
@@ -44,9 +50,9 @@ export function SiteSummary({ onPickNight, pickedNight, site }: Props): ReactEle
           <>
             {night !== undefined && (
               <NightPicker
+                caption={STATE_CAPTIONS[summary?.state ?? 'finished']}
                 night={night}
                 onChange={onPickNight}
-                state={summary?.state}
                 timezone={site.timezone}
               />
             )}

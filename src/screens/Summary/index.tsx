@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 
-import { QueryFallback } from '@/components/molecules/QueryFallback';
-import { NoSitesMessage } from '@/components/organisms/NoSitesMessage';
 import { SitePicker } from '@/components/organisms/SitePicker';
+import { SitesFallback } from '@/components/organisms/SitesFallback';
 import { ScrollBody } from '@/components/templates/ScrollBody';
 import { TabScreen } from '@/components/templates/TabScreen';
 import { useSite, useSitesQuery } from '@/hooks/sites';
@@ -39,7 +38,7 @@ export function SummaryTab(): ReactElement {
         />
       ) : (
         <ScrollBody onRefresh={sitesQuery.refetch}>
-          {sitesQuery.data ? <NoSitesMessage /> : <QueryFallback query={sitesQuery} />}
+          <SitesFallback />
         </ScrollBody>
       )}
     </TabScreen>

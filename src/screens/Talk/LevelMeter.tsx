@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { colors, radii } from '@/assets/theme';
+import { LevelBars } from '@/components/atoms/LevelBars';
 import { useAccount } from '@/hooks/account/contexts';
 
 const BAR_COUNT = 27;
-const BAR_WIDTH = 3;
 const SILENCE = Array.from({ length: BAR_COUNT }, () => 0);
 
 interface Props {
@@ -34,20 +32,5 @@ export function LevelMeter({ height, tone }: Props): ReactElement {
     };
   }, [talk, tone]);
 
-  const backgroundColor = colors[tone ?? 'border'];
-  return (
-    <View aria-hidden style={[styles.meter, { height }]} testID="level-meter">
-      {levels.map((level, index) => (
-        <View
-          key={index}
-          style={[styles.bar, { backgroundColor, height: Math.max(BAR_WIDTH, level * height) }]}
-        />
-      ))}
-    </View>
-  );
+  return <LevelBars barWidth={3} color={tone ?? 'border'} height={height} levels={levels} />;
 }
-
-const styles = StyleSheet.create({
-  bar: { borderRadius: radii.round, width: BAR_WIDTH },
-  meter: { alignItems: 'center', flexDirection: 'row', gap: BAR_WIDTH },
-});

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useState } from 'react';
 
-import { QueryFallback } from '@/components/molecules/QueryFallback';
-import { NoSitesMessage } from '@/components/organisms/NoSitesMessage';
+import { SitesFallback } from '@/components/organisms/SitesFallback';
 import { ScrollBody } from '@/components/templates/ScrollBody';
 import { TabScreen } from '@/components/templates/TabScreen';
 import { useActiveShift, useGuardSite } from '@/hooks/shift';
@@ -27,7 +26,7 @@ export function TalkTab(): ReactElement {
   return (
     <TabScreen title="Quick talk">
       <ScrollBody onRefresh={sitesQuery.refetch}>
-        {sitesQuery.data ? <NoSitesMessage /> : <QueryFallback query={sitesQuery} />}
+        <SitesFallback />
       </ScrollBody>
     </TabScreen>
   );

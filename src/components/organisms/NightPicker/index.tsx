@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { Schemas } from '@/data/types';
 
 import CalendarIcon from 'lucide-react-native/icons/calendar';
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
@@ -17,24 +16,19 @@ import { addNights, formatNight, getCurrentNight } from '@/utils/nights';
 
 import { NightCalendarSheet } from './NightCalendarSheet';
 
-const STATE_CAPTIONS: Record<Schemas['NightState'], string> = {
-  finished: '18:00 to 08:00',
-  in_progress: 'In progress, until 08:00',
-  upcoming: 'Starts at 18:00',
-};
-
 interface Props {
+  /** Under the night's name, such as the hours that it covers. */
+  caption: string;
   night: string;
   onChange: (night: string) => void;
-  /** Undefined while the night loads. */
-  state: Schemas['NightState'] | undefined;
   timezone: string;
 }
 
 export function NightPicker({
+  caption,
   night,
   onChange,
-  state = 'finished',
+
   timezone,
 }: Props): ReactElement {
   const currentNight = getCurrentNight(useCurrentTime(60_000), timezone);
@@ -49,7 +43,7 @@ export function NightPicker({
         onPress={() => onChange(addNights(night, -1))}
       />
       <Touchable
-        aria-label={`Choose a night: ${title}, ${STATE_CAPTIONS[state]}`}
+        aria-label={`Choose a night: ${title}, ${caption}`}
         onPress={() => setIsCalendarOpen(true)}
         style={styles.titles}
       >
@@ -59,7 +53,7 @@ export function NightPicker({
         <View style={styles.caption}>
           <CalendarIcon color={colors.accentText} size={14} />
           <AppText color="textSecondary" style={styles.captionText} variant="caption">
-            {STATE_CAPTIONS[state]}
+            {caption}
           </AppText>
         </View>
       </Touchable>

@@ -10,10 +10,12 @@ import { OverlayButton } from './OverlayButton';
 /** A guard who has never started a shift has not been asked for location. */
 export function ShareLocationButton(): null | ReactElement {
   const { sos } = useAccount();
-  const { isGranted, openSettings, requestPermission } = useGrantedPermission('location');
+  const { isGranted, requestOrOpenSettings } = useGrantedPermission('location');
 
   async function shareLocation(): Promise<void> {
-    await ((await requestPermission()) ? sos.refresh() : openSettings());
+    if (await requestOrOpenSettings()) {
+      await sos.refresh();
+    }
   }
 
   return isGranted === false ? (

@@ -9,15 +9,18 @@ import { useAccount, useAccountState } from '@/hooks/account/contexts';
 import { useQueueTotal } from '@/hooks/sync';
 
 import { describeSync } from './describeSync';
-import { useIsSendingSlow } from './useIsSendingSlow';
 
-export function SyncBanner(): null | ReactElement {
+interface Props {
+  /** The result of useIsSendingSlow. */
+  isSlow: boolean;
+}
+
+export function SyncBanner({ isSlow }: Props): null | ReactElement {
   const navigation = useNavigation();
   const { role } = useAccount();
   const { hasStorageError, isOnline } = useAccountState((state) => state.sync);
   const failedCount = useQueueTotal((queue) => queue.failedCount);
   const isStalled = useQueueTotal((queue) => Number(queue.isStalled)) > 0;
-  const isSlow = useIsSendingSlow();
   // Items are counted only when the banner shows, so a routine ping renders nothing.
   const isShown = hasStorageError || !isOnline || isSlow || failedCount > 0;
   const itemCount = useQueueTotal((queue) => (isShown ? queue.itemCount : 0));

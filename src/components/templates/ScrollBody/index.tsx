@@ -10,7 +10,6 @@ interface Props {
   children: ReactNode;
   /** The space between children. Forms use `spacing.large`. */
   gap?: number;
-  isScrollEnabled?: boolean;
   onRefresh?: () => Promise<unknown>;
   ref?: Ref<ScrollView>;
 }
@@ -18,7 +17,6 @@ interface Props {
 export function ScrollBody({
   children,
   gap = spacing.medium,
-  isScrollEnabled,
   onRefresh,
   ref,
 }: Props): ReactElement {
@@ -29,7 +27,6 @@ export function ScrollBody({
       keyboardShouldPersistTaps="handled"
       ref={ref}
       refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-      scrollEnabled={isScrollEnabled}
       tabIndex={0}
     >
       {children}

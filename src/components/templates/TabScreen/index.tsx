@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { FloatingSosButton } from '@/components/organisms/FloatingSosButton';
-import { OpenSosBanner } from '@/components/organisms/OpenSosBanner';
-import { SpeakerBanner } from '@/components/organisms/SpeakerBanner';
-import { SyncBanner } from '@/components/organisms/SyncBanner';
 import { ScreenBody } from '@/components/templates/ScreenBody';
 import { ScreenFrame } from '@/components/templates/ScreenFrame';
 import { useAccount } from '@/hooks/account/contexts';
+
+import { TabBanners } from './TabBanners';
 
 const FLOATING_BUTTON_AREA_HEIGHT = 88;
 
@@ -54,11 +53,7 @@ export function TabScreen({
         </View>
         <View style={styles.accessory}>{accessory}</View>
       </View>
-      <View style={styles.banners}>
-        {role === 'admin' && !showsOwnSos && <OpenSosBanner />}
-        <SyncBanner />
-        <SpeakerBanner />
-      </View>
+      <TabBanners hasSosBanner={role === 'admin' && !showsOwnSos} />
       <ScreenBody bottomOverlap={isSosButtonFloating ? FLOATING_BUTTON_AREA_HEIGHT : 0}>
         {children}
       </ScreenBody>
@@ -74,8 +69,6 @@ export function TabScreen({
 
 const styles = StyleSheet.create({
   accessory: { alignItems: 'center', flexDirection: 'row', gap: spacing.small, maxWidth: '48%' },
-  // Each banner brings its own bottom margin, so an empty stack takes no space.
-  banners: { paddingHorizontal: spacing.gutter },
   floatingFooter: { bottom: 0, pointerEvents: 'box-none', position: 'absolute', right: 0 },
   footer: {
     alignItems: 'center',

@@ -45,4 +45,27 @@ describe('tracking on Home', () => {
     expect(rig.server.getRecords('POST /shifts')).toHaveLength(2);
     expect(screen.queryByText('Start a new shift')).toBeNull();
   });
+
+  it('explains a missing location permission when a new shift is started after the end', async () => {
+    const rig = await createOnShiftRig();
+    await skipTime(14 * HOUR_MS + 10 * MINUTE_MS);
+    rig.phone.permissions.deniedNames.add('location');
+    await renderApp(rig);
+
+    await pressControl('Start a new shift');
+
+    expect(screen.getByText('Location is needed to start')).toBeOnTheScreen();
+  });
+
+  it('opens the location settings when a new shift is started before the end', async () => {
+    const rig = await createOnShiftRig();
+    await skipTime(14 * HOUR_MS - 10 * MINUTE_MS);
+    rig.phone.permissions.deniedNames.add('location');
+    await renderApp(rig);
+
+    await pressControl('Start a new shift');
+
+    expect(rig.phone.permissions.openedSettings).toEqual(['location']);
+    expect(rig.server.getRecords('POST /shifts')).toHaveLength(1);
+  });
 });

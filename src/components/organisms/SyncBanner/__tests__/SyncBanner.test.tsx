@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildQrPayload } from '../../../../../dev/testing/records';
-import { performAction, renderApp } from '../../../../../dev/testing/renderApp';
+import { performAction, pressControl, renderApp } from '../../../../../dev/testing/renderApp';
 import { scanCheckpoints } from '../../../../../dev/testing/sync';
 import { createOnShiftRig, createSignedInRig } from '../../../../../dev/testing/TestRig';
 
@@ -31,6 +31,28 @@ describe('SyncBanner', () => {
     await performAction(() => rig.account.scans.recordScan(buildQrPayload(1)), durationMs);
 
     expect(screen.queryAllByText(/1 item/)).toHaveLength(expectedCount);
+  });
+
+  it('renders only in the selected tab', async () => {
+    const rig = await createOnShiftRig();
+    rig.phone.device.setOnline(false);
+    await renderApp(rig);
+
+    await pressControl('Patrol', 'tab');
+
+    expect(screen.getAllByText(/^No network/, { includeHiddenElements: true })).toHaveLength(1);
+  });
+
+  it('still reports slow sending on returning to a tab', async () => {
+    const rig = await createOnShiftRig();
+    await renderApp(rig);
+    await pressControl('Patrol', 'tab');
+    rig.server.setFault('hang');
+    await performAction(() => rig.account.scans.recordScan(buildQrPayload(1)), 5000);
+
+    await pressControl('Home', 'tab');
+
+    expect(screen.getByText(/1 item/)).toBeOnTheScreen();
   });
 
   it('says when the phone cannot save', async () => {

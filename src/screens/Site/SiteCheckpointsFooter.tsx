@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** Printing is the main action once there is a label to print. */
-export function CheckpointActions({ site }: Props): ReactElement {
+export function SiteCheckpointsFooter({ site }: Props): ReactElement {
   const navigation = useNavigation();
   const hasLabels = useCheckpointsQuery(site.id).data?.some(({ active }) => active);
   return (
