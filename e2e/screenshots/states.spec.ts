@@ -1,4 +1,11 @@
-import { findText, openSite, pressButton, signInWithTokens } from '../support/actions';
+import {
+  findText,
+  openSite,
+  openTab,
+  pressButton,
+  signInWithTokens,
+  startShift,
+} from '../support/actions';
 import { postResponse } from '../support/alerts';
 import { postShift } from '../support/api';
 import { expect, test } from '../support/fixtures';
