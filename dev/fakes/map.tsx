@@ -7,7 +7,8 @@ import Svg, { G, Path, Polyline, Rect } from 'react-native-svg';
 
 import { MAP_COLORS } from '@/adapters/map';
 import { colors } from '@/assets/theme';
-import { computeLongitudeScale, computeMapRegion } from '@/utils/mapRegion';
+import { computeLongitudeScale } from '@/utils/distances';
+import { computeMapRegion } from '@/utils/mapRegion';
 
 const PIN_BOX_SIZE = 60;
 const TILE_HEIGHT = 196;

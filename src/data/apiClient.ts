@@ -12,13 +12,28 @@ export const SERVER_TIME_HEADER = 'x-server-time';
 export interface TokenSource {
   /** Null while the account is signed out. */
   getAccessToken(): null | string;
-  /** Replaces `rejectedToken`. Rejects when the session has ended or the server is unreachable. */
+  /** Replaces `rejectedToken`. If the session has ended, it resolves and the token is null. */
   refreshAccessToken(rejectedToken: string): Promise<void>;
 }
 
+/** The server read `serverTime` at some point in the last `durationMs`. */
+type ServerTimeListener = (serverTime: number, durationMs: number) => void;
+
 interface ClientOptions {
-  onServerTime?: (timestamp: number) => void;
+  onServerTime?: ServerTimeListener;
   tokens?: TokenSource;
+}
+
+function addTimeReporting(sendRequest: AxiosAdapter, listener?: ServerTimeListener): AxiosAdapter {
+  return async (config) => {
+    const startTime = Date.now();
+    const response = await sendRequest(config);
+    const serverTime = Number(response.headers[SERVER_TIME_HEADER]);
+    if (serverTime) {
+      listener?.(serverTime, Date.now() - startTime);
+    }
+    return response;
+  };
 }
 
 /** Sends the bearer token; after a 401, refreshes it and repeats the request once. */
@@ -47,8 +62,9 @@ export function createApiClient(
   transport: TransportAdapter,
   { onServerTime, tokens }: ClientOptions = {},
 ): AxiosInstance {
+  const sendRequest = addTimeReporting(transport.sendRequest, onServerTime);
   const client = create({
-    adapter: tokens ? addAuthentication(transport.sendRequest, tokens) : transport.sendRequest,
+    adapter: tokens ? addAuthentication(sendRequest, tokens) : sendRequest,
     baseURL: transport.apiUrl,
     // FastAPI reads status=a&status=b, not status[]=a.
     paramsSerializer: { indexes: null },
@@ -65,7 +81,6 @@ export function createApiClient(
     if (!serverTime) {
       throw new ApiError(UNREACHABLE, `Reply ${status} has no ${SERVER_TIME_HEADER} header`);
     }
-    onServerTime?.(serverTime);
     if (status >= 400) {
       throw new ApiError(data.errorCode, data.message, status);
     }

@@ -1,4 +1,4 @@
-import type { AxiosInstance } from 'axios';
+import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import type { operations } from './generated/schema';
 import type { PagedQueryDefinition } from './pagination';
 import type { QueryDefinition } from './queries';
@@ -29,6 +29,23 @@ export function defineIncidentQuery(
     queryKey: ['incident', 'detail', incidentId],
     refetchInterval: MEDIA_URL_REFRESH_INTERVAL_MS,
   };
+}
+
+export async function createIncident(
+  client: AxiosInstance,
+  body: Schemas['IncidentCreate'],
+): Promise<Incident> {
+  return (await client.post('/incidents', body)).data;
+}
+
+/** `form` holds `id` and `file`. There is no total timeout, so the caller aborts a stalled upload. */
+export async function uploadAttachment(
+  client: AxiosInstance,
+  incidentId: string,
+  form: FormData,
+  options: Pick<AxiosRequestConfig, 'onUploadProgress' | 'signal'>,
+): Promise<void> {
+  await client.post(`/incidents/${incidentId}/attachments`, form, { ...options, timeout: 0 });
 }
 
 export async function changeIncidentStatus(

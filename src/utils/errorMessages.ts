@@ -1,16 +1,18 @@
 import { getErrorCode, UNREACHABLE } from '@/data/ApiError';
 
+import { ATTACHMENT_PROBLEMS } from './reportRules';
+
 const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
 
-/** The user's words for each of the server's error codes. */
+/** The user's words for each error code. */
 const MESSAGES_BY_CODE: Record<string, string> = {
   attachment_locked: 'This file is already stored and cannot be replaced.',
-  audio_too_long: 'Audio max 3 min',
+  audio_too_long: ATTACHMENT_PROBLEMS.audioTooLong,
   body_too_large: 'It is too large to send.',
   closing_note_required: 'Write a closing note.',
   email_in_use: 'This e-mail address already has an account.',
   file_missing: 'The file is no longer on this phone.',
-  file_too_large: 'File max 100 MB',
+  file_too_large: ATTACHMENT_PROBLEMS.fileTooLarge,
   forbidden: 'Your role does not allow this.',
   invalid_code: 'This code is wrong or has expired. Check the code and the e-mail address.',
   invalid_credentials: 'Incorrect e-mail or password',
@@ -23,7 +25,9 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   outside_shift: 'It was made outside your shift.',
   request_handled: 'Another admin has already answered this request.',
   sos_active: 'They have an SOS that nobody has acknowledged. Answer it first.',
-  too_many_attachments: 'Up to 5 attachments',
+  sos_open:
+    "An SOS is open on this phone. Sign in as the guard who raised it, or hold “I'm safe” first.",
+  too_many_attachments: ATTACHMENT_PROBLEMS.tooMany,
   too_many_attempts: 'Too many attempts. Wait 15 minutes, then try again.',
   too_many_checkpoints: 'This site has reached its limit of 500 checkpoints.',
   truncated_file: 'The file is incomplete or damaged.',
@@ -33,7 +37,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   unsupported_media: 'This type of file is not supported.',
   user_has_other_sites:
     'They also work at another admin’s site. Only an admin of all their sites can deactivate or delete them.',
-  video_too_long: 'Video max 60 s',
+  video_too_long: ATTACHMENT_PROBLEMS.videoTooLong,
   wrong_password: 'Your current password is incorrect.',
 };
 

@@ -1,6 +1,7 @@
 import type { MapPoint } from '@/adapters/map';
 
-const METERS_PER_DEGREE = 111_195;
+import { METERS_PER_DEGREE } from './distances';
+
 /** One pin alone shows about this much around it. */
 const MIN_SPAN_M = 150;
 /** Leaves room for the pins' size. */
@@ -13,17 +14,6 @@ export interface MapRegion {
   latitudeDelta: number;
   longitude: number;
   longitudeDelta: number;
-}
-
-/** The length of a degree of longitude, as a fraction of a degree of latitude. */
-export function computeLongitudeScale(lat: number): number {
-  return Math.cos((lat * Math.PI) / 180);
-}
-
-/** An equirectangular approximation, accurate over the distances of a patrol. */
-export function computeDistanceM(from: MapPoint, to: MapPoint): number {
-  const eastDegrees = (to.lng - from.lng) * computeLongitudeScale(from.lat);
-  return Math.hypot(to.lat - from.lat, eastDegrees) * METERS_PER_DEGREE;
 }
 
 function computeRange(values: number[]): { center: number; span: number } {

@@ -33,6 +33,8 @@ export interface ReportDraft {
   updatedAt: string;
 }
 
+export type SubmittedReport = ReportDraft & { category: IncidentCreate['category'] };
+
 export const MAX_EVIDENCE_COUNT = 5;
 export const MAX_DURATIONS_S = { audio: 180, video: 60 } as const;
 const DURATION_TOLERANCE_S = 1;

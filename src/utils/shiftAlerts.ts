@@ -47,7 +47,7 @@ const PATROL_ALERT_KINDS: Record<
   },
 };
 
-export function describeResponse(record: EmergencyResponse): ShiftAlert {
+export function buildResponseAlert(record: EmergencyResponse): ShiftAlert {
   return {
     ...RESPONSE_PRESETS[record.preset],
     detail: record.note,
@@ -57,7 +57,7 @@ export function describeResponse(record: EmergencyResponse): ShiftAlert {
   };
 }
 
-export function describePatrolAlert(record: PatrolAlert): ShiftAlert {
+export function buildPatrolAlert(record: PatrolAlert): ShiftAlert {
   const { formatDetail, ...appearance } = PATROL_ALERT_KINDS[record.kind];
   return {
     ...appearance,

@@ -1,5 +1,5 @@
 /** Resolves to the promise's value, or to undefined once `timeoutMs` has passed. */
-export function waitAtMost<Value>(
+export function awaitWithTimeout<Value>(
   promise: Promise<Value>,
   timeoutMs: number,
 ): Promise<undefined | Value> {

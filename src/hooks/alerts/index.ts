@@ -16,7 +16,7 @@ import { acknowledgeResponse } from '@/data/responses';
 import { defineSosQuery } from '@/data/sos';
 import { useAccount } from '@/hooks/account/contexts';
 import { useApiMutation } from '@/hooks/account/useApiMutation';
-import { describePatrolAlert, describeResponse } from '@/utils/shiftAlerts';
+import { buildPatrolAlert, buildResponseAlert } from '@/utils/shiftAlerts';
 import { sortByUrgency } from '@/utils/sosAlerts';
 
 const DETAIL_POLL_INTERVAL_MS = 30_000;
@@ -55,8 +55,8 @@ export function useOpenShiftAlerts(): OpenShiftAlerts {
   const patrolAlerts = useQuery(defineOpenPatrolAlertsQuery(apiClient));
   return {
     alerts: [
-      ...(responses.data ?? []).map(describeResponse),
-      ...(patrolAlerts.data ?? []).map(describePatrolAlert),
+      ...(responses.data ?? []).map(buildResponseAlert),
+      ...(patrolAlerts.data ?? []).map(buildPatrolAlert),
     ].sort((a, b) => Date.parse(b.occurredAt) - Date.parse(a.occurredAt)),
     error: responses.error ?? patrolAlerts.error,
     isFetched: responses.isFetched && patrolAlerts.isFetched,

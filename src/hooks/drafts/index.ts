@@ -1,17 +1,23 @@
 import type { QueuedUpload } from '@/services/incidents/AttachmentUploader';
-import type { SubmittedReport } from '@/services/incidents/ReportService';
 import type { QueueItem } from '@/services/sync/types';
-import type { ReportDraft } from '@/utils/reportRules';
+import type { ReportDraft, SubmittedReport } from '@/utils/reportRules';
 
 import { useMemo } from 'react';
 
 import { useAccount, useAccountState } from '@/hooks/account/contexts';
 import { useQueueItems, useQueueValue } from '@/hooks/sync';
+import { filterItemsByType } from '@/services/sync/queueItems';
 
 /** Submitted reports that the server does not have yet, newest first. They are read-only. */
 export function useUnsentReports(): SubmittedReport[] {
   const items = useQueueItems(useAccount().queues.records, ({ type }) => type === 'report');
-  return useMemo(() => items.map(({ body }) => body as SubmittedReport).reverse(), [items]);
+  return useMemo(
+    () =>
+      filterItemsByType(items, 'report')
+        .map(({ body }) => body)
+        .reverse(),
+    [items],
+  );
 }
 
 /** The reports that the guard can still edit, last changed first. */
@@ -30,5 +36,7 @@ export function useDrafts(): ReportDraft[] {
 /** The files of one report that are still on this phone, in sending order. */
 export function useQueuedUploads(incidentId: string): QueueItem<QueuedUpload>[] {
   const items = useQueueValue(useAccount().queues.uploads, (queue) => queue.getItems());
-  return (items as QueueItem<QueuedUpload>[]).filter(({ body }) => body.incidentId === incidentId);
+  return filterItemsByType(items, 'attachment').filter(
+    ({ body }) => body.incidentId === incidentId,
+  );
 }

@@ -13,7 +13,6 @@ import { useAccount, useAccountState } from '@/hooks/account/contexts';
 import { useSitesQuery } from '@/hooks/sites';
 import { useQueueItems, useQueueValue } from '@/hooks/sync';
 import { buildLocalHistory } from '@/services/history/localHistory';
-import { PING_ITEM_TYPE } from '@/services/tracking/PingReporter';
 import { buildHistoryGroups } from '@/utils/historyRecords';
 
 /** Fetches only while the screen is in front. */
@@ -37,7 +36,7 @@ export function useHistoryGroups(entries: HistoryEntry[] | undefined): HistoryGr
     queries: (sites ?? []).map(({ id }) => defineCheckpointsQuery(apiClient, id)),
   });
   const latestShift = useAccountState((state) => state.shift.latestShift);
-  const recordItems = useQueueItems(queues.records, ({ type }) => type !== PING_ITEM_TYPE);
+  const recordItems = useQueueItems(queues.records, ({ type }) => type !== 'ping');
   const sosItems = useQueueValue(queues.sos, (queue) => queue.getItems());
 
   return useMemo(() => {

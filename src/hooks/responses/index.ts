@@ -6,6 +6,7 @@ import { useQuery } from '@tanstack/react-query';
 import { defineLatestResponseQuery } from '@/data/responses';
 import { useAccount } from '@/hooks/account/contexts';
 import { useQueueItems } from '@/hooks/sync';
+import { filterItemsByType } from '@/services/sync/queueItems';
 
 export function useLatestResponse(): EmergencyResponse | null | undefined {
   return useQuery(defineLatestResponseQuery(useAccount().apiClient)).data;
@@ -13,5 +14,6 @@ export function useLatestResponse(): EmergencyResponse | null | undefined {
 
 export function useUnsentResponses(): QueuedResponse[] {
   const { records } = useAccount().queues;
-  return useQueueItems(records, ({ type }) => type === 'quickResponse') as QueuedResponse[];
+  const items = useQueueItems(records, ({ type }) => type === 'quickResponse');
+  return filterItemsByType(items, 'quickResponse');
 }

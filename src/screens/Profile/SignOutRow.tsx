@@ -28,18 +28,30 @@ function UnsentItemsNotice(): null | ReactElement {
   );
 }
 
+/** Why the user cannot sign out now, if they cannot. */
+function useBlockingReason(): string | undefined {
+  const hasOpenSos = useAccountState(selectHasOpenSos);
+  const hasStorageError = useAccountState((state) => state.sync.hasStorageError);
+  const unsentCount = useUnsentCount();
+  if (hasOpenSos) {
+    return 'Not while your SOS is open';
+  }
+  // The unsent items may be in memory alone, and sign-out would drop them.
+  return hasStorageError && unsentCount > 0 ? 'Free some space to save unsent items' : undefined;
+}
+
 export function SignOutRow(): ReactElement {
   const signOut = useSignOut();
   const isOnShift = Boolean(useActiveShift());
-  const hasOpenSos = useAccountState(selectHasOpenSos);
+  const blockingReason = useBlockingReason();
   const [isConfirming, setIsConfirming] = useState(false);
   const icon = <IconTile icon={LogOutIcon} tone="textSecondary" />;
 
-  if (hasOpenSos) {
+  if (blockingReason) {
     return (
       <ListRow
         leading={icon}
-        subtitle="Not while your SOS is open"
+        subtitle={blockingReason}
         title="Sign out"
         titleColor="textSecondary"
       />

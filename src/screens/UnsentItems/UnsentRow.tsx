@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import type { QueueItemType } from '@/services/sync/types';
 import type { UnsentEntry } from './unsentEntries';
 
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
@@ -19,7 +20,7 @@ import { useAccount } from '@/hooks/account/contexts';
 import { describeErrorCode } from '@/utils/errorMessages';
 import { formatWeekdayTime } from '@/utils/timeFormats';
 
-const ICONS_BY_TYPE: Record<string, LucideIcon> = {
+const ICONS_BY_TYPE: Partial<Record<QueueItemType, LucideIcon>> = {
   ping: MapPinIcon,
   scan: ScanQrCodeIcon,
   shiftEnd: ClockIcon,

@@ -1,7 +1,6 @@
 import type { SyncQueue } from '@/services/sync/SyncQueue';
-import type { QueueItem } from '@/services/sync/types';
+import type { QueueItem, QueueItemType } from '@/services/sync/types';
 
-import { PING_ITEM_TYPE } from '@/services/tracking/PingReporter';
 import { formatCount } from '@/utils/textFormats';
 
 /** One row of the list: an item, or all the pings that are in the same state. */
@@ -16,7 +15,7 @@ export interface UnsentEntry {
   key: string;
   label: string;
   queue: SyncQueue;
-  type: string;
+  type: QueueItemType;
 }
 
 export function buildEntries(queue: SyncQueue, items: QueueItem[]): UnsentEntry[] {
@@ -24,7 +23,7 @@ export function buildEntries(queue: SyncQueue, items: QueueItem[]): UnsentEntry[
   for (const { createdAt, dependsOn, failureCode, id, label, type } of items) {
     const parent = entries.get(dependsOn ?? '');
     const blockerLabel = parent?.failureCode ? parent.label : undefined;
-    const key = type === PING_ITEM_TYPE ? [type, failureCode, blockerLabel].join('/') : id;
+    const key = type === 'ping' ? [type, failureCode, blockerLabel].join('/') : id;
     const group = entries.get(key);
     if (group) {
       group.ids.push(id);

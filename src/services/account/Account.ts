@@ -15,11 +15,11 @@ import { TrackingService } from '@/services/tracking/TrackingService';
 
 import { createAccountCore } from './AccountCore';
 import { ConnectionService } from './ConnectionService';
+import { PushTokenService } from './PushTokenService';
 
 /** Everything that runs for one signed-in user. */
 export interface Account extends AccountCore {
   adminAlerts: AdminAlertService;
-  history: HistoryService;
   quickResponses: QuickResponseService;
   reports: ReportService;
   scans: ScanService;
@@ -27,7 +27,6 @@ export interface Account extends AccountCore {
   sos: SosService;
   stop(): void;
   talk: TalkService;
-  tracking: TrackingService;
 }
 
 /** Builds the account's services, restores what they stored, and starts them. */
@@ -35,22 +34,23 @@ export async function openAccount(adapters: Adapters, session: Session): Promise
   const core = createAccountCore(adapters, session);
   const connection = new ConnectionService(core);
   const shifts = new ShiftService(core);
+  const quickResponses = new QuickResponseService(core);
   const scans = new ScanService(core);
   const features = {
     adminAlerts: new AdminAlertService(core),
-    history: new HistoryService(core),
-    quickResponses: new QuickResponseService(core),
     reports: new ReportService(core),
     shifts,
     sos: new SosService(core),
     talk: new TalkService(core),
-    tracking: new TrackingService(core, shifts),
   };
   const queues = Object.values(core.queues);
   const services: AccountService[] = [
     connection,
+    new HistoryService(core),
+    new PushTokenService(core),
     new RoundReminderService(core),
     ...Object.values(features),
+    new TrackingService(core, shifts),
   ];
 
   await Promise.all([core.clock, core.location, ...queues].map((part) => part.restore()));
@@ -58,5 +58,9 @@ export async function openAccount(adapters: Adapters, session: Session): Promise
   const stopFunctions = [...queues, ...services].flatMap((service) => service.start());
   connection.resumeSync();
 
-  return { ...core, ...features, scans, stop: () => stopFunctions.forEach((stop) => stop()) };
+  function stop(): void {
+    stopFunctions.forEach((stopFunction) => stopFunction());
+    core.location.cancelWaits();
+  }
+  return { ...core, ...features, quickResponses, scans, stop };
 }

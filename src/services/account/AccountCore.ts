@@ -59,7 +59,7 @@ export function createAccountCore(adapters: Adapters, session: Session): Account
   });
   const clock = new ServerClock(storage);
   const apiClient = createApiClient(transport, {
-    onServerTime: (serverTime) => clock.synchronize(serverTime),
+    onServerTime: (serverTime, durationMs) => clock.synchronize(serverTime, durationMs),
     tokens: session,
   });
   const queueDependencies = {

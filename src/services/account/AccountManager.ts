@@ -5,7 +5,9 @@ import type { Account } from './Account';
 import type { Credentials } from './Session';
 
 import { createApiClient } from '@/data/apiClient';
+import { ApiError } from '@/data/ApiError';
 import { logOut } from '@/data/auth';
+import { selectIsRaisedHere } from '@/store/sos';
 import { Emitter } from '@/utils/Emitter';
 
 import { openAccount } from './Account';
@@ -43,23 +45,23 @@ export class AccountManager {
     try {
       const secret = await this.adapters.secretStorage.readSecret();
       if (secret) {
-        await this.switchAccount(JSON.parse(secret));
+        await this.startSession(JSON.parse(secret));
       } else {
         this.setStatus({ kind: 'signedOut' });
       }
     } catch (error) {
-      this.adapters.crashReports.reportError(error);
-      this.setStatus({ kind: 'failed' });
+      this.handleOpenFailure(error);
     }
     this.startDeletedAccountCleanup();
   }
 
+  /** Rejects with `sos_open` while another user's SOS rings on this phone. */
   async signIn(tokens: TokenPair): Promise<void> {
     const credentials = buildCredentials(tokens);
     if (this.account?.userId === credentials.userId) {
       this.account.session.setTokens(tokens);
     } else {
-      await this.saveCredentials(credentials);
+      await this.requireNoSos(tokens);
       await this.switchAccount(credentials);
     }
     this.startDeletedAccountCleanup();
@@ -71,35 +73,62 @@ export class AccountManager {
     if (!account) {
       return;
     }
+    // A scan that waits for a fix would hold back the shift's end.
+    account.location.cancelWaits();
     await account.shifts.endShift();
     await account.queues.records.waitUntilIdle(SIGN_OUT_FLUSH_TIMEOUT_MS);
-    const refreshToken = account.session.credentials.tokens?.refreshToken;
-    await this.forgetAccount(account);
-    if (refreshToken) {
-      // Offline, the token stays valid on the server until it expires, but no phone holds it.
-      logOut(this.publicClient, refreshToken).catch(() => undefined);
+    const { tokens } = account.session.credentials;
+    await this.clearSignedInAccount();
+    if (tokens) {
+      this.revokeTokens(tokens);
     }
   }
 
-  private closeAccount(): void {
-    this.stopSavingCredentials?.();
-    this.account?.stop();
-    this.account?.session.setTokens(null);
+  private checkSosRaised(): boolean {
+    return this.account !== undefined && selectIsRaisedHere(this.account.store.getState());
   }
 
-  private async forgetAccount(account: Account): Promise<void> {
-    this.closeAccount();
-    this.setStatus({ kind: 'signedOut' });
-    await this.adapters.secretStorage.deleteSecret();
+  /** Closing the open account would silence its SOS and leave it unsent. */
+  private async requireNoSos(newTokens: TokenPair): Promise<void> {
+    if (this.checkSosRaised()) {
+      // The SOS of a deleted account can never be sent, so it must not block the phone.
+      await this.eraseDeletedAccounts();
+    }
+    if (this.checkSosRaised()) {
+      this.revokeTokens(newTokens);
+      throw new ApiError('sos_open', 'The open account has an SOS that was raised on this phone');
+    }
+  }
+
+  private revokeTokens({ refreshToken }: TokenPair): void {
+    // Offline, the token stays valid on the server until it expires, but no phone holds it.
+    logOut(this.publicClient, refreshToken).catch(() => undefined);
+  }
+
+  /** Stops the open account and sets the status at once, then removes the account's query cache. */
+  private async closeAccount(nextKind: 'restoring' | 'signedOut'): Promise<void> {
+    const { account } = this;
+    this.stopSavingCredentials?.();
+    account?.stop();
+    account?.session.setTokens(null);
+    this.setStatus({ kind: nextKind });
     // An admin's cache holds the QR secrets.
-    await account.storage.removeValuesByPrefix(QUERY_KEY_PREFIX);
+    await account?.storage.removeValuesByPrefix(QUERY_KEY_PREFIX);
+  }
+
+  private async clearSignedInAccount(): Promise<void> {
+    const { crashReports, secretStorage } = this.adapters;
+    await Promise.all([
+      this.closeAccount('signedOut'),
+      secretStorage.deleteSecret().catch(crashReports.reportError),
+    ]);
   }
 
   /** Phones are shared, so this covers accounts that signed out here, as well as the open one. */
   private async eraseDeletedAccounts(): Promise<void> {
     for (const userId of await listDeletedAccounts(this.adapters, this.publicClient)) {
       if (this.account?.userId === userId) {
-        await this.forgetAccount(this.account);
+        await this.clearSignedInAccount();
       }
       await eraseAccountData(this.adapters, userId);
     }
@@ -118,8 +147,22 @@ export class AccountManager {
     this.changes.emit();
   }
 
+  private handleOpenFailure(error: unknown): void {
+    this.adapters.crashReports.reportError(error);
+    this.setStatus({ kind: 'failed' });
+  }
+
   private async switchAccount(credentials: Credentials): Promise<void> {
-    this.closeAccount();
+    try {
+      await this.closeAccount('restoring');
+      await this.saveCredentials(credentials);
+      await this.startSession(credentials);
+    } catch (error) {
+      this.handleOpenFailure(error);
+    }
+  }
+
+  private async startSession(credentials: Credentials): Promise<void> {
     const session = new Session(this.publicClient, credentials);
     this.stopSavingCredentials = session.changes.subscribe((newCredentials) => {
       this.saveCredentials(newCredentials).catch(this.adapters.crashReports.reportError);

@@ -11,6 +11,12 @@ function splitKeys(keys: string[]): string[][] {
   );
 }
 
+/** The users who have a value in `storage`, whose keys are <version>/<userId>/<name>. */
+export async function listStoredUserIds(storage: KeyValueStorage): Promise<string[]> {
+  const keys = await storage.getAllKeys();
+  return [...new Set(keys.flatMap((key) => key.split('/')[1] ?? []))];
+}
+
 /** One account's JSON values. Phones are shared, so every key starts with the user's id. */
 export class AccountStorage {
   private lastWrite: Promise<unknown> = Promise.resolve();
@@ -41,7 +47,7 @@ export class AccountStorage {
     return texts.flatMap((text) => (text === null ? [] : [JSON.parse(text)]));
   }
 
-  /** Resolves to false when the write failed, as it does on a full phone. Never rejects. */
+  /** Resolves to false while any value is unsaved, as on a full phone. Never rejects. */
   writeValue(key: string, value: unknown): Promise<boolean> {
     return this.runChange(() => this.unsavedTexts.set(this.prefix + key, JSON.stringify(value)));
   }
@@ -66,14 +72,23 @@ export class AccountStorage {
     }
   }
 
+  /** Tries every text, since a small one may fit where a large one did not. */
   private async saveTexts(): Promise<void> {
+    const errors: unknown[] = [];
     for (const [key, text] of this.unsavedTexts) {
-      await this.storage.setItem(key, text);
-      this.unsavedTexts.delete(key);
+      try {
+        await this.storage.setItem(key, text);
+        this.unsavedTexts.delete(key);
+      } catch (error) {
+        errors.push(error);
+      }
+    }
+    if (errors.length > 0) {
+      throw errors[0];
     }
   }
 
-  /** Changes run in call order, so a removal cannot overtake the write that it undoes. */
+  /** Changes run in call order, so the removal of a key cannot overtake a write of that key. */
   private runChange(applyChange: () => unknown): Promise<boolean> {
     const result = this.lastWrite
       .then(applyChange)

@@ -1,19 +1,15 @@
+import type { PushMessage } from '@/sockets/pushGateway';
 import type { AccountCore, AccountService } from './AccountCore';
 
 import { AppState } from 'react-native';
-import { v4 as generateUuid } from 'uuid';
 
 import { setSessionExpired } from '@/store/session';
 import { setOnline } from '@/store/sync';
 
 import { persistQueries, restoreQueries } from './queryCache';
 
-const PUSH_TOKEN_KEY = 'pushToken';
-
 /** Keeps the cache, the queues and the push connection current as connectivity comes and goes. */
 export class ConnectionService implements AccountService {
-  private isPushTokenRegistered = false;
-
   constructor(private readonly core: AccountCore) {}
 
   async restore(): Promise<void> {
@@ -36,9 +32,8 @@ export class ConnectionService implements AccountService {
       push.onConnect(() => {
         store.dispatch(setOnline(true));
         this.resumeSync();
-        void this.registerPushToken();
       }),
-      push.onMessage(({ topic }) => void queryClient.invalidateQueries({ queryKey: [topic] })),
+      push.onMessage((message) => void this.refetchTopic(message)),
       () => appStateSubscription.remove(),
       () => push.disconnect(),
       () => queryClient.clear(),
@@ -71,16 +66,17 @@ export class ConnectionService implements AccountService {
     }
   }
 
-  private async registerPushToken(): Promise<void> {
-    if (this.isPushTokenRegistered) {
-      return;
+  /**
+   * Only an alert restarts a running fetch. The positions of an SOS can be pushed faster than a slow
+   * link replies, so any other push lets the fetch finish and then repeats it.
+   */
+  private async refetchTopic({ isAlert = false, topic }: PushMessage): Promise<void> {
+    const { queryClient } = this.core;
+    const filters = { queryKey: [topic] };
+    const needsRepeat = !isAlert && queryClient.isFetching(filters) > 0;
+    await queryClient.invalidateQueries(filters, { cancelRefetch: isAlert });
+    if (needsRepeat) {
+      await queryClient.invalidateQueries(filters, { cancelRefetch: false });
     }
-    const { push, storage } = this.core;
-    const token = (await storage.readValue<string>(PUSH_TOKEN_KEY)) ?? generateUuid();
-    await storage.writeValue(PUSH_TOKEN_KEY, token);
-    this.isPushTokenRegistered = await push.register(token).then(
-      () => true,
-      () => false,
-    );
   }
 }

@@ -1,7 +1,7 @@
 import type { AccountStorage } from './AccountStorage';
 
 const STORAGE_KEY = 'clockOffsetMs';
-/** A smaller difference is the reply's travel time. */
+/** A smaller difference does not change the offset. */
 const TOLERANCE_MS = 5000;
 
 /** The phone's clock, corrected by the last known difference from the server's. */
@@ -25,9 +25,11 @@ export class ServerClock {
     return new Date(this.getTime()).toISOString();
   }
 
-  synchronize(serverTime: number): void {
+  /** `serverTime` was read during a request that took `durationMs` and has just ended. */
+  synchronize(serverTime: number, durationMs: number): void {
     this.lastServerTime = serverTime;
-    if (Math.abs(serverTime - this.getTime()) > TOLERANCE_MS) {
+    const now = this.getTime();
+    if (serverTime < now - durationMs - TOLERANCE_MS || serverTime > now + TOLERANCE_MS) {
       this.offsetMs = serverTime - Date.now();
       void this.storage.writeValue(STORAGE_KEY, this.offsetMs);
     }

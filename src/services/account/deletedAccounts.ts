@@ -3,16 +3,14 @@ import type { Adapters } from '@/adapters';
 
 import { findDeletedAccounts } from '@/data/deletionRequests';
 
-import { AccountStorage } from './AccountStorage';
+import { AccountStorage, listStoredUserIds } from './AccountStorage';
 
 /** The accounts with data on this phone that the server has deleted. None while it is unreachable. */
 export async function listDeletedAccounts(
   adapters: Adapters,
   publicClient: AxiosInstance,
 ): Promise<string[]> {
-  // AccountStorage's keys are <version>/<userId>/<name>.
-  const keys = await adapters.storage.getAllKeys();
-  const userIds = [...new Set(keys.flatMap((key) => key.split('/')[1] ?? []))];
+  const userIds = await listStoredUserIds(adapters.storage);
   return userIds.length > 0 ? findDeletedAccounts(publicClient, userIds).catch(() => []) : [];
 }
 

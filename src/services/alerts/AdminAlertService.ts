@@ -3,7 +3,6 @@ import type { AccountCore, AccountService } from '@/services/account/AccountCore
 import type { PushMessage } from '@/sockets/pushGateway';
 
 import { QueryObserver } from '@tanstack/react-query';
-import { AppState } from 'react-native';
 
 import {
   defineOpenPatrolAlertsQuery,
@@ -12,17 +11,18 @@ import {
 } from '@/data/alerts';
 import { subscribeToState } from '@/store';
 import { setOnDuty } from '@/store/alerts';
-import { describePatrolAlert, describeResponse } from '@/utils/shiftAlerts';
+import { buildPatrolAlert, buildResponseAlert } from '@/utils/shiftAlerts';
 import { checkUnacknowledged } from '@/utils/sosAlerts';
 
 import { ShiftAlertNotifier } from './ShiftAlertNotifier';
 import { SosRinger } from './SosRinger';
 
 const ON_DUTY_KEY = 'onDuty';
+/** One id for every incident, because Android drops notifications past its limit, even an SOS. */
+const INCIDENT_NOTIFICATION_ID = 'highSeverityIncident';
 const SIGNED_OUT_NOTIFICATION_ID = 'adminSignedOut';
 /** The fallback for a network that blocks WebSockets. */
 const POLL_INTERVAL_MS = 30_000;
-const MAX_CALL_PAUSE_MS = 5 * 60_000;
 const SILENCE_DURATION_MS = 60_000;
 
 /** Tells an admin of SOS alerts, quick responses, patrol alerts and high-severity incidents. */
@@ -47,7 +47,7 @@ export class AdminAlertService implements AccountService {
   }
 
   start(): (() => void)[] {
-    const { role, store } = this.core;
+    const { adapters, role, store } = this.core;
     if (role !== 'admin') {
       return [];
     }
@@ -64,6 +64,8 @@ export class AdminAlertService implements AccountService {
       // The next user of this phone must not read this account's alerts.
       () => this.patrolAlertNotifier.withdrawNotifications(),
       () => this.responseNotifier.withdrawNotifications(),
+      () => void adapters.notifications.cancelNotification(INCIDENT_NOTIFICATION_ID),
+      () => void adapters.notifications.cancelNotification(SIGNED_OUT_NOTIFICATION_ID),
     ];
   }
 
@@ -75,7 +77,7 @@ export class AdminAlertService implements AccountService {
 
   /** Pauses the ringing until the app is in front again. Rejects on a device that cannot call. */
   async callGuard(phoneNumber: string): Promise<void> {
-    this.ringer.pauseRinging(MAX_CALL_PAUSE_MS);
+    this.ringer.pauseForCall();
     await this.core.adapters.device.callPhoneNumber(phoneNumber).catch((error) => {
       this.ringer.resumeRinging();
       throw error;
@@ -89,23 +91,17 @@ export class AdminAlertService implements AccountService {
 
   private startWatching(): void {
     const { adapters, apiClient, push, store } = this.core;
-    const appStateSubscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') {
-        this.ringer.resumeRinging();
-      }
-    });
     this.stopWatchFunctions = [
       this.watchQuery(defineOpenSosQuery(apiClient), (alerts) =>
         this.ringer.setAlerts(alerts.filter(checkUnacknowledged)),
       ),
       this.watchQuery(defineOpenResponsesQuery(apiClient), (responses) =>
-        this.responseNotifier.setAlerts(responses.map(describeResponse)),
+        this.responseNotifier.setAlerts(responses.map(buildResponseAlert)),
       ),
       this.watchQuery(defineOpenPatrolAlertsQuery(apiClient), (alerts) =>
-        this.patrolAlertNotifier.setAlerts(alerts.map(describePatrolAlert)),
+        this.patrolAlertNotifier.setAlerts(alerts.map(buildPatrolAlert)),
       ),
       push.onMessage((message) => this.notifyOfIncident(message)),
-      () => appStateSubscription.remove(),
     ];
     this.claimForegroundService(store.getState().alerts.isOnDuty);
     void adapters.notifications.cancelNotification(SIGNED_OUT_NOTIFICATION_ID);
@@ -151,7 +147,7 @@ export class AdminAlertService implements AccountService {
     if (topic === 'incident' && isAlert) {
       void this.core.adapters.notifications.showNotification({
         body: 'A guard has filed a report that needs your review.',
-        id: recordId,
+        id: INCIDENT_NOTIFICATION_ID,
         kind: 'alert',
         link: { recordId, topic },
         title: 'High-severity incident',

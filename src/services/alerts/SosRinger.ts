@@ -1,14 +1,17 @@
 import type { SosAlert } from '@/data/sos';
 import type { AccountCore } from '@/services/account/AccountCore';
 
+import { CallPause } from '@/services/device/CallPause';
 import { formatSosLocation } from '@/utils/sosAlerts';
 
 /** A fixed id, so that a launch can cancel the notification that a killed process left. */
 const NOTIFICATION_ID = 'adminSos';
+const MAX_CALL_PAUSE_MS = 5 * 60_000;
 
 /** Rings an admin's phone, and shows the full-screen notification, while it is given alerts. */
 export class SosRinger {
   private alertIds: string[] = [];
+  private readonly callPause = new CallPause(() => this.resumeRinging());
   private pauseTimer: ReturnType<typeof setTimeout> | undefined;
   private releaseFocus: (() => void) | null = null;
 
@@ -45,9 +48,15 @@ export class SosRinger {
     this.stopSound();
   }
 
+  pauseForCall(): void {
+    this.pauseRinging(MAX_CALL_PAUSE_MS);
+    this.callPause.start();
+  }
+
   /** Ends a pause. The phone then rings if there is an alert. */
   resumeRinging(): void {
     clearTimeout(this.pauseTimer);
+    this.callPause.cancel();
     if (this.alertIds.length > 0) {
       this.startSound();
     } else {

@@ -1,12 +1,19 @@
 import type { AccountCore, AccountService } from '@/services/account/AccountCore';
 import type { SyncQueue } from '@/services/sync/SyncQueue';
+import type { QueueItemType } from '@/services/sync/types';
 
 import { defineHistoryQuery } from '@/data/history';
 import { MAX_STORED_PAGE_COUNT } from '@/data/queries';
 
 const MAX_SAVED_AGE_MS = 60 * 60_000;
-// A scan is not among these: the store holds the latest shift's scans until its end is delivered.
-const REFRESH_ITEM_TYPES = new Set(['report', 'shiftEnd', 'shiftStart', 'sos', 'sosResolution']);
+// A scan is not among these: the store holds the latest shift's scans until the next shift starts.
+const REFRESH_ITEM_TYPES = new Set<QueueItemType>([
+  'report',
+  'shiftEnd',
+  'shiftStart',
+  'sos',
+  'sosResolution',
+]);
 
 function countRefreshItems(queue: SyncQueue): number {
   return queue.getItems().filter(({ type }) => REFRESH_ITEM_TYPES.has(type)).length;

@@ -1,9 +1,10 @@
 import type { Schemas } from '@/data/types';
-import type { SubmittedReport } from '@/services/incidents/ReportService';
-import type { QueueItem } from '@/services/sync/types';
+import type { QueueBodies, QueueItem, QueueItemType } from '@/services/sync/types';
 import type { GuardShift } from '@/store/shift';
 import type { HistoryRecord, LocalHistory } from '@/utils/historyRecords';
 import type { ShiftScan } from '@/utils/patrolProgress';
+
+import { filterItemsByType } from '@/services/sync/queueItems';
 
 export interface LocalHistorySources {
   checkpoints: { id: string; name: string; siteId: string }[];
@@ -13,21 +14,11 @@ export interface LocalHistorySources {
   sites: (Schemas['HistorySite'] & { id: string })[];
 }
 
-/** The body of each type of queue item that the history shows. */
-interface QueuedBodies {
-  report: SubmittedReport;
-  scan: ShiftScan & { shiftId: string };
-  shiftEnd: { endedAt: string; shiftId: string };
-  shiftStart: Schemas['ShiftCreate'];
-  sos: Schemas['SosCreate'] & { startedAt: string };
-  sosResolution: { alertId: string; resolvedAt: string };
-}
-
-function getBodies<Type extends keyof QueuedBodies>(
+function getBodies<Type extends QueueItemType>(
   { queueItems }: LocalHistorySources,
   type: Type,
-): QueuedBodies[Type][] {
-  return queueItems.filter((item) => item.type === type).map(({ body }) => body as never);
+): QueueBodies[Type][] {
+  return filterItemsByType(queueItems, type).map(({ body }) => body);
 }
 
 function buildEndTimes(sources: LocalHistorySources): Map<string, string> {

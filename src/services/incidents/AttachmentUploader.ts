@@ -1,19 +1,15 @@
 import type { AccountCore } from '@/services/account/AccountCore';
-import type { QueueWriter } from '@/services/sync/types';
-import type { LocalAttachment } from '@/utils/reportRules';
+import type { QueueBodies, QueueWriter } from '@/services/sync/types';
 
 import { ApiError } from '@/data/ApiError';
-import { defineIncidentQuery } from '@/data/incidents';
-import { uploadAttachment } from '@/data/reports';
+import { defineIncidentQuery, uploadAttachment } from '@/data/incidents';
 import { setUploadProgress } from '@/store/drafts';
 import { ATTACHMENT_LABELS } from '@/utils/incidentLabels';
 
 /** Also covers the server's check of the file after the last byte. */
 const STALL_TIMEOUT_MS = 45_000;
 
-export interface QueuedUpload extends LocalAttachment {
-  incidentId: string;
-}
+export type QueuedUpload = QueueBodies['attachment'];
 
 /** Sends the files of accepted reports, one at a time, and deletes each once the server has it. */
 export class AttachmentUploader {

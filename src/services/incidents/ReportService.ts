@@ -7,19 +7,18 @@ import type {
   AttachmentProblem,
   LocalAttachment,
   ReportDraft,
+  SubmittedReport,
 } from '@/utils/reportRules';
 
 import { v4 as generateUuid } from 'uuid';
 
 import { checkRefused } from '@/data/ApiError';
-import { createIncident } from '@/data/reports';
+import { createIncident } from '@/data/incidents';
 import { selectActiveShift } from '@/store/shift';
 import { findAttachmentProblem, getFileType, getSignature } from '@/utils/reportRules';
 
 import { AttachmentUploader } from './AttachmentUploader';
 import { DraftRepository } from './DraftRepository';
-
-export type SubmittedReport = ReportDraft & { category: NonNullable<ReportDraft['category']> };
 
 function buildRequest(report: SubmittedReport): Schemas['IncidentCreate'] {
   const { category, description, id, occurredAt, position, severity, siteId, title } = report;

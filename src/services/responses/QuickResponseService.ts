@@ -1,6 +1,6 @@
 import type { Schemas } from '@/data/types';
-import type { AccountCore, AccountService } from '@/services/account/AccountCore';
-import type { QueueItem, QueueWriter } from '@/services/sync/types';
+import type { AccountCore } from '@/services/account/AccountCore';
+import type { QueueBodies, QueueItem, QueueWriter } from '@/services/sync/types';
 
 import { v4 as generateUuid } from 'uuid';
 
@@ -9,10 +9,10 @@ import { getShiftTime } from '@/services/shift/shiftTime';
 import { selectActiveShift } from '@/store/shift';
 import { RESPONSE_PRESETS } from '@/utils/responsePresets';
 
-export type QueuedResponse = QueueItem<Schemas['EmergencyResponseCreate']>;
+export type QueuedResponse = QueueItem<QueueBodies['quickResponse']>;
 
 /** Queues a guard's quick response with the last known position. It never waits for a fix. */
-export class QuickResponseService implements AccountService {
+export class QuickResponseService {
   private readonly responses: QueueWriter<QueuedResponse['body']>;
 
   constructor(private readonly core: AccountCore) {
@@ -26,10 +26,6 @@ export class QuickResponseService implements AccountService {
         void queryClient.invalidateQueries({ queryKey: latestQuery.queryKey });
       },
     });
-  }
-
-  start(): (() => void)[] {
-    return [];
   }
 
   /** Queues nothing when there is no active shift. */

@@ -1,9 +1,9 @@
 import type { PositionFix } from '@/adapters/location';
 import type { Checkpoint } from '@/data/checkpoints';
-import type { Schemas } from '@/data/types';
 import type { AccountCore } from '@/services/account/AccountCore';
-import type { QueueWriter } from '@/services/sync/types';
+import type { QueueBodies, QueueItem, QueueWriter } from '@/services/sync/types';
 import type { GuardShift } from '@/store/shift';
+import type { ShiftScan } from '@/utils/patrolProgress';
 
 import { v4 as generateUuid } from 'uuid';
 
@@ -12,14 +12,14 @@ import { defineCheckpointsQuery } from '@/data/checkpoints';
 import { createScan } from '@/data/scans';
 import { addScans, removeScan, selectActiveShift } from '@/store/shift';
 import { checkCodeOfSite, findCheckpointByCode, findRecentScan } from '@/utils/scanRules';
-import { waitAtMost } from '@/utils/timeouts';
+import { awaitWithTimeout } from '@/utils/timeouts';
 
 import { getShiftTime } from './shiftTime';
 
 const FIRST_FIX_TIMEOUT_MS = 15_000;
 const CHECKPOINT_REFETCH_TIMEOUT_MS = 4000;
 
-type QueuedScan = Schemas['ScanCreate'] & { checkpointId: string };
+type QueuedScan = QueueBodies['scan'];
 
 export type ScanOutcome =
   { checkpoint: Checkpoint; kind: 'duplicate' | 'logged'; scannedAt: string } | { kind: 'unknown' };
@@ -35,23 +35,15 @@ function toPositionFields(fix: null | PositionFix): Partial<QueuedScan> {
 
 /** Validates a code against the cached hashes and queues the scan. The server validates again. */
 export class ScanService {
+  /** The last scan of each checkpoint, because the two-minute rule spans shifts. */
+  private readonly lastScansByCheckpointId = new Map<string, ShiftScan>();
   private readonly scans: QueueWriter<QueuedScan>;
 
   constructor(private readonly core: AccountCore) {
-    const { apiClient, queues, store } = core;
-    this.scans = queues.records.register('scan', {
-      onDiscarded: ({ id }) => store.dispatch(removeScan(id)),
-      onFailed: ({ id }) => store.dispatch(removeScan(id)),
-      async send([{ body, offline }]) {
-        const { checkpointId, ...request } = body;
-        await createScan(apiClient, { ...request, offline }).catch((error) => {
-          if (getErrorCode(error) !== 'duplicate_scan') {
-            throw error;
-          }
-        });
-        // Counts a scan again that had failed and was retried.
-        store.dispatch(addScans({ scans: [{ ...request, checkpointId }], shiftId: body.shiftId }));
-      },
+    this.scans = core.queues.records.register('scan', {
+      onDiscarded: ({ body }) => this.removeLocalScan(body),
+      onFailed: ({ body }) => this.removeLocalScan(body),
+      send: ([item]) => this.sendScan(item),
     });
   }
 
@@ -64,7 +56,8 @@ export class ScanService {
       return { kind: 'unknown' };
     }
     const scannedAt = getShiftTime(shift, this.core);
-    const recentScan = findRecentScan(shift.scans, checkpoint.id, scannedAt);
+    const knownScans = [...shift.scans, ...this.lastScansByCheckpointId.values()];
+    const recentScan = findRecentScan(knownScans, checkpoint.id, scannedAt);
     if (recentScan) {
       return { checkpoint, kind: 'duplicate', scannedAt: recentScan.scannedAt };
     }
@@ -81,7 +74,7 @@ export class ScanService {
     if (!findInCache() && checkCodeOfSite(qrPayload, siteId)) {
       // The checkpoint may be new, or its code replaced.
       const refetch = queryClient.prefetchQuery({ ...query, retry: false, staleTime: 0 });
-      await waitAtMost(refetch, CHECKPOINT_REFETCH_TIMEOUT_MS);
+      await awaitWithTimeout(refetch, CHECKPOINT_REFETCH_TIMEOUT_MS);
     }
     return findInCache();
   }
@@ -106,6 +99,31 @@ export class ScanService {
     const item = { body, dependsOn: shift.id, id: scan.id, label: `Scan: ${checkpoint.name}` };
     const write = this.scans.enqueue(item, bodyWithFirstFix);
     store.dispatch(addScans({ scans: [scan], shiftId: shift.id }));
+    this.lastScansByCheckpointId.set(checkpoint.id, scan);
     await write;
+  }
+
+  private async sendScan({ body, offline }: QueueItem<QueuedScan>): Promise<void> {
+    const { apiClient, store } = this.core;
+    const { checkpointId, ...request } = body;
+    try {
+      await createScan(apiClient, { ...request, offline });
+    } catch (error) {
+      if (getErrorCode(error) !== 'duplicate_scan') {
+        throw error;
+      }
+      // The server keeps only the other scan. If that is of this shift, a refresh adds it.
+      this.removeLocalScan(body);
+      return;
+    }
+    // Counts a scan again that had failed and was retried.
+    store.dispatch(addScans({ scans: [{ ...request, checkpointId }], shiftId: body.shiftId }));
+  }
+
+  private removeLocalScan({ checkpointId, id }: ShiftScan): void {
+    this.core.store.dispatch(removeScan(id));
+    if (this.lastScansByCheckpointId.get(checkpointId)?.id === id) {
+      this.lastScansByCheckpointId.delete(checkpointId);
+    }
   }
 }

@@ -1,7 +1,6 @@
 import type { Site } from '@/data/sites';
-import type { Schemas } from '@/data/types';
 import type { AccountCore, AccountService } from '@/services/account/AccountCore';
-import type { QueueWriter } from '@/services/sync/types';
+import type { QueueBodies, QueueWriter } from '@/services/sync/types';
 import type { ShiftState } from '@/store/shift';
 
 import { v4 as generateUuid } from 'uuid';
@@ -23,27 +22,33 @@ import { getShiftTime } from './shiftTime';
 
 const STORAGE_KEY = 'shift';
 
+function getEndItemId(shiftId: string): string {
+  return `${shiftId}:end`;
+}
+
 /** Starts and ends a guard's shift with or without a network, and follows the server's changes. */
 export class ShiftService implements AccountService {
-  private readonly ends: QueueWriter<{ endedAt: string; shiftId: string }>;
-  /** A refresh came while a start or an end was unsent, so the server's shift was not read. */
-  private isAdoptionDeferred = false;
+  private readonly ends: QueueWriter<QueueBodies['shiftEnd']>;
+  /** A refresh came while the local shift's start or end was unsent, so the server's was not read. */
+  private isReconciliationDeferred = false;
   private releaseWatch?: () => void;
-  private readonly starts: QueueWriter<Schemas['ShiftCreate']>;
+  private readonly starts: QueueWriter<QueueBodies['shiftStart']>;
 
   constructor(private readonly core: AccountCore) {
     const { apiClient, queues, store } = core;
     this.starts = queues.records.register('shiftStart', {
-      onDelivered: () => this.runDeferredAdoption(),
-      onDiscarded({ id }) {
+      onDelivered: () => this.runDeferredReconciliation(),
+      onDiscarded: ({ id }) => {
         if (store.getState().shift.latestShift?.id === id) {
           store.dispatch(setLatestShift(null));
         }
+        this.runDeferredReconciliation();
       },
       send: ([{ body, offline }]) => startShift(apiClient, { ...body, offline }),
     });
     this.ends = queues.records.register('shiftEnd', {
-      onDelivered: () => this.runDeferredAdoption(),
+      onDelivered: () => this.runDeferredReconciliation(),
+      onDiscarded: () => this.runDeferredReconciliation(),
       send: ([{ body }]) => endShift(apiClient, body.shiftId, body.endedAt),
     });
   }
@@ -110,7 +115,7 @@ export class ShiftService implements AccountService {
     const write = this.ends.enqueue({
       body,
       dependsOn: shift.id,
-      id: `${shift.id}:end`,
+      id: getEndItemId(shift.id),
       label: 'Shift end',
     });
     store.dispatch(setShiftEnd(body.endedAt));
@@ -127,7 +132,7 @@ export class ShiftService implements AccountService {
 
   /** A failure leaves the saved state in place until the next refresh request. */
   async refresh(): Promise<void> {
-    await Promise.allSettled([this.prefetchCheckpoints(), this.adoptServerShift()]);
+    await Promise.allSettled([this.prefetchCheckpoints(), this.reconcileShift()]);
   }
 
   /** Every site's codes are cached, so that a shift can start at any of them with no network. */
@@ -139,18 +144,23 @@ export class ShiftService implements AccountService {
     );
   }
 
-  private runDeferredAdoption(): void {
-    if (this.isAdoptionDeferred) {
+  private checkUnsent(shiftId: string): boolean {
+    const { records } = this.core.queues;
+    return Boolean(records.getItem(shiftId) ?? records.getItem(getEndItemId(shiftId)));
+  }
+
+  private runDeferredReconciliation(): void {
+    if (this.isReconciliationDeferred) {
       void this.refresh();
     }
   }
 
   /** Resumes a shift started on another phone, and follows an end that the server imposed. */
-  private async adoptServerShift(): Promise<void> {
+  private async reconcileShift(): Promise<void> {
     const { apiClient, clock, store } = this.core;
     const localShift = store.getState().shift.latestShift;
-    this.isAdoptionDeferred = this.starts.getItems().length + this.ends.getItems().length > 0;
-    if (this.isAdoptionDeferred) {
+    this.isReconciliationDeferred = localShift !== null && this.checkUnsent(localShift.id);
+    if (this.isReconciliationDeferred) {
       return;
     }
     const serverShift = await fetchLatestShift(apiClient);

@@ -1,7 +1,6 @@
 import type { AccountCore, AccountService } from '@/services/account/AccountCore';
 
-import { AppState } from 'react-native';
-
+import { CallPause } from '@/services/device/CallPause';
 import { subscribeToState } from '@/store';
 import {
   selectIsAlarmRinging,
@@ -11,32 +10,23 @@ import {
 } from '@/store/sos';
 
 const TEST_DURATION_MS = 5000;
-/** The app is in front for a moment before the dialer opens, and again after the prompt of iOS. */
-const RESUME_DELAY_MS = 3000;
 const NOTIFICATION_ID = 'ownSos';
 
 /** Keeps the siren and the full-screen notification in step with the SOS state. */
 export class SosAlarm implements AccountService {
+  private readonly callPause = new CallPause(() => this.core.store.dispatch(setAlarmPaused(false)));
   private releaseFocus: (() => void) | null = null;
-  private resumeTimer: ReturnType<typeof setTimeout> | undefined;
   private testTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly core: AccountCore) {}
 
   start(): (() => void)[] {
     const { store } = this.core;
-    const appStateSubscription = AppState.addEventListener('change', (state) => {
-      clearTimeout(this.resumeTimer);
-      if (state === 'active' && store.getState().sos.isAlarmPaused) {
-        this.scheduleResume();
-      }
-    });
     return [
       subscribeToState(store, selectIsAlarmRinging, (isRinging) => this.setRinging(isRinging)),
       subscribeToState(store, selectIsRaisedHere, (isRaised) => this.setNotification(isRaised)),
       () => {
-        appStateSubscription.remove();
-        clearTimeout(this.resumeTimer);
+        this.callPause.cancel();
         clearTimeout(this.testTimer);
         this.setRinging(false);
         this.setNotification(false);
@@ -48,7 +38,7 @@ export class SosAlarm implements AccountService {
   async callPhoneNumber(phoneNumber: string): Promise<void> {
     const { adapters, store } = this.core;
     store.dispatch(setAlarmPaused(true));
-    this.scheduleResume();
+    this.callPause.start();
     await adapters.device.callPhoneNumber(phoneNumber);
   }
 
@@ -61,14 +51,6 @@ export class SosAlarm implements AccountService {
 
   stopTest(): void {
     this.core.store.dispatch(setTestingAlarm(false));
-  }
-
-  private scheduleResume(): void {
-    clearTimeout(this.resumeTimer);
-    this.resumeTimer = setTimeout(
-      () => this.core.store.dispatch(setAlarmPaused(false)),
-      RESUME_DELAY_MS,
-    );
   }
 
   private setRinging(isRinging: boolean): void {

@@ -1,7 +1,6 @@
 import type { Site } from '@/data/sites';
-import type { Schemas } from '@/data/types';
 import type { AccountCore, AccountService } from '@/services/account/AccountCore';
-import type { QueueItem, QueueWriter } from '@/services/sync/types';
+import type { QueueBodies, QueueItem, QueueWriter } from '@/services/sync/types';
 import type { OpenSos } from '@/store/sos';
 
 import { v4 as generateUuid } from 'uuid';
@@ -19,7 +18,7 @@ const STORAGE_KEY = 'openSos';
 /** While an SOS is open, because the event socket may be down. */
 const POLL_INTERVAL_MS = 10_000;
 
-type SosRequest = Schemas['SosCreate'];
+type SosRequest = QueueBodies['sos'];
 
 /** Raises and resolves a guard's SOS. It needs no shift, fix, network or valid token. */
 export class SosService implements AccountService {
@@ -27,7 +26,7 @@ export class SosService implements AccountService {
 
   private readonly alerts: QueueWriter<SosRequest>;
   private pollTimer: ReturnType<typeof setInterval> | undefined;
-  private readonly resolutions: QueueWriter<{ alertId: string; resolvedAt: string }>;
+  private readonly resolutions: QueueWriter<QueueBodies['sosResolution']>;
   /** The server lists an alert as open until its resolution has arrived. */
   private readonly resolvedIds = new Set<string>();
   private storedSos: OpenSos | undefined;
@@ -108,15 +107,20 @@ export class SosService implements AccountService {
     const sos = selectOpenSos(this.core.store.getState());
     await Promise.allSettled([
       this.tracker.refresh(),
-      sos ? this.closeIfResolved(sos) : this.adoptServerAlert(),
+      sos ? this.closeIfResolved(sos) : this.loadRemoteAlert(),
     ]);
   }
 
   private resumeStoredSos(): void {
-    const { queues, store } = this.core;
+    const { queues, storage, store } = this.core;
     this.resolutions.getItems().forEach(({ body }) => this.resolvedIds.add(body.alertId));
     const sos = this.storedSos;
-    if (!sos || this.resolvedIds.has(sos.id)) {
+    if (!sos) {
+      return;
+    }
+    // The app was killed between storing the resolution and removing the SOS.
+    if (this.resolvedIds.has(sos.id)) {
+      void storage.removeValues([STORAGE_KEY]);
       return;
     }
     store.dispatch(setOpenSos(sos));
@@ -169,7 +173,7 @@ export class SosService implements AccountService {
   }
 
   /** Shows an SOS raised on another phone, so that the guard can resolve it here. */
-  private async adoptServerAlert(): Promise<void> {
+  private async loadRemoteAlert(): Promise<void> {
     const { apiClient, store } = this.core;
     const alerts = await fetchOwnOpenAlerts(apiClient);
     const alert = alerts.find(({ id }) => !this.resolvedIds.has(id));
@@ -184,7 +188,7 @@ export class SosService implements AccountService {
     return queryClient.getQueryData<Site[]>(defineSitesQuery(apiClient).queryKey)?.[0]?.id ?? null;
   }
 
-  private getPositionFields(): Partial<SosRequest> {
+  private getPositionFields(): Pick<SosRequest, 'lat' | 'lng' | 'positionAt'> {
     const fix = this.core.location.lastFix;
     return fix
       ? { lat: fix.lat, lng: fix.lng, positionAt: new Date(fix.timestamp).toISOString() }

@@ -1,11 +1,9 @@
+import type { PositionFix } from '@/adapters/location';
 import type { AccountCore, AccountService } from '@/services/account/AccountCore';
 
 import { updateSosPosition } from '@/data/sos';
 import { subscribeToState } from '@/store';
 import { selectIsRaisedHere, selectOpenSos } from '@/store/sos';
-
-/** iOS reports a fix every second. */
-const MIN_FIX_INTERVAL_MS = 5000;
 
 /**
  * Keeps the app running and the position current while an SOS raised on this phone is open.
@@ -15,7 +13,7 @@ export class SosTracker implements AccountService {
   private isActive = false;
   private isSending = false;
   private releaseWatch?: () => void;
-  private sentFixTimestamp = 0;
+  private sentFix?: PositionFix;
 
   constructor(private readonly core: AccountCore) {}
 
@@ -35,7 +33,7 @@ export class SosTracker implements AccountService {
 
   private setActive(isActive: boolean): void {
     this.isActive = isActive;
-    this.sentFixTimestamp = 0;
+    this.sentFix = undefined;
     this.releaseWatch?.();
     this.releaseWatch = undefined;
     this.updateClaim();
@@ -63,10 +61,7 @@ export class SosTracker implements AccountService {
     const { apiClient, location, store } = this.core;
     const sos = selectOpenSos(store.getState());
     const fix = location.lastFix;
-    if (!this.isActive || this.isSending || !sos?.sentAt || !fix) {
-      return;
-    }
-    if (fix.timestamp - this.sentFixTimestamp < MIN_FIX_INTERVAL_MS) {
+    if (!this.isActive || this.isSending || !sos?.sentAt || !fix || fix === this.sentFix) {
       return;
     }
     this.isSending = true;
@@ -74,7 +69,7 @@ export class SosTracker implements AccountService {
     const [result] = await Promise.allSettled([updateSosPosition(apiClient, sos.id, position)]);
     this.isSending = false;
     if (result.status === 'fulfilled') {
-      this.sentFixTimestamp = fix.timestamp;
+      this.sentFix = fix;
     }
   }
 }

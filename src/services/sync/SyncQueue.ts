@@ -1,13 +1,22 @@
 import type { CrashReportsAdapter } from '@/adapters/crashReports';
 import type { AccountStorage } from '@/services/account/AccountStorage';
 import type { ServerClock } from '@/services/account/ServerClock';
-import type { NewQueueItem, QueueBatch, QueueItem, QueueItemHandler, QueueWriter } from './types';
+import type {
+  NewQueueItem,
+  QueueBatch,
+  QueueBodies,
+  QueueItem,
+  QueueItemHandler,
+  QueueItemType,
+  QueueWriter,
+} from './types';
 
 import { ApiError, checkRefused } from '@/data/ApiError';
 import { computeBackoffMs } from '@/utils/backoff';
 import { Emitter } from '@/utils/Emitter';
-import { waitAtMost } from '@/utils/timeouts';
+import { awaitWithTimeout } from '@/utils/timeouts';
 
+import { filterItemsByType } from './queueItems';
 import { QueueStore } from './QueueStore';
 
 const DEFAULT_MAX_RETRY_DELAY_MS = 60_000;
@@ -36,8 +45,9 @@ export class SyncQueue {
 
   private currentDrain: null | Promise<void> = null;
   private failureCount = 0;
-  private readonly handlers = new Map<string, QueueItemHandler<unknown>>();
-  private readonly heldIds = new Set<string>();
+  private readonly handlers = new Map<QueueItemType, QueueItemHandler<unknown>>();
+  /** By item id. Each resolves once its item has its final body and can be sent. */
+  private readonly holds = new Map<string, Promise<void>>();
   /** Only an urgent queue has several. */
   private readonly inFlightIds = new Set<string>();
   private isRunning = false;
@@ -68,11 +78,14 @@ export class SyncQueue {
   }
 
   /** Call it before `start`, so that restored items find their handler. */
-  register<Body>(type: string, handler: QueueItemHandler<Body>): QueueWriter<Body> {
+  register<Type extends QueueItemType>(
+    type: Type,
+    handler: QueueItemHandler<QueueBodies[Type]>,
+  ): QueueWriter<QueueBodies[Type]> {
     this.handlers.set(type, handler);
     return {
       enqueue: (item, finalBody) => this.enqueue(type, item, finalBody),
-      getItems: () => this.getItems().filter((item) => item.type === type) as QueueItem<Body>[],
+      getItems: () => filterItemsByType(this.getItems(), type),
     };
   }
 
@@ -109,7 +122,8 @@ export class SyncQueue {
 
   /** Resolves when an ordered queue can send nothing more for now, or after `timeoutMs`. */
   async waitUntilIdle(timeoutMs: number): Promise<void> {
-    await waitAtMost(this.currentDrain ?? Promise.resolve(), timeoutMs);
+    const drain = Promise.all(this.holds.values()).then(() => this.currentDrain);
+    await awaitWithTimeout(drain, timeoutMs);
   }
 
   async retryItem(id: string): Promise<void> {
@@ -126,13 +140,14 @@ export class SyncQueue {
   }
 
   private async enqueue(
-    type: string,
+    type: QueueItemType,
     newItem: NewQueueItem<unknown>,
     finalBody?: Promise<unknown>,
   ): Promise<void> {
     const { checkOnline, clock, crashReports } = this.dependencies;
     if (finalBody) {
-      this.holdItem(newItem.id, finalBody).catch(crashReports.reportError);
+      const hold = this.applyFinalBody(newItem.id, finalBody).catch(crashReports.reportError);
+      this.holds.set(newItem.id, hold);
     }
     const offline = this.isStalled || !checkOnline();
     await this.store.addItem({ ...newItem, createdAt: clock.getIsoTime(), offline, type });
@@ -141,12 +156,11 @@ export class SyncQueue {
     }
   }
 
-  private async holdItem(id: string, finalBody: Promise<unknown>): Promise<void> {
-    this.heldIds.add(id);
+  private async applyFinalBody(id: string, finalBody: Promise<unknown>): Promise<void> {
     try {
       await this.store.updateItem(id, { body: await finalBody });
     } finally {
-      this.heldIds.delete(id);
+      this.holds.delete(id);
       this.flush();
     }
   }
@@ -193,7 +207,7 @@ export class SyncQueue {
       if (item.failureCode || this.checkBlocked(item)) {
         continue;
       }
-      if (this.heldIds.has(item.id) || (batch && item.type !== batch[0].type)) {
+      if (this.holds.has(item.id) || (batch && item.type !== batch[0].type)) {
         break;
       }
       batch?.push(item);
@@ -257,7 +271,7 @@ export class SyncQueue {
     this.store.markAllOffline();
   }
 
-  private getHandler({ type }: { type: string }): QueueItemHandler<unknown> {
+  private getHandler({ type }: { type: QueueItemType }): QueueItemHandler<unknown> {
     const handler = this.handlers.get(type);
     if (!handler) {
       throw new Error(`Queue "${this.options.name}" has no handler for type "${type}"`);

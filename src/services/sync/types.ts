@@ -1,3 +1,21 @@
+import type { Schemas } from '@/data/types';
+import type { LocalAttachment, SubmittedReport } from '@/utils/reportRules';
+
+/** The body of each type of item. Both are stored, so a change to either needs a migration. */
+export interface QueueBodies {
+  attachment: LocalAttachment & { incidentId: string };
+  ping: Schemas['PingCreate'];
+  quickResponse: Schemas['EmergencyResponseCreate'];
+  report: SubmittedReport;
+  scan: Schemas['ScanCreate'] & { checkpointId: string };
+  shiftEnd: { endedAt: string; shiftId: string };
+  shiftStart: Schemas['ShiftCreate'];
+  sos: Schemas['SosCreate'] & { startedAt: string };
+  sosResolution: { alertId: string; resolvedAt: string };
+}
+
+export type QueueItemType = keyof QueueBodies;
+
 export interface NewQueueItem<Body> {
   body: Body;
   /** The id of an item that must be delivered first, such as a scan's shift. */
@@ -15,7 +33,7 @@ export interface QueueItem<Body = unknown> extends NewQueueItem<Body> {
   /** The item could not be sent when it was made. */
   offline: boolean;
   sequence: number;
-  type: string;
+  type: QueueItemType;
 }
 
 export type QueueBatch<Body> = [QueueItem<Body>, ...QueueItem<Body>[]];

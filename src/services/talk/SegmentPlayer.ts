@@ -1,7 +1,7 @@
 import type { LoadedSegment, TalkAudioAdapter } from '@/adapters/talkAudio';
 
 import { BYTES_PER_MS } from '@/adapters/talkAudio';
-import { waitAtMost } from '@/utils/timeouts';
+import { awaitWithTimeout } from '@/utils/timeouts';
 
 import { encodeWav } from './pcm';
 import { Segmenter } from './Segmenter';
@@ -82,7 +82,7 @@ export class SegmentPlayer {
 
   private async playSegment(segment: Segment): Promise<void> {
     this.playingSegment = segment;
-    await waitAtMost(segment.sound.play(), segment.durationMs + PLAYBACK_GRACE_MS);
+    await awaitWithTimeout(segment.sound.play(), segment.durationMs + PLAYBACK_GRACE_MS);
     if (!this.isStopped) {
       this.playingSegment = null;
       // The next segment starts before this one is released, which shortens the gap.

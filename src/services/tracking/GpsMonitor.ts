@@ -66,7 +66,7 @@ export class GpsMonitor {
 
   private applyAccess(shift: MonitoredShift, access: LocationAccess, isPermitted: boolean): void {
     const { adapters, foregroundService, location } = this.core;
-    const hasReturned = access === 'available' && shift.access !== undefined;
+    const isAccessRestored = access === 'available' && shift.access !== undefined;
     shift.access = access;
     foregroundService.setClaim('shift', {
       body:
@@ -84,7 +84,7 @@ export class GpsMonitor {
         kind: 'alert',
         title: WARNING_TITLES[access],
       });
-    } else if (hasReturned) {
+    } else if (isAccessRestored) {
       location.restartWatch();
       void adapters.notifications.cancelNotification(WARNING_NOTIFICATION_ID);
     }
@@ -93,7 +93,8 @@ export class GpsMonitor {
   private computeFixStatus({ startTime }: MonitoredShift): GpsStatus {
     const { clock, location } = this.core;
     const fixTime = location.lastFix?.timestamp ?? 0;
-    if (clock.getTime() - fixTime <= STALE_FIX_AGE_MS) {
+    // A fix is in the future when the clock was corrected backwards after it.
+    if (Math.abs(clock.getTime() - fixTime) <= STALE_FIX_AGE_MS) {
       return 'good';
     }
     return fixTime < startTime ? 'searching' : 'stale';

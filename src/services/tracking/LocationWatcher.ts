@@ -3,7 +3,7 @@ import type { AccountStorage } from '@/services/account/AccountStorage';
 import type { ServerClock } from '@/services/account/ServerClock';
 
 import { Emitter } from '@/utils/Emitter';
-import { waitAtMost } from '@/utils/timeouts';
+import { awaitWithTimeout } from '@/utils/timeouts';
 
 const STORAGE_KEY = 'lastFix';
 
@@ -15,6 +15,7 @@ export class LocationWatcher {
 
   private readonly holders = new Set<object>();
   private stopWatch?: () => void;
+  private readonly waitCancellations = new Emitter();
 
   constructor(
     private readonly adapter: LocationAdapter,
@@ -48,17 +49,23 @@ export class LocationWatcher {
     }
   }
 
-  /** The next fix, or undefined after `timeoutMs`. */
+  /** The next fix, or undefined after `timeoutMs` or `cancelWaits`. */
   async waitForFix(timeoutMs: number): Promise<PositionFix | undefined> {
-    let unsubscribe: (() => void) | undefined;
-    const nextFix = new Promise<PositionFix>((resolve) => {
-      unsubscribe = this.fixes.subscribe(resolve);
+    const stopFunctions: (() => void)[] = [];
+    const nextFix = new Promise<PositionFix | undefined>((resolve) => {
+      stopFunctions.push(
+        this.fixes.subscribe(resolve),
+        this.waitCancellations.subscribe(() => resolve(undefined)),
+      );
     });
-    const releaseWatch = this.acquireWatch();
-    const fix = await waitAtMost(nextFix, timeoutMs);
-    unsubscribe?.();
-    releaseWatch();
+    stopFunctions.push(this.acquireWatch());
+    const fix = await awaitWithTimeout(nextFix, timeoutMs);
+    stopFunctions.forEach((stop) => stop());
     return fix;
+  }
+
+  cancelWaits(): void {
+    this.waitCancellations.emit();
   }
 
   private handleFix(fix: PositionFix): void {

@@ -1,21 +1,18 @@
 import type { PositionFix } from '@/adapters/location';
-import type { Schemas } from '@/data/types';
 import type { AccountCore } from '@/services/account/AccountCore';
-import type { QueueWriter } from '@/services/sync/types';
+import type { QueueBodies, QueueWriter } from '@/services/sync/types';
 import type { GuardShift } from '@/store/shift';
 
 import { v4 as generateUuid } from 'uuid';
 
 import { createPings, MAX_PINGS_PER_BATCH } from '@/data/pings';
 import { getShiftTime } from '@/services/shift/shiftTime';
-import { computeDistanceM } from '@/utils/mapRegion';
-
-export const PING_ITEM_TYPE = 'ping';
+import { computeDistanceM } from '@/utils/distances';
 
 const PING_INTERVAL_MS = 60_000;
 const PING_DISTANCE_M = 50;
 
-interface ShiftReports {
+interface PingState {
   /** The position of the last ping. Null after a heartbeat, and before the first ping. */
   lastPosition: null | PositionFix;
   lastTime: number;
@@ -24,12 +21,12 @@ interface ShiftReports {
 
 /** Queues a ping every 60 s, or sooner after 50 m or when a position becomes known. */
 export class PingReporter {
-  private readonly pings: QueueWriter<Schemas['PingCreate']>;
+  private readonly pings: QueueWriter<QueueBodies['ping']>;
   /** Undefined off shift. */
-  private reports?: ShiftReports;
+  private state?: PingState;
 
   constructor(private readonly core: AccountCore) {
-    this.pings = core.queues.records.register(PING_ITEM_TYPE, {
+    this.pings = core.queues.records.register('ping', {
       maxBatchSize: MAX_PINGS_PER_BATCH,
       async send(items, markFailed) {
         const pings = items.map(({ body, offline }) => ({ ...body, offline }));
@@ -44,46 +41,46 @@ export class PingReporter {
 
   /** Returns the function that stops reporting. */
   start(shift: GuardShift): () => void {
-    this.reports = { lastPosition: null, lastTime: this.core.clock.getTime(), shift };
+    this.state = { lastPosition: null, lastTime: this.core.clock.getTime(), shift };
     return () => {
-      this.reports = undefined;
+      this.state = undefined;
     };
   }
 
   reportIfDue(): void {
-    const { reports } = this;
-    if (!reports) {
+    const { state } = this;
+    if (!state) {
       return;
     }
     const now = this.core.clock.getTime();
     const { lastFix } = this.core.location;
-    const fix = lastFix && now - lastFix.timestamp < PING_INTERVAL_MS ? lastFix : null;
-    const { lastPosition } = reports;
+    // Both durations are absolute, because the clock may have been set back.
+    const fix = lastFix && Math.abs(now - lastFix.timestamp) < PING_INTERVAL_MS ? lastFix : null;
+    const { lastPosition } = state;
     const hasMoved =
       fix && (!lastPosition || computeDistanceM(lastPosition, fix) >= PING_DISTANCE_M);
-    // The absolute value keeps pings going after the clock was set back.
-    if (hasMoved || Math.abs(now - reports.lastTime) >= PING_INTERVAL_MS) {
-      reports.lastPosition = fix;
-      reports.lastTime = now;
-      void this.enqueuePing(reports, fix);
+    if (hasMoved || Math.abs(now - state.lastTime) >= PING_INTERVAL_MS) {
+      state.lastPosition = fix;
+      state.lastTime = now;
+      void this.enqueuePing(state, fix);
     }
   }
 
-  private async enqueuePing(reports: ShiftReports, fix: null | PositionFix): Promise<void> {
+  private async enqueuePing(state: PingState, fix: null | PositionFix): Promise<void> {
     const { adapters } = this.core;
     const battery = await adapters.device.getBatteryLevel().catch(() => null);
     // The shift ended in the meantime, and the server would reject a later ping.
-    if (this.reports !== reports) {
+    if (this.state !== state) {
       return;
     }
     const body = {
       accuracyM: fix?.accuracyM ?? null,
-      at: getShiftTime(reports.shift, this.core),
+      at: getShiftTime(state.shift, this.core),
       battery,
       id: generateUuid(),
       lat: fix?.lat ?? null,
       lng: fix?.lng ?? null,
-      shiftId: reports.shift.id,
+      shiftId: state.shift.id,
     };
     await this.pings.enqueue({
       body,

@@ -19,8 +19,12 @@ export class ShiftExpiryMonitor {
   /** Returns the function that withdraws the warning. */
   start(): () => void {
     this.hasWarned = false;
-    this.cancelNotification(ENDED_NOTIFICATION_ID);
+    this.withdrawEndedNotification();
     return () => this.cancelNotification(WARNING_NOTIFICATION_ID);
+  }
+
+  withdrawEndedNotification(): void {
+    this.cancelNotification(ENDED_NOTIFICATION_ID);
   }
 
   /** Returns whether it ended the shift. */

@@ -34,13 +34,17 @@ export class TrackingService implements AccountService {
     const unsubscribe = subscribeToState(
       store,
       (state) => selectActiveShift(state)?.id,
-      () => this.followActiveShift(),
+      () => this.restartShiftTasks(),
     );
-    this.followActiveShift();
-    return [unsubscribe, () => this.stopShiftTasks()];
+    this.restartShiftTasks();
+    return [
+      unsubscribe,
+      () => this.stopShiftTasks(),
+      () => this.expiry.withdrawEndedNotification(),
+    ];
   }
 
-  private followActiveShift(): void {
+  private restartShiftTasks(): void {
     const { adapters, location, refreshRequests, store } = this.core;
     this.stopShiftTasks();
     const shift = selectActiveShift(store.getState());

@@ -10,8 +10,9 @@ async function openProfile(rig) {
   await pressControl('Profile', 'tab');
 }
 
-async function createRigWithUnsentScan() {
+async function createRigWithUnsentScan({ isFull = false } = {}) {
   const rig = await createOnShiftRig();
+  rig.phone.storage.isFull = isFull;
   rig.server.setFault(500, 'POST /scans');
   await rig.account.scans.recordScan(buildQrPayload(1));
   return rig;
@@ -34,6 +35,13 @@ describe('Profile tab', () => {
     await pressControl('Sign out');
 
     expect(screen.getByText(/^1 item not sent yet/)).toBeOnTheScreen();
+  });
+
+  it('offers no sign-out while an unsent item could not be stored', async () => {
+    await openProfile(await createRigWithUnsentScan({ isFull: true }));
+
+    expect(screen.getByText('Free some space to save unsent items')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Sign out/ })).toBeNull();
   });
 
   it('holds a deletion request while an item is unsent', async () => {

@@ -21,6 +21,18 @@ describe('a deleted account', () => {
     expect([...rig.phone.storage.store.keys()]).toEqual([]);
   });
 
+  it('is cleared from the phone while its SOS is open', async () => {
+    const rig = await createOnShiftRig();
+    rig.server.setFault(500, 'POST /sos');
+    rig.account.sos.raiseSos();
+    deleteOnServer(rig, 'guard-1');
+
+    rig.account.session.setTokens(null);
+    await advanceTime();
+
+    expect([...rig.phone.storage.store.keys()]).toEqual([]);
+  });
+
   it("loses its media files, and another guard's stay", async () => {
     const rig = await createOnShiftRig();
     await createDraft(rig, ['photo', 'video']);

@@ -7,18 +7,22 @@ import {
   buildResponse,
   createAdminRig,
 } from '../../../../dev/testing/alerts';
+import { setAppState } from '../../../../dev/testing/appState';
+import { buildUser } from '../../../../dev/testing/records';
+import { createSlowLink } from '../../../../dev/testing/slowReplies';
 import { advanceTime, createSignedInRig } from '../../../../dev/testing/TestRig';
 
 function createRingingRig() {
   return createAdminRig({ sosAlerts: [buildOpenSos()] });
 }
 
-function bringAppToFront() {
-  for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
-    if (eventName === 'change') {
-      listener('active');
-    }
-  }
+/** Every reply takes 8 s. */
+async function createSlowRig(sosAlerts) {
+  const rig = Object.assign(new AdminRig(), { sosAlerts });
+  const link = createSlowLink(rig);
+  await rig.signIn();
+  link.delayMs = 8000;
+  return rig;
 }
 
 beforeEach(() => AppState.addEventListener.mockClear());
@@ -73,6 +77,29 @@ describe('an SOS', () => {
     await rig.pushSosAlerts(buildOpenSos());
 
     expect(rig.phone.alarm.isRinging).toBe(true);
+  });
+
+  it('rings while positions are pushed faster than the server replies', async () => {
+    const rig = await createSlowRig([]);
+    await rig.pushSosAlerts(buildOpenSos());
+
+    for (let index = 0; index < 3; index += 1) {
+      await advanceTime(5000);
+      await rig.sendPush('sos', false);
+    }
+
+    expect(rig.phone.alarm.isRinging).toBe(true);
+  });
+
+  it('stops for an acknowledgement that is pushed during a fetch', async () => {
+    const rig = await createSlowRig([buildOpenSos()]);
+    await rig.sendPush('sos', false);
+    rig.sosAlerts = [buildOpenSos({ state: 'acknowledged' })];
+
+    await rig.sendPush('sos', false);
+    await advanceTime(17_000);
+
+    expect(rig.phone.alarm.isRinging).toBe(false);
   });
 
   it('rings for an alert on a later page', async () => {
@@ -140,8 +167,39 @@ describe('an SOS', () => {
   it('rings again when the admin returns from a call', async () => {
     const rig = await createRingingRig();
     await rig.account.adminAlerts.callGuard('+44 7700 900102');
+    setAppState('background');
 
-    bringAppToFront();
+    setAppState('active');
+    await advanceTime(3000);
+
+    expect(rig.phone.alarm.isRinging).toBe(true);
+  });
+
+  it("is silent during a call that follows iOS's prompt", async () => {
+    const rig = await createRingingRig();
+    await rig.account.adminAlerts.callGuard('+44 7700 900102');
+
+    ['inactive', 'active', 'background'].forEach(setAppState);
+    await advanceTime(60_000);
+
+    expect(rig.phone.alarm.isRinging).toBe(false);
+  });
+
+  it('rings again when the dialer never opens', async () => {
+    const rig = await createRingingRig();
+
+    await rig.account.adminAlerts.callGuard('+44 7700 900102');
+    await advanceTime(3000);
+
+    expect(rig.phone.alarm.isRinging).toBe(true);
+  });
+
+  it('rings again 5 minutes into a call', async () => {
+    const rig = await createRingingRig();
+    await rig.account.adminAlerts.callGuard('+44 7700 900102');
+
+    setAppState('background');
+    await advanceTime(5 * 60_000);
 
     expect(rig.phone.alarm.isRinging).toBe(true);
   });
@@ -261,6 +319,28 @@ describe('other alerts', () => {
     await rig.sendPush('incident', isAlert);
 
     expect(rig.notificationTitles).toEqual(expectedTitles);
+  });
+
+  it('keeps one incident notification, for the latest incident', async () => {
+    const rig = await createAdminRig();
+
+    for (const recordId of ['incident-1', 'incident-2']) {
+      rig.push.send([rig.user.id], { isAlert: true, recordId, topic: 'incident', type: 'push' });
+    }
+
+    expect(rig.phone.notifications.visibleNotifications).toMatchObject([
+      { link: { recordId: 'incident-2' } },
+    ]);
+  });
+
+  it("shows the next user none of the admin's notifications", async () => {
+    const rig = await createAdminRig();
+    await rig.sendPush('incident');
+    rig.account.session.setTokens(null);
+
+    await rig.signIn(buildUser('guard'));
+
+    expect(rig.notificationTitles).toEqual([]);
   });
 });
 

@@ -1,4 +1,5 @@
 import { buildCheckpoint, buildQrPayload } from '../../../../dev/testing/records';
+import { scanCheckpoints } from '../../../../dev/testing/sync';
 import { advanceTime, createOnShiftRig, createSignedInRig } from '../../../../dev/testing/TestRig';
 
 async function scanBeforeFirstFix() {
@@ -26,6 +27,24 @@ describe('ScanService', () => {
     await advanceTime(delayMs);
 
     expect(await rig.account.scans.recordScan(buildQrPayload(1))).toMatchObject({ kind });
+  });
+
+  it('treats a repeat in the next shift as duplicate', async () => {
+    const rig = await createOnShiftRig();
+    await scanCheckpoints(rig, [1]);
+    await rig.account.shifts.startNextShift();
+
+    expect(await rig.account.scans.recordScan(buildQrPayload(1))).toMatchObject({
+      kind: 'duplicate',
+    });
+  });
+
+  it('logs a repeat of a scan that the server refused', async () => {
+    const rig = await createOnShiftRig();
+    rig.server.setFault({ errorCode: 'unknown_checkpoint', status: 422 }, 'POST /scans');
+    await scanCheckpoints(rig, [1]);
+
+    expect(await rig.account.scans.recordScan(buildQrPayload(1))).toMatchObject({ kind: 'logged' });
   });
 
   it('refetches the hashes for an unknown code of its own site', async () => {
@@ -69,5 +88,14 @@ describe('ScanService', () => {
     await advanceTime();
 
     expect(rig.account.queues.records.itemCount).toBe(0);
+  });
+
+  it("removes a duplicate_scan from the shift's scans", async () => {
+    const rig = await createOnShiftRig();
+    rig.server.setFault({ errorCode: 'duplicate_scan', status: 409 }, 'POST /scans');
+
+    await scanCheckpoints(rig, [1]);
+
+    expect(rig.account.store.getState().shift.latestShift.scans).toEqual([]);
   });
 });

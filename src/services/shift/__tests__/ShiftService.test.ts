@@ -31,6 +31,14 @@ async function createUnassignedRig() {
   return rig;
 }
 
+async function createRigWithRefusedStart() {
+  const rig = await createSignedInRig();
+  rig.server.setFault({ errorCode: 'not_found', status: 404 }, 'POST /shifts');
+  await rig.startShift();
+  rig.server.setFault(undefined);
+  return rig;
+}
+
 describe('ShiftService', () => {
   it('opens and starts a shift with no network', async () => {
     const rig = await createSignedInRig();
@@ -57,6 +65,29 @@ describe('ShiftService', () => {
     await reconnectPhone(rig);
 
     expect(getActiveShift(rig)).toBeNull();
+  });
+
+  it('follows an imposed end while the start of an earlier shift is failed', async () => {
+    const rig = await createRigWithRefusedStart();
+    await rig.account.shifts.startNextShift();
+    await advanceTime();
+    setServerShift(rig, { ...getActiveShift(rig), endedAt: new Date().toISOString() });
+
+    await rig.account.shifts.refresh();
+
+    expect(getActiveShift(rig)).toBeNull();
+  });
+
+  it("resumes the server's shift once a refused start is discarded", async () => {
+    const rig = await createRigWithRefusedStart();
+    const refusedShift = getActiveShift(rig);
+    setServerShift(rig, { ...refusedShift, id: 'other-phone' });
+    await rig.account.shifts.refresh();
+
+    await rig.account.queues.records.discardItem(refusedShift.id);
+    await advanceTime();
+
+    expect(getActiveShift(rig)).toMatchObject({ id: 'other-phone' });
   });
 
   it('keeps the active shift when an ended one has a start in the future', async () => {

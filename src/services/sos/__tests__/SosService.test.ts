@@ -2,8 +2,10 @@ import { AppState } from 'react-native';
 
 import { selectHasOpenSos } from '@/store/sos';
 
+import { setAppState } from '../../../../dev/testing/appState';
 import { SITE_ID } from '../../../../dev/testing/records';
 import { SosRoutes } from '../../../../dev/testing/sos';
+import { HOUR_MS } from '../../../../dev/testing/sync';
 import { advanceTime, createSignedInRig } from '../../../../dev/testing/TestRig';
 
 let rig;
@@ -28,10 +30,6 @@ async function resolveSos() {
 async function reconnect() {
   rig.phone.device.setOnline(true);
   await advanceTime();
-}
-
-function setAppState(state) {
-  jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state));
 }
 
 const checkOpen = () => selectHasOpenSos(rig.account.store.getState());
@@ -199,6 +197,19 @@ describe('while open', () => {
     expect(getPositions().at(-1)).toMatchObject({ lat: 51.6 });
   });
 
+  it('keeps sending positions after the clock is corrected backwards', async () => {
+    rig.phone.device.setOnline(false);
+    jest.setSystemTime(Date.now() + 3 * HOUR_MS);
+    rig.server.clockOffsetMs = -3 * HOUR_MS;
+    await raiseSos();
+    await reconnect();
+
+    rig.phone.location.setPosition({ lat: 51.6 });
+    await advanceTime(10_000);
+
+    expect(getPositions().at(-1)).toMatchObject({ lat: 51.6 });
+  });
+
   it('sends a queued SOS with the newest position', async () => {
     rig.phone.device.setOnline(false);
     await raiseSos();
@@ -323,6 +334,21 @@ describe('resolving', () => {
     await rig.launchApp();
 
     expect(checkOpen()).toBe(false);
+  });
+
+  it('stays silent at later launches after a kill that left the resolved SOS stored', async () => {
+    await raiseSos();
+    const storedSos = await rig.account.storage.readValue('openSos');
+    rig.phone.device.setOnline(false);
+    await resolveSos();
+    await rig.account.storage.writeValue('openSos', storedSos);
+    await rig.launchApp();
+    await reconnect();
+    rig.phone.device.setOnline(false);
+
+    await rig.launchApp();
+
+    expect(rig.phone.alarm.isRinging).toBe(false);
   });
 
   it('stops the alarm when another phone resolves', async () => {

@@ -20,6 +20,19 @@ async function setLocationEnabled(rig, isEnabled) {
   await advanceTime(5000);
 }
 
+/** The last fix is stamped 3 hours ahead of the corrected clock, and no other follows. */
+async function createRigWithFutureFix() {
+  const rig = await createOnShiftRig();
+  rig.phone.device.setOnline(false);
+  jest.setSystemTime(Date.now() + 3 * HOUR_MS);
+  rig.server.clockOffsetMs = -3 * HOUR_MS;
+  rig.phone.location.emitFix();
+  rig.phone.location.hasSignal = false;
+  await advanceTime();
+  await reconnectPhone(rig);
+  return rig;
+}
+
 describe('pings', () => {
   it('sends one at the start and one every 60 s', async () => {
     const rig = await createOnShiftRig();
@@ -58,6 +71,14 @@ describe('pings', () => {
     expect(rig.server.getPings()[1]).toMatchObject({ accuracyM: null, lat: null, lng: null });
   });
 
+  it('sends a heartbeat when the last fix is stamped in the future', async () => {
+    const rig = await createRigWithFutureFix();
+
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(rig.server.getPings().at(-1)).toMatchObject({ lat: null, lng: null });
+  });
+
   it('sends a null battery level when it cannot be read', async () => {
     const rig = await createSignedInRig();
     jest.spyOn(rig.phone.device, 'getBatteryLevel').mockRejectedValue(new Error('No battery'));
@@ -84,7 +105,9 @@ describe('pings', () => {
     jest.setSystemTime(Date.now() - HOUR_MS);
     await advanceTime(2 * MINUTE_MS);
 
-    expect(rig.account.queues.records.itemCount).toBe(2);
+    // The first is a heartbeat, because the last fix is then in the future.
+    const latitudes = rig.account.queues.records.getItems().map(({ body }) => body.lat);
+    expect(latitudes).toEqual([null, 51.5062, 51.5062]);
   });
 
   it('sends a backlog in batches of 500', async () => {
@@ -162,6 +185,15 @@ describe('the end of a shift', () => {
     expect(getNotificationTitles(rig)).toEqual(['Your shift ended after 14 hours']);
   });
 
+  it('leaves no notification for the next user', async () => {
+    const rig = await createOnShiftRig();
+    await skipTime(14 * HOUR_MS);
+
+    await rig.manager.signOut();
+
+    expect(getNotificationTitles(rig)).toEqual([]);
+  });
+
   it('is dated at 14 hours when the app opens later', async () => {
     const rig = await createOnShiftRig();
     jest.setSystemTime(Date.now() + 20 * HOUR_MS);
@@ -186,6 +218,14 @@ describe('the GPS status', () => {
     await advanceTime(durationMs);
 
     expect(getGpsStatus(rig)).toBe(expectedStatus);
+  });
+
+  it('is stale when the last fix is stamped in the future', async () => {
+    const rig = await createRigWithFutureFix();
+
+    await advanceTime(5000);
+
+    expect(getGpsStatus(rig)).toBe('stale');
   });
 
   it('is off, with a notification, when location is switched off', async () => {
