@@ -12,6 +12,7 @@ import { useAccountState } from '@/hooks/account/contexts';
 import { useUnsentCount } from '@/hooks/account/useUnsentCount';
 import { useSignOut } from '@/hooks/auth';
 import { useActiveShift } from '@/hooks/shift';
+import { useQueueTotal } from '@/hooks/sync';
 import { selectHasOpenSos } from '@/store/sos';
 import { formatCount } from '@/utils/textFormats';
 
@@ -32,12 +33,12 @@ function UnsentItemsNotice(): null | ReactElement {
 function useBlockingReason(): string | undefined {
   const hasOpenSos = useAccountState(selectHasOpenSos);
   const hasStorageError = useAccountState((state) => state.sync.hasStorageError);
-  const unsentCount = useUnsentCount();
+  // After a storage error, unsent items may be in memory alone, and sign-out would drop them.
+  const unsavedCount = useQueueTotal((queue) => (hasStorageError ? queue.itemCount : 0));
   if (hasOpenSos) {
     return 'Not while your SOS is open';
   }
-  // The unsent items may be in memory alone, and sign-out would drop them.
-  return hasStorageError && unsentCount > 0 ? 'Free some space to save unsent items' : undefined;
+  return unsavedCount > 0 ? 'Free some space to save unsent items' : undefined;
 }
 
 export function SignOutRow(): ReactElement {

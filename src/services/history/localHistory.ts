@@ -2,7 +2,6 @@ import type { Schemas } from '@/data/types';
 import type { QueueBodies, QueueItem, QueueItemType } from '@/services/sync/types';
 import type { GuardShift } from '@/store/shift';
 import type { HistoryRecord, LocalHistory } from '@/utils/historyRecords';
-import type { ShiftScan } from '@/utils/patrolProgress';
 
 import { filterItemsByType } from '@/services/sync/queueItems';
 
