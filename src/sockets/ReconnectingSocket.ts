@@ -6,7 +6,7 @@ import { Emitter } from '@/utils/Emitter';
 
 const UNAUTHENTICATED_CLOSE_CODE = 4401;
 const HANDSHAKE_TIMEOUT_MS = 15_000;
-/** The server sends a heartbeat after 25 s of silence. Android's socket has no read timeout. */
+/** The server sends a heartbeat every 25 s. Android's socket has no read timeout. */
 const SILENCE_TIMEOUT_MS = 35_000;
 const MAX_RECONNECT_DELAY_MS = 10_000;
 

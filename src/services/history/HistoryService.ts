@@ -15,10 +15,6 @@ const REFRESH_ITEM_TYPES = new Set<QueueItemType>([
   'sosResolution',
 ]);
 
-function countRefreshItems(queue: SyncQueue): number {
-  return queue.getItems().filter(({ type }) => REFRESH_ITEM_TYPES.has(type)).length;
-}
-
 /** Keeps the saved history current, so that it reads offline even if its tab was never opened. */
 export class HistoryService implements AccountService {
   constructor(private readonly core: AccountCore) {}
@@ -36,13 +32,10 @@ export class HistoryService implements AccountService {
   }
 
   private subscribeToDeliveries(queue: SyncQueue): () => void {
-    let previousCount = countRefreshItems(queue);
-    return queue.changes.subscribe(() => {
-      const count = countRefreshItems(queue);
-      if (count < previousCount) {
+    return queue.deliveries.subscribe((type) => {
+      if (REFRESH_ITEM_TYPES.has(type)) {
         void this.refreshHistory();
       }
-      previousCount = count;
     });
   }
 

@@ -42,6 +42,8 @@ interface QueueDependencies {
  */
 export class SyncQueue {
   readonly changes = new Emitter();
+  /** Emits the type of each item that the server has accepted. */
+  readonly deliveries = new Emitter<[QueueItemType]>();
 
   private currentDrain: null | Promise<void> = null;
   private failureCount = 0;
@@ -254,6 +256,7 @@ export class SyncQueue {
         handler.onFailed?.({ ...item, failureCode });
       } else {
         handler.onDelivered?.(item);
+        this.deliveries.emit(item.type);
       }
     }
   }
