@@ -107,6 +107,9 @@ test('a quick response for a deleted site', async ({ admin, guard, openPhone, si
   await expect(findText(page, 'No sites yet')).toBeVisible();
   await expect(findText(page, 'Fire/smoke: Amara Okafor')).toBeVisible();
   await captureScreen(page, 'dashboard-no-sites-alert');
+  // Every admin sees it, so it would show in the other screenshots.
+  const { items } = await admin.callApi('GET', '/responses?isOpen=true');
+  await admin.callApi('POST', `/responses/${items[0].id}/acknowledge`);
 });
 
 test('a checkpoint and a site deleted while open', async ({ admin, openPhone, site }) => {

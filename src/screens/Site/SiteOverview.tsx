@@ -81,7 +81,7 @@ export function SiteOverview({ site }: Props): ReactElement {
 const styles = StyleSheet.create({
   fact: { alignItems: 'center', flexDirection: 'row', gap: spacing.small },
   facts: { flex: 1, gap: spacing.small },
-  factText: { flex: 1 },
+  factText: { flex: 1, minWidth: 0 },
   overview: { alignItems: 'center', flexDirection: 'row', gap: spacing.large },
   retry: {
     alignItems: 'center',

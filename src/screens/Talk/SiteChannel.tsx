@@ -39,6 +39,7 @@ export function SiteChannel({ onPickSite, site }: Props): ReactElement {
   return (
     <TabScreen
       accessory={<ConnectionPill />}
+      hasFreeCorner
       overline={onPickSite ? undefined : site.name}
       title="Quick talk"
     >

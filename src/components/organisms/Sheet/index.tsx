@@ -40,6 +40,7 @@ export function Sheet({ children, isVisible, onClose, subtitle, title }: Props):
             style={[styles.dismissArea, { minHeight: insets.top + sizes.touchTarget }]}
           />
           <View style={styles.sheet}>
+            <View style={styles.handle} />
             <ScrollView
               bounces={false}
               contentContainerStyle={[
@@ -66,8 +67,16 @@ export function Sheet({ children, isVisible, onClose, subtitle, title }: Props):
 const styles = StyleSheet.create({
   backdrop: { backgroundColor: tintColor('black', 0.65), flex: 1 },
   container: { flex: 1 },
-  content: { gap: spacing.medium, paddingHorizontal: spacing.gutter, paddingTop: spacing.section },
+  content: { gap: spacing.medium, paddingHorizontal: spacing.gutter, paddingTop: spacing.medium },
   dismissArea: { flex: 1 },
+  handle: {
+    alignSelf: 'center',
+    backgroundColor: colors.border,
+    borderRadius: radii.round,
+    height: 4,
+    marginTop: spacing.small,
+    width: 40,
+  },
   sheet: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: radii.sheet,

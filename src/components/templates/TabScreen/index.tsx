@@ -20,23 +20,34 @@ interface Props {
   children: ReactNode;
   /** The main action, fixed above the tab bar. */
   footer?: ReactNode;
+  /** The body keeps its bottom right corner free, so the SOS button needs no row of its own. */
+  hasFreeCorner?: boolean;
   overline?: string;
   /** The screen shows the SOS button or the open alerts itself. */
   showsOwnSos?: boolean;
   title: string;
 }
 
+function SosHint(): ReactElement {
+  return (
+    <AppText color="textSecondary" style={styles.sosHint} variant="caption">
+      In danger? Hold for 2 seconds
+    </AppText>
+  );
+}
+
 export function TabScreen({
   accessory,
   children,
   footer,
+  hasFreeCorner,
   overline,
   showsOwnSos,
   title,
 }: Props): ReactElement {
   const { role } = useAccount();
   const hasSosButton = role === 'guard' && !showsOwnSos;
-  const isSosButtonFloating = hasSosButton && !footer;
+  const isSosButtonFloating = hasSosButton && hasFreeCorner;
 
   return (
     <ScreenFrame>
@@ -59,7 +70,7 @@ export function TabScreen({
       </ScreenBody>
       {(hasSosButton || Boolean(footer)) && (
         <View style={[styles.footer, isSosButtonFloating && styles.floatingFooter]}>
-          {Boolean(footer) && <View style={styles.mainAction}>{footer}</View>}
+          {!isSosButtonFloating && <View style={styles.mainAction}>{footer || <SosHint />}</View>}
           {hasSosButton && <FloatingSosButton />}
         </View>
       )}
@@ -87,5 +98,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.medium,
   },
   mainAction: { flex: 1 },
+  sosHint: { textAlign: 'right' },
   titles: { flex: 1 },
 });
