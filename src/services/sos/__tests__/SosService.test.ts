@@ -27,7 +27,7 @@ async function resolveSos() {
   await advanceTime();
 }
 
-async function reconnect() {
+async function restoreNetwork() {
   rig.phone.device.setOnline(true);
   await advanceTime();
 }
@@ -202,7 +202,7 @@ describe('while open', () => {
     jest.setSystemTime(Date.now() + 3 * HOUR_MS);
     rig.server.clockOffsetMs = -3 * HOUR_MS;
     await raiseSos();
-    await reconnect();
+    await restoreNetwork();
 
     rig.phone.location.setPosition({ lat: 51.6 });
     await advanceTime(10_000);
@@ -215,7 +215,7 @@ describe('while open', () => {
     await raiseSos();
     rig.phone.location.setPosition({ lat: 51.6 });
 
-    await reconnect();
+    await restoreNetwork();
 
     expect(getAlerts()).toMatchObject([{ lat: 51.6, offline: true }]);
   });
@@ -243,7 +243,7 @@ describe('while open', () => {
     await rig.account.storage.removeValuesByPrefix('queue/sos/');
     await rig.launchApp();
 
-    await reconnect();
+    await restoreNetwork();
 
     expect(getAlerts()).toHaveLength(1);
   });
@@ -318,7 +318,7 @@ describe('resolving', () => {
     await resolveSos();
     await rig.launchApp();
 
-    await reconnect();
+    await restoreNetwork();
 
     expect(getAlerts()).toMatchObject([{ startedAt: '2027-01-08T22:00:00.000Z' }]);
     expect(rig.server.getRecords('POST /sos/{alert_id}/resolve')).toEqual([
@@ -343,7 +343,7 @@ describe('resolving', () => {
     await resolveSos();
     await rig.account.storage.writeValue('openSos', storedSos);
     await rig.launchApp();
-    await reconnect();
+    await restoreNetwork();
     rig.phone.device.setOnline(false);
 
     await rig.launchApp();
