@@ -6,9 +6,9 @@ from night_patrol.summary.schemas import SummaryResponse
 from night_patrol.users.models import Role
 from tests.documents.pdf_reader import PdfReader
 from tests.support.patrol_records import (
+    create_emergency_response,
     create_ended_shift,
     create_incident,
-    create_quick_response,
     create_scan,
     create_sos_alert,
 )
@@ -100,7 +100,7 @@ async def test_flagged_scan_is_listed(fetch_report, factory, shift, checkpoint):
 
 async def test_alerts_are_listed_in_time_order(fetch_report, factory, shift):
     await create_sos_alert(factory, shift, "2027-01-08T23:00")
-    await create_quick_response(factory, shift, "2027-01-08T22:00", note="By the <fence>")
+    await create_emergency_response(factory, shift, "2027-01-08T22:00", note="By the <fence>")
 
     text = (await fetch_report()).text
 

@@ -27,7 +27,7 @@ async def post_response(client, guard, shift, clock):
     return (await client.post("/responses", json=body, auth=guard)).json()
 
 
-async def test_late_quick_response_is_pushed(
+async def test_late_emergency_response_is_pushed(
     client, admin, guard, shift, clock, archive_site, push_gateway
 ):
     await archive_site()
@@ -37,7 +37,7 @@ async def test_late_quick_response_is_pushed(
     assert push_gateway.get_messages(admin.id)[-1].is_alert
 
 
-async def test_late_quick_response_can_be_acknowledged(
+async def test_late_emergency_response_can_be_acknowledged(
     client, admin, guard, shift, clock, archive_site
 ):
     await archive_site()

@@ -1,8 +1,8 @@
 import pytest
 
 from tests.support.patrol_records import (
+    create_emergency_response,
     create_incident,
-    create_quick_response,
     create_scan,
     create_sos_alert,
     parse_time,
@@ -58,7 +58,7 @@ async def test_default_is_the_coming_night_after_a_scan_today(
 
 
 @pytest.mark.parametrize(
-    "create_record", [create_incident, create_quick_response, create_sos_alert]
+    "create_record", [create_incident, create_emergency_response, create_sos_alert]
 )
 async def test_default_is_the_coming_night_after_a_report_or_alert_today(
     clock, factory, fetch_summary, shift, checkpoint, create_record

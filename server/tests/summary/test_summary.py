@@ -7,10 +7,10 @@ from night_patrol.shifts.models import ShiftStatus
 from night_patrol.sos.models import SosState
 from night_patrol.users.models import Role
 from tests.support.patrol_records import (
+    create_emergency_response,
     create_ended_shift,
     create_incident,
     create_ping,
-    create_quick_response,
     create_scan,
     create_sos_alert,
     parse_time,
@@ -26,7 +26,7 @@ async def create_one_of_each_record(factory, shift, checkpoint, hour):
     await create_scan(factory, shift, checkpoint, f"{hour}:10")
     await create_incident(factory, shift, f"{hour}:11")
     await create_sos_alert(factory, shift, f"{hour}:12")
-    await create_quick_response(factory, shift, f"{hour}:13")
+    await create_emergency_response(factory, shift, f"{hour}:13")
     await create_ping(factory, shift, f"{hour}:14", 51.5)
     await create_ping(factory, shift, f"{hour}:15", 51.5005)
 
@@ -234,7 +234,7 @@ async def test_summary_holds_no_off_shift_position(factory, fetch_summary, guard
     shift = await create_ended_shift(factory, guard, site, "2027-01-08T20:00", "2027-01-08T21:00")
     position = {"lat": OFF_SHIFT_LAT, "lng": 2.5}
     await create_scan(factory, shift, checkpoint, "2027-01-08T21:10", **position)
-    await create_quick_response(factory, shift, "2027-01-08T21:11", **position)
+    await create_emergency_response(factory, shift, "2027-01-08T21:11", **position)
     await create_incident(factory, shift, "2027-01-08T21:12", shift_id=None, **position)
     await create_incident(factory, shift, "2027-01-08T21:12", **position)
     await create_sos_alert(factory, shift, "2027-01-08T21:13", shift_id=None, **position)

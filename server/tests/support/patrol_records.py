@@ -64,7 +64,7 @@ async def create_sos_alert(factory, shift, started_at, **columns):
     return await insert_shift_record(factory, SosAlert, shift, defaults | columns)
 
 
-async def create_quick_response(factory, shift, sent_at, **columns):
+async def create_emergency_response(factory, shift, sent_at, **columns):
     defaults = {
         "site_id": shift.site_id,
         "preset": ResponsePreset.INTRUDER,
