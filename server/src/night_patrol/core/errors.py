@@ -1,4 +1,6 @@
+from collections.abc import Iterable, Mapping
 from http import HTTPStatus
+from typing import Any
 
 from asyncpg import PostgresError
 from fastapi import FastAPI, Request
@@ -44,6 +46,13 @@ class IdConflictError(ApiError):
         super().__init__(409, "id_conflict", f"id {record_id} belongs to another user's record")
 
 
+def format_validation_errors(details: Iterable[Mapping[str, Any]], root_name: str) -> str:
+    """Join Pydantic's `details` as `path: reason`. An error with no path gets `root_name`."""
+    return "; ".join(
+        f"{'.'.join(map(str, detail['loc'])) or root_name}: {detail['msg']}" for detail in details
+    )
+
+
 def build_error_response(error: ApiError) -> JSONResponse:
     body = ErrorResponse(error_code=error.error_code, message=error.detail)
     return JSONResponse(body.model_dump(), error.status_code, error.headers)
@@ -64,9 +73,7 @@ def add_error_handlers(app: FastAPI) -> None:
     async def handle_invalid_request(
         _request: Request, error: RequestValidationError
     ) -> JSONResponse:
-        message = "; ".join(
-            f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}" for detail in error.errors()
-        )
+        message = format_validation_errors(error.errors(), "request")
         return build_error_response(ApiError(422, "invalid_request", message))
 
     @app.exception_handler(Exception)

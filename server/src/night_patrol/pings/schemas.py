@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import Field, PlainValidator, ValidationError
 
+from night_patrol.core.errors import format_validation_errors
 from night_patrol.core.schemas import (
     AccuracyMeters,
     ApiModel,
@@ -33,11 +34,7 @@ def parse_ping(value: object) -> PingCreate | InvalidPing:
     try:
         return PingCreate.model_validate(value)
     except ValidationError as error:
-        messages = [
-            f"{'.'.join(map(str, detail['loc'])) or 'ping'}: {detail['msg']}"
-            for detail in error.errors()
-        ]
-        return InvalidPing("; ".join(messages))
+        return InvalidPing(format_validation_errors(error.errors(), "ping"))
 
 
 ParsedPing = Annotated[
