@@ -19,7 +19,7 @@ from night_patrol.checkpoints.qr_payloads import (
 from night_patrol.checkpoints.schemas import CheckpointCreate, CheckpointResponse, CheckpointUpdate
 from night_patrol.core.context import Transaction
 from night_patrol.core.errors import ApiError, NotFoundError
-from night_patrol.sites.membership_changes import lock_site
+from night_patrol.sites.locks import lock_site
 from night_patrol.sites.service import push_site_change
 from night_patrol.users.models import Role
 

@@ -8,8 +8,9 @@ from night_patrol.core.context import Transaction
 from night_patrol.core.errors import ApiError
 from night_patrol.shifts.models import Shift
 from night_patrol.shifts.service import auto_end_shifts
+from night_patrol.sites.locks import lock_site
 from night_patrol.sites.members import select_active_members
-from night_patrol.sites.models import Site, SiteMembership
+from night_patrol.sites.models import SiteMembership
 from night_patrol.users.models import Role, User
 
 
@@ -48,8 +49,3 @@ async def require_another_admin(session: AsyncSession, site_id: UUID, admin_id: 
     other_admins = select_active_members(site_id, Role.ADMIN).where(User.id != admin_id)
     if not await session.scalar(select(other_admins.exists())):
         raise ApiError(409, "last_admin", f"user {admin_id} is the last admin of site {site_id}")
-
-
-async def lock_site(session: AsyncSession, site_id: UUID) -> None:
-    """Serialize checks that count a site's rows, until the transaction ends."""
-    await session.execute(select(Site.id).where(Site.id == site_id).with_for_update(key_share=True))
