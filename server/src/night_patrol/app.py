@@ -27,7 +27,7 @@ from night_patrol.documents.router import router as documents_router
 from night_patrol.emergency_responses.router import router as emergency_responses_router
 from night_patrol.event_stream.push_gateway import EventStreamPushGateway, PushGateway
 from night_patrol.event_stream.router import router as event_stream_router
-from night_patrol.event_stream.router import webhooks
+from night_patrol.event_stream.router import webhooks as event_stream_webhooks
 from night_patrol.health.router import router as health_router
 from night_patrol.history.router import router as history_router
 from night_patrol.incidents.router import router as incidents_router
@@ -41,9 +41,11 @@ from night_patrol.shifts import jobs as shifts_jobs
 from night_patrol.shifts.router import router as shifts_router
 from night_patrol.sites.router import router as sites_router
 from night_patrol.sos import jobs as sos_jobs
+from night_patrol.sos.pushes import push_email_state_changes
 from night_patrol.sos.router import router as sos_router
 from night_patrol.summary.router import router as summary_router
 from night_patrol.talk.router import router as talk_router
+from night_patrol.talk.router import webhooks as talk_webhooks
 from night_patrol.users.router import router as users_router
 
 # Routers are matched in order, so the busiest come first.
@@ -88,7 +90,7 @@ async def run_background_tasks(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
     coroutines = [
         context.listener.listen_forever(),
-        deliver_mail_forever(context, is_urgent=True),
+        deliver_mail_forever(context, is_urgent=True, on_finish=push_email_state_changes),
         deliver_mail_forever(context, is_urgent=False),
         *(run_job_forever(context, job) for job in PERIODIC_JOBS),
     ]
@@ -127,7 +129,8 @@ def create_app(
     app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)
-    app.webhooks.include_router(webhooks)
+    app.webhooks.include_router(event_stream_webhooks)
+    app.webhooks.include_router(talk_webhooks)
     return app
 
 

@@ -8,8 +8,11 @@ from pydantic import AnyUrl
 from dev.server_process import run_server_process
 from night_patrol.core.clock import get_system_time
 from night_patrol.mail.delivery import deliver_due_mail, deliver_mail_forever
+from night_patrol.mail.models import OutboxMail
+from night_patrol.sos.pushes import push_email_state_changes
 from night_patrol.users.models import Role
 from tests.sos.requests import build_sos_body
+from tests.support.live_server import receive_json
 from tests.support.waiting import wait_until
 
 
@@ -20,7 +23,7 @@ def attempt_after(context, clock):
     async def run_attempts(*delays_seconds):
         for delay_seconds in delays_seconds:
             clock.advance_time(seconds=delay_seconds)
-            await deliver_due_mail(context, is_urgent=True)
+            await deliver_due_mail(context, is_urgent=True, on_finish=push_email_state_changes)
 
     return run_attempts
 
@@ -81,6 +84,21 @@ async def test_final_failure_is_pushed(
     await attempt_after(0, 5, 15, 45)
 
     assert [user_ids for user_ids, _ in push_gateway.sends] == [{admin.id, guard.id}]
+
+
+async def test_worker_pushes_a_sent_mail_to_the_guard(
+    raise_sos, start_worker, factory, mailbox, clock, admin, guard
+):
+    mailbox.is_available = False
+    alert = await raise_sos()
+    worker = await start_worker()
+
+    async with worker.open_ready_socket("/events", guard) as socket:
+        await wait_until(lambda: factory.fetch_records(OutboxMail, OutboxMail.attempt_count == 1))
+        mailbox.is_available = True
+        clock.advance_time(seconds=5)
+
+        assert (await receive_json(socket))["recordId"] == alert["id"]
 
 
 async def test_bad_address_does_not_stop_the_other_mail(

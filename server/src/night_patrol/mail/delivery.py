@@ -1,6 +1,7 @@
 """Sends the outbox. Urgent mail has its own loops, so it never waits behind other mail."""
 
 import asyncio
+from collections.abc import Awaitable, Callable, Sequence
 from contextlib import suppress
 from datetime import datetime, timedelta
 from email.message import EmailMessage
@@ -9,11 +10,9 @@ from email.utils import format_datetime, parseaddr
 import structlog
 from sqlalchemy import select
 
-from night_patrol.core.context import AppContext
+from night_patrol.core.context import AppContext, Transaction
 from night_patrol.mail.models import MailState, OutboxMail
 from night_patrol.mail.service import MAIL_QUEUED_TOPIC
-from night_patrol.sos.models import SosAlert
-from night_patrol.sos.routing import push_alert_change
 
 logger = structlog.get_logger()
 
@@ -23,20 +22,27 @@ POLL_INTERVAL_SECONDS = 1
 # A loop is busy until its slowest attempt times out, and the next SOS must not wait for that.
 URGENT_LOOP_COUNT = 3
 
+# Gets the mails that were sent or failed for good, inside the transaction that records it.
+FinishHandler = Callable[[Transaction, Sequence[OutboxMail]], Awaitable[None]]
 
-async def deliver_mail_forever(context: AppContext, *, is_urgent: bool) -> None:
+
+async def deliver_mail_forever(
+    context: AppContext, *, is_urgent: bool, on_finish: FinishHandler | None = None
+) -> None:
     async with asyncio.TaskGroup() as loops:
         for _ in range(URGENT_LOOP_COUNT if is_urgent else 1):
-            loops.create_task(run_delivery_loop(context, is_urgent=is_urgent))
+            loops.create_task(run_delivery_loop(context, is_urgent=is_urgent, on_finish=on_finish))
 
 
-async def run_delivery_loop(context: AppContext, *, is_urgent: bool) -> None:
+async def run_delivery_loop(
+    context: AppContext, *, is_urgent: bool, on_finish: FinishHandler | None
+) -> None:
     mail_queued = asyncio.Event()
     with context.listener.subscribe(MAIL_QUEUED_TOPIC, lambda _payload: mail_queued.set()):
         while True:
             mail_queued.clear()
             try:
-                while await deliver_due_mail(context, is_urgent=is_urgent):
+                while await deliver_due_mail(context, is_urgent=is_urgent, on_finish=on_finish):
                     pass
             except Exception:
                 logger.exception("mail_delivery_failed")
@@ -44,7 +50,9 @@ async def run_delivery_loop(context: AppContext, *, is_urgent: bool) -> None:
                 await asyncio.wait_for(mail_queued.wait(), POLL_INTERVAL_SECONDS)
 
 
-async def deliver_due_mail(context: AppContext, *, is_urgent: bool) -> int:
+async def deliver_due_mail(
+    context: AppContext, *, is_urgent: bool, on_finish: FinishHandler | None = None
+) -> int:
     """Attempt one batch and return its size.
 
     The rows stay locked during the attempt: no other worker sends them, and they are due again at
@@ -64,10 +72,8 @@ async def deliver_due_mail(context: AppContext, *, is_urgent: bool) -> int:
         )
         mails = due_mails.all()
         await asyncio.gather(*(attempt_delivery(context, mail) for mail in mails))
-        final_mails = [mail for mail in mails if mail.state != MailState.QUEUED]
-        for alert_id in {mail.sos_alert_id for mail in final_mails if mail.sos_alert_id}:
-            alert = await transaction.session.get_one(SosAlert, alert_id)
-            await push_alert_change(transaction, alert)
+        if on_finish:
+            await on_finish(transaction, [mail for mail in mails if mail.state != MailState.QUEUED])
         return len(mails)
 
 

@@ -54,7 +54,7 @@ def match_arrived_after_archiving(
 
 async def push_to_responsible_admins(
     transaction: Transaction,
-    site_id: UUID,
+    site_id: UUID | None,
     message: PushMessage,
     extra_user_ids: Iterable[UUID] = (),
 ) -> None:

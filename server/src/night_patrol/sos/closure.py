@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from night_patrol.core.context import Transaction
 from night_patrol.sos.models import SosAlert, SosState
-from night_patrol.sos.routing import push_alert_change
+from night_patrol.sos.pushes import push_alert_change
 
 
 async def mark_resolved(transaction: Transaction, alert: SosAlert, resolved_at: datetime) -> None:

@@ -11,7 +11,7 @@ from night_patrol.mail.models import MailState, OutboxMail
 from night_patrol.sites.members import list_responsible_admins
 from night_patrol.sos.alert_mail import enqueue_alert_mail
 from night_patrol.sos.models import SosAlert, SosState
-from night_patrol.sos.routing import push_alarm
+from night_patrol.sos.pushes import push_alarm
 
 PUSH_INTERVAL = timedelta(seconds=60)
 MAIL_DELAY = timedelta(minutes=2)

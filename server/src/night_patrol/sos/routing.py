@@ -1,18 +1,14 @@
 """Which site an SOS belongs to, and who sees it."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import Select, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from night_patrol.auth.caller import Caller
-from night_patrol.core.context import Transaction
-from night_patrol.event_stream.schemas import PushMessage, PushTopic
-from night_patrol.sites.members import list_responsible_admins
 from night_patrol.sites.models import Site, SiteMembership
 from night_patrol.sos.models import SosAlert, SosState
-from night_patrol.users.models import Role, User
+from night_patrol.users.models import Role
 
 
 async def choose_site_id(
@@ -48,20 +44,3 @@ def select_visible_alerts(caller: Caller) -> Select[SosAlert]:
     return select(SosAlert).where(
         or_(is_at_own_site, SosAlert.site_id.is_(None), is_open_at_archived_site)
     )
-
-
-async def push_alarm(transaction: Transaction, alert: SosAlert, admins: Sequence[User]) -> None:
-    """Asks the phones of `admins` to ring."""
-    message = PushMessage(topic=PushTopic.SOS, record_id=alert.id, is_alert=True)
-    admin_ids = [admin.id for admin in admins]
-    await transaction.push_gateway.send(admin_ids, message, session=transaction.session)
-
-
-async def push_refresh(transaction: Transaction, alert: SosAlert, user_ids: list[UUID]) -> None:
-    message = PushMessage(topic=PushTopic.SOS, record_id=alert.id)
-    await transaction.push_gateway.send(user_ids, message, session=transaction.session)
-
-
-async def push_alert_change(transaction: Transaction, alert: SosAlert) -> None:
-    admins = await list_responsible_admins(transaction.session, alert.site_id)
-    await push_refresh(transaction, alert, [alert.guard_id, *(admin.id for admin in admins)])

@@ -14,13 +14,8 @@ from night_patrol.sites.members import list_responsible_admins
 from night_patrol.sos.alert_mail import enqueue_alert_mail
 from night_patrol.sos.closure import close_acknowledged_alerts, mark_resolved
 from night_patrol.sos.models import SosAlert, SosState
-from night_patrol.sos.routing import (
-    choose_site_id,
-    push_alarm,
-    push_alert_change,
-    push_refresh,
-    select_visible_alerts,
-)
+from night_patrol.sos.pushes import push_alarm, push_alert_change, push_to_guard
+from night_patrol.sos.routing import choose_site_id, select_visible_alerts
 from night_patrol.sos.schemas import SosCreate, SosPosition
 from night_patrol.users.locks import lock_user
 from night_patrol.users.models import User
@@ -55,7 +50,7 @@ async def create_alert(
     admins = await list_responsible_admins(session, alert.site_id)
     await enqueue_alert_mail(transaction, alert, admins)
     await push_alarm(transaction, alert, admins)
-    await push_refresh(transaction, alert, [guard.id])
+    await push_to_guard(transaction, alert)
     return alert, True
 
 

@@ -7,6 +7,7 @@ from fastapi import APIRouter, FastAPI, WebSocket
 from night_patrol.auth.caller import Caller
 from night_patrol.event_stream.client_socket import ClientSocket, serve_socket
 from night_patrol.talk.hub import TalkHub
+from night_patrol.talk.schemas import TalkCommand, TalkServerFrame
 from night_patrol.talk.transmission import TransmissionHandler
 
 
@@ -18,6 +19,7 @@ async def run_hub(app: FastAPI) -> AsyncIterator[None]:
 
 
 router = APIRouter(lifespan=run_hub)
+webhooks = APIRouter()
 
 
 @router.websocket("/talk/{site_id}")
@@ -30,3 +32,13 @@ async def serve_talk(websocket: WebSocket, site_id: UUID) -> None:
             await TransmissionHandler(hub, participant).handle_frames()
 
     await serve_socket(websocket, hub.context, join_and_handle)
+
+
+@webhooks.post("talk_server_frame")
+def describe_talk_server_frame(frame: TalkServerFrame) -> None:
+    """A control frame that the server sends on the `/talk/{siteId}` WebSocket."""
+
+
+@webhooks.post("talk_command")
+def describe_talk_command(command: TalkCommand) -> None:
+    """A control frame that the app sends on the `/talk/{siteId}` WebSocket."""
