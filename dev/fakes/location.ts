@@ -16,7 +16,7 @@ export class FakeLocation implements LocationAdapter {
     return this.onFix !== undefined;
   }
 
-  async checkEnabled(): Promise<boolean> {
+  async isLocationEnabled(): Promise<boolean> {
     return this.isEnabled;
   }
 

@@ -5,7 +5,7 @@ export class FakePermissions implements PermissionsAdapter {
   readonly openedSettings: PermissionName[] = [];
   readonly requestedNames: PermissionName[] = [];
 
-  async checkGranted(name: PermissionName): Promise<boolean> {
+  async isGranted(name: PermissionName): Promise<boolean> {
     return !this.deniedNames.has(name);
   }
 
@@ -15,6 +15,6 @@ export class FakePermissions implements PermissionsAdapter {
 
   requestPermission(name: PermissionName): Promise<boolean> {
     this.requestedNames.push(name);
-    return this.checkGranted(name);
+    return this.isGranted(name);
   }
 }

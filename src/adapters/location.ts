@@ -10,7 +10,7 @@ export interface PositionFix {
 
 export interface LocationAdapter {
   /** Whether the phone's location switch is on. */
-  checkEnabled(): Promise<boolean>;
+  isLocationEnabled(): Promise<boolean>;
   /** Reports a fix about every 10 s until the returned function is called. One watch at a time. */
   watchPosition(onFix: (fix: PositionFix) => void): () => void;
 }

@@ -32,10 +32,10 @@ export interface VideoCameraProps {
 export interface MediaFiles {
   /** Appends the file as a multipart part, without reading it into memory. */
   appendToForm(form: FormData, fieldName: string, path: string, mime: string): Promise<void>;
-  checkExists(path: string): Promise<boolean>;
   /** Deletes a file, or a directory with its files. A missing path is not an error. */
   deletePath(path: string): Promise<void>;
   getUri(path: string): string;
+  hasFile(path: string): Promise<boolean>;
   /** Moves a captured file to `path`, and returns its size in bytes. */
   importFile(uri: string, path: string): Promise<number>;
   listPaths(directory: string): Promise<string[]>;

@@ -9,7 +9,7 @@ export type PermissionName =
   | 'preciseLocation';
 
 export interface PermissionsAdapter {
-  checkGranted(name: PermissionName): Promise<boolean>;
+  isGranted(name: PermissionName): Promise<boolean>;
   /** Opens the system screen on which the user can grant `name`. */
   openSettings(name: PermissionName): Promise<void>;
   /** Shows the system prompt if the system still allows one, and returns whether it is granted. */

@@ -17,7 +17,7 @@ export function getErrorCode(error: unknown): string | undefined {
 }
 
 /** Whether the server refused the request itself, so that repeating it cannot succeed. */
-export function checkRefused(error: unknown): error is ApiError {
+export function isRefusal(error: unknown): error is ApiError {
   const status = error instanceof ApiError ? (error.status ?? 0) : 0;
   // 401 is cured by signing in, and 408 is an upload that the network cut.
   return status >= 400 && status < 500 && status !== 401 && status !== 408;

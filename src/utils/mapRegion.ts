@@ -36,7 +36,7 @@ export function computeMapRegion(points: MapPoint[]): MapRegion {
   };
 }
 
-export function checkInRegion({ lat, lng }: MapPoint, region: MapRegion): boolean {
+export function isInRegion({ lat, lng }: MapPoint, region: MapRegion): boolean {
   return (
     Math.abs(lat - region.latitude) <= region.latitudeDelta / 2 &&
     Math.abs(lng - region.longitude) <= region.longitudeDelta / 2

@@ -11,7 +11,7 @@ export function hashQrPayload(qrPayload: string): string {
   return bytesToHex(sha256(utf8ToBytes(qrPayload.trim())));
 }
 
-export function checkCodeOfSite(qrPayload: string, siteId: string): boolean {
+export function isCodeOfSite(qrPayload: string, siteId: string): boolean {
   return qrPayload.trim().startsWith(`chk:${siteId}:`);
 }
 

@@ -4,15 +4,15 @@ import { formatDuration, formatStopwatch } from './timeFormats';
 
 const HOUR_MS = 3_600_000;
 
-export function checkUnacknowledged(alert: SosAlert): boolean {
+export function isSosUnacknowledged(alert: SosAlert): boolean {
   return alert.state === 'active';
 }
 
 /** Unacknowledged alerts first; otherwise the order is kept. */
 export function sortByUrgency(alerts: SosAlert[]): SosAlert[] {
   return [
-    ...alerts.filter(checkUnacknowledged),
-    ...alerts.filter((alert) => !checkUnacknowledged(alert)),
+    ...alerts.filter(isSosUnacknowledged),
+    ...alerts.filter((alert) => !isSosUnacknowledged(alert)),
   ];
 }
 

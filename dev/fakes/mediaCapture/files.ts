@@ -24,7 +24,7 @@ export class FakeMediaFiles implements MediaFiles {
     form.append(fieldName, (await this.getSource().readFile(this.getUri(path))).part);
   }
 
-  async checkExists(path: string): Promise<boolean> {
+  async hasFile(path: string): Promise<boolean> {
     return this.paths.includes(path);
   }
 

@@ -55,13 +55,13 @@ export function createNativeLocation(): LocationAdapter {
     skipPermissionRequests: true,
   });
   return {
-    checkEnabled: isLocationEnabled,
+    isLocationEnabled,
     watchPosition(onFix) {
       let isStopped = false;
       let watchId: number | undefined;
       // On Android, a watch that starts without the permission stays silent once it is granted.
       async function startWhenGranted(): Promise<void> {
-        if ((await nativePermissions.checkGranted('location')) && !isStopped) {
+        if ((await nativePermissions.isGranted('location')) && !isStopped) {
           watchId ??= startWatch(onFix);
         }
       }

@@ -8,7 +8,7 @@ import MapView, { Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { MAP_COLORS } from '@/adapters/map';
 import { colors } from '@/assets/theme';
-import { checkInRegion, computeMapRegion } from '@/utils/mapRegion';
+import { computeMapRegion, isInRegion } from '@/utils/mapRegion';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
@@ -44,7 +44,7 @@ export function NativeMapCanvas({
   const [isReady, setIsReady] = useState(false);
 
   // A pin that only moves leaves the camera alone, unless it leaves a map that cannot be dragged.
-  const isPinOutOfView = !isInteractive && pins.some((pin) => !checkInRegion(pin, fittedRegion));
+  const isPinOutOfView = !isInteractive && pins.some((pin) => !isInRegion(pin, fittedRegion));
   const pinSetKey = JSON.stringify([pins.map(({ id }) => id).sort(), trails.length]);
   const fitRegion = useEffectEvent(() => {
     setFittedRegion(region);

@@ -19,7 +19,7 @@ import {
 const { ANDROID, IOS } = PERMISSIONS;
 
 interface PermissionHandler {
-  checkGranted(): Promise<boolean>;
+  isGranted(): Promise<boolean>;
   /** The default is the app's own page in the system settings. */
   openSettings?(): Promise<void>;
   showPrompt?(): Promise<unknown>;
@@ -27,13 +27,13 @@ interface PermissionHandler {
 
 function createHandler(permission: Permission): PermissionHandler {
   return {
-    checkGranted: async () => (await check(permission)) === 'granted',
+    isGranted: async () => (await check(permission)) === 'granted',
     showPrompt: () => request(permission),
   };
 }
 
 const notificationsHandler: PermissionHandler = {
-  checkGranted: async () => (await checkNotifications()).status === 'granted',
+  isGranted: async () => (await checkNotifications()).status === 'granted',
   openSettings: () => openSettings('notifications'),
   showPrompt: () => requestNotifications(['alert', 'sound']),
 };
@@ -47,16 +47,16 @@ const ANDROID_HANDLERS: Record<PermissionName, PermissionHandler> = {
   backgroundLocation: {
     ...createHandler(ANDROID.ACCESS_BACKGROUND_LOCATION),
     // Below Android 10 the permission is "unavailable", and foreground location includes it.
-    checkGranted: async () =>
+    isGranted: async () =>
       ['granted', 'unavailable'].includes(await check(ANDROID.ACCESS_BACKGROUND_LOCATION)),
   },
   batteryExemption: {
-    checkGranted: async () => !(await notifee.isBatteryOptimizationEnabled()),
+    isGranted: async () => !(await notifee.isBatteryOptimizationEnabled()),
     openSettings: () => notifee.openBatteryOptimizationSettings(),
   },
   camera: createHandler(ANDROID.CAMERA),
   fullScreenAlerts: {
-    checkGranted: canUseFullScreenIntent,
+    isGranted: canUseFullScreenIntent,
     openSettings: () => openSettings('fullscreen'),
   },
   location: {
@@ -72,7 +72,7 @@ const ANDROID_HANDLERS: Record<PermissionName, PermissionHandler> = {
 };
 
 /** For a setting that iOS does not have. */
-const androidOnlyHandler: PermissionHandler = { checkGranted: async () => true };
+const androidOnlyHandler: PermissionHandler = { isGranted: async () => true };
 
 const IOS_HANDLERS: Record<PermissionName, PermissionHandler> = {
   backgroundLocation: createHandler(IOS.LOCATION_ALWAYS),
@@ -84,7 +84,7 @@ const IOS_HANDLERS: Record<PermissionName, PermissionHandler> = {
   notifications: notificationsHandler,
   preciseLocation: {
     // Both calls reject until location is granted.
-    checkGranted: () =>
+    isGranted: () =>
       checkLocationAccuracy().then(
         (accuracy) => accuracy === 'full',
         () => false,
@@ -98,13 +98,13 @@ function getHandler(name: PermissionName): PermissionHandler {
 }
 
 export const nativePermissions: PermissionsAdapter = {
-  checkGranted: (name) => getHandler(name).checkGranted(),
+  isGranted: (name) => getHandler(name).isGranted(),
   openSettings: (name) => getHandler(name).openSettings?.() ?? openSettings('application'),
   async requestPermission(name) {
     const handler = getHandler(name);
-    if (!(await handler.checkGranted())) {
+    if (!(await handler.isGranted())) {
       await handler.showPrompt?.();
     }
-    return handler.checkGranted();
+    return handler.isGranted();
   },
 };

@@ -18,7 +18,7 @@ export function useGrantedPermission(name: PermissionName): PermissionState {
   const { adapters, queryClient } = useAccount();
   const { permissions } = adapters;
   const query = useQuery({
-    queryFn: () => permissions.checkGranted(name),
+    queryFn: () => permissions.isGranted(name),
     queryKey: ['permission', name],
     staleTime: 0,
   });

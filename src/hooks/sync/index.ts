@@ -14,14 +14,14 @@ export function useQueueValue<Value>(
   return useSyncExternalStore(queue.changes.subscribe, () => selectValue(queue));
 }
 
-/** The items that pass `checkIncluded`. A change to any other item, such as a ping, renders nothing. */
+/** The items that pass `isIncluded`. A change to any other item, such as a ping, renders nothing. */
 export function useQueueItems(
   queue: SyncQueue,
-  checkIncluded: (item: QueueItem) => boolean,
+  isIncluded: (item: QueueItem) => boolean,
 ): QueueItem[] {
   const lastItems = useRef<QueueItem[]>([]);
   return useQueueValue(queue, () => {
-    const items = queue.getItems().filter(checkIncluded);
+    const items = queue.getItems().filter(isIncluded);
     if (!shallowEqual(items, lastItems.current)) {
       lastItems.current = items;
     }

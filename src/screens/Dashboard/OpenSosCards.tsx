@@ -14,12 +14,12 @@ import { NoticeBanner } from '@/components/molecules/NoticeBanner';
 import { SosHeadline } from '@/components/molecules/SosHeadline';
 import { SosNotices } from '@/components/organisms/SosNotices';
 import { useAcknowledgeSos, useOpenSosQuery } from '@/hooks/alerts';
-import { checkUnacknowledged } from '@/utils/sosAlerts';
+import { isSosUnacknowledged } from '@/utils/sosAlerts';
 
 function OpenSosCard({ alert }: { alert: SosAlert }): ReactElement {
   const navigation = useNavigation();
   const acknowledging = useAcknowledgeSos(alert.id);
-  const isAcknowledged = !checkUnacknowledged(alert);
+  const isAcknowledged = !isSosUnacknowledged(alert);
   const openDetail = (): void => navigation.navigate('SosDetail', { alertId: alert.id });
 
   return (

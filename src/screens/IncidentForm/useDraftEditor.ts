@@ -31,7 +31,7 @@ export function useDraftEditor(initialDraft: ReportDraft): DraftEditor {
   useEffect(() => {
     let isMounted = true;
     async function readFirstFix(): Promise<void> {
-      if (isNew && (await adapters.permissions.checkGranted('location'))) {
+      if (isNew && (await adapters.permissions.isGranted('location'))) {
         const fix = await location.waitForFix(FIRST_FIX_TIMEOUT_MS);
         if (fix && isMounted) {
           applyPosition(fix);

@@ -21,7 +21,7 @@ import { StackScreen } from '@/components/templates/StackScreen';
 import { getErrorCode } from '@/data/ApiError';
 import { useCurrentTime } from '@/hooks/account/useCurrentTime';
 import { useAcknowledgeSos, useSosAlertQuery } from '@/hooks/alerts';
-import { checkUnacknowledged, formatSosLocation } from '@/utils/sosAlerts';
+import { formatSosLocation, isSosUnacknowledged } from '@/utils/sosAlerts';
 import { formatAge, formatDateTime } from '@/utils/timeFormats';
 
 import { SosTimeline } from './SosTimeline';
@@ -64,7 +64,7 @@ export function SosDetailScreen({ route }: StackScreenProps<'SosDetail'>): React
     );
   }
 
-  const isUnacknowledged = checkUnacknowledged(alert);
+  const isUnacknowledged = isSosUnacknowledged(alert);
   return (
     <StackScreen
       footer={

@@ -63,9 +63,9 @@ export function createAccountCore(adapters: Adapters, session: Session): Account
     tokens: session,
   });
   const queueDependencies = {
-    checkOnline: () => store.getState().sync.isOnline,
     clock,
     crashReports,
+    isOnline: () => store.getState().sync.isOnline,
     storage,
   };
   return {

@@ -84,17 +84,17 @@ export class AccountManager {
     }
   }
 
-  private checkSosRaised(): boolean {
+  private hasRaisedSos(): boolean {
     return this.account !== undefined && selectIsRaisedHere(this.account.store.getState());
   }
 
   /** Closing the open account would silence its SOS and leave it unsent. */
   private async requireNoSos(newTokens: TokenPair): Promise<void> {
-    if (this.checkSosRaised()) {
+    if (this.hasRaisedSos()) {
       // The SOS of a deleted account can never be sent, so it must not block the phone.
       await this.eraseDeletedAccounts();
     }
-    if (this.checkSosRaised()) {
+    if (this.hasRaisedSos()) {
       this.revokeTokens(newTokens);
       throw new ApiError('sos_open', 'The open account has an SOS that was raised on this phone');
     }

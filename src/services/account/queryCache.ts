@@ -3,7 +3,7 @@ import type { AccountStorage } from './AccountStorage';
 
 import { QueryClient } from '@tanstack/react-query';
 
-import { checkRefused } from '@/data/ApiError';
+import { isRefusal } from '@/data/ApiError';
 import { MAX_STORED_PAGE_COUNT, PERSISTED } from '@/data/queries';
 
 export const QUERY_KEY_PREFIX = 'queries/';
@@ -21,7 +21,7 @@ export function createQueryClient(): QueryClient {
       mutations: { gcTime: 0, networkMode: 'always' },
       queries: {
         networkMode: 'always',
-        retry: (failureCount, error) => failureCount < 1 && !checkRefused(error),
+        retry: (failureCount, error) => failureCount < 1 && !isRefusal(error),
         staleTime: 10_000,
       },
     },

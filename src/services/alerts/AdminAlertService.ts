@@ -12,7 +12,7 @@ import {
 import { subscribeToState } from '@/store';
 import { setOnDuty } from '@/store/alerts';
 import { buildPatrolAlert, buildResponseAlert } from '@/utils/shiftAlerts';
-import { checkUnacknowledged } from '@/utils/sosAlerts';
+import { isSosUnacknowledged } from '@/utils/sosAlerts';
 
 import { ShiftAlertNotifier } from './ShiftAlertNotifier';
 import { SosRinger } from './SosRinger';
@@ -93,7 +93,7 @@ export class AdminAlertService implements AccountService {
     const { adapters, apiClient, push, store } = this.core;
     this.stopWatchFunctions = [
       this.watchQuery(defineOpenSosQuery(apiClient), (alerts) =>
-        this.ringer.setAlerts(alerts.filter(checkUnacknowledged)),
+        this.ringer.setAlerts(alerts.filter(isSosUnacknowledged)),
       ),
       this.watchQuery(defineOpenResponsesQuery(apiClient), (responses) =>
         this.responseNotifier.setAlerts(responses.map(buildResponseAlert)),

@@ -43,7 +43,7 @@ export class AttachmentUploader {
   private async sendUpload(upload: QueuedUpload): Promise<void> {
     const { adapters, queryClient } = this.core;
     const { files } = adapters.mediaCapture;
-    if (await files.checkExists(upload.path)) {
+    if (await files.hasFile(upload.path)) {
       await this.sendFile(upload);
       await files.deletePath(upload.path).catch(adapters.crashReports.reportError);
     } else {

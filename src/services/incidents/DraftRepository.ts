@@ -27,7 +27,7 @@ export class DraftRepository {
     return Object.values(this.core.store.getState().drafts.byId);
   }
 
-  checkRemoved(id: string): boolean {
+  isRemoved(id: string): boolean {
     return this.removedIds.has(id);
   }
 

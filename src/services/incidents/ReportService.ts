@@ -12,7 +12,7 @@ import type {
 
 import { v4 as generateUuid } from 'uuid';
 
-import { checkRefused } from '@/data/ApiError';
+import { isRefusal } from '@/data/ApiError';
 import { createIncident } from '@/data/incidents';
 import { selectActiveShift } from '@/store/shift';
 import { findAttachmentProblem, getFileType, getSignature } from '@/utils/reportRules';
@@ -95,7 +95,7 @@ export class ReportService implements AccountService {
   /** Resolves to whether the change was stored. A submitted or deleted report does not change. */
   async updateDraft(draft: ReportDraft, changes: Partial<ReportDraft>): Promise<boolean> {
     return (
-      this.checkEditable(draft.id) &&
+      this.isEditable(draft.id) &&
       this.drafts.saveDraft({ ...this.getLatestDraft(draft), ...changes })
     );
   }
@@ -119,7 +119,7 @@ export class ReportService implements AccountService {
 
   async deleteDraft(id: string): Promise<void> {
     const attachments = this.drafts.getDraft(id)?.attachments ?? [];
-    if (this.checkEditable(id) && (await this.drafts.deleteDraft(id))) {
+    if (this.isEditable(id) && (await this.drafts.deleteDraft(id))) {
       await Promise.all(attachments.map(({ path }) => this.deleteFile(path)));
     }
   }
@@ -128,7 +128,7 @@ export class ReportService implements AccountService {
     draft: ReportDraft,
     fields: Pick<SubmittedReport, 'category' | 'description' | 'severity' | 'title'>,
   ): Promise<void> {
-    if (this.checkEditable(draft.id)) {
+    if (this.isEditable(draft.id)) {
       const body = { ...this.getLatestDraft(draft), ...fields, refusalCode: undefined };
       await Promise.all([
         this.drafts.saveDraft(body),
@@ -138,8 +138,8 @@ export class ReportService implements AccountService {
     }
   }
 
-  private checkEditable(id: string): boolean {
-    return !this.drafts.checkRemoved(id) && !this.core.queues.records.getItem(id);
+  private isEditable(id: string): boolean {
+    return !this.drafts.isRemoved(id) && !this.core.queues.records.getItem(id);
   }
 
   private getLatestDraft(draft: ReportDraft): ReportDraft {
@@ -187,7 +187,7 @@ export class ReportService implements AccountService {
     try {
       incident = await createIncident(apiClient, { ...buildRequest(report), offline });
     } catch (error) {
-      if (!checkRefused(error)) {
+      if (!isRefusal(error)) {
         throw error;
       }
       await this.drafts.saveDraft({ ...report, refusalCode: error.errorCode });

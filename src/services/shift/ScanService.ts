@@ -11,7 +11,7 @@ import { getErrorCode } from '@/data/ApiError';
 import { defineCheckpointsQuery } from '@/data/checkpoints';
 import { createScan } from '@/data/scans';
 import { addScans, removeScan, selectActiveShift } from '@/store/shift';
-import { checkCodeOfSite, findCheckpointByCode, findRecentScan } from '@/utils/scanRules';
+import { findCheckpointByCode, findRecentScan, isCodeOfSite } from '@/utils/scanRules';
 import { awaitWithTimeout } from '@/utils/timeouts';
 
 import { getShiftTime } from './shiftTime';
@@ -71,7 +71,7 @@ export class ScanService {
     const findInCache = (): Checkpoint | undefined =>
       findCheckpointByCode(queryClient.getQueryData(query.queryKey) ?? [], qrPayload);
 
-    if (!findInCache() && checkCodeOfSite(qrPayload, siteId)) {
+    if (!findInCache() && isCodeOfSite(qrPayload, siteId)) {
       // The checkpoint may be new, or its code replaced.
       const refetch = queryClient.prefetchQuery({ ...query, retry: false, staleTime: 0 });
       await awaitWithTimeout(refetch, CHECKPOINT_REFETCH_TIMEOUT_MS);

@@ -144,7 +144,7 @@ export class ShiftService implements AccountService {
     );
   }
 
-  private checkUnsent(shiftId: string): boolean {
+  private isUnsent(shiftId: string): boolean {
     const { records } = this.core.queues;
     return Boolean(records.getItem(shiftId) ?? records.getItem(getEndItemId(shiftId)));
   }
@@ -159,7 +159,7 @@ export class ShiftService implements AccountService {
   private async reconcileShift(): Promise<void> {
     const { apiClient, clock, store } = this.core;
     const localShift = store.getState().shift.latestShift;
-    this.isReconciliationDeferred = localShift !== null && this.checkUnsent(localShift.id);
+    this.isReconciliationDeferred = localShift !== null && this.isUnsent(localShift.id);
     if (this.isReconciliationDeferred) {
       return;
     }

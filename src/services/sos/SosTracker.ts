@@ -43,7 +43,7 @@ export class SosTracker implements AccountService {
   /** Without the permission, Android ends an app whose service claims location. */
   private async watchIfPermitted(): Promise<void> {
     const { adapters, location } = this.core;
-    const isPermitted = this.isActive && (await adapters.permissions.checkGranted('location'));
+    const isPermitted = this.isActive && (await adapters.permissions.isGranted('location'));
     if (isPermitted && this.isActive && !this.releaseWatch) {
       this.releaseWatch = location.acquireWatch();
       this.updateClaim();

@@ -11,7 +11,7 @@ import type {
   QueueWriter,
 } from './types';
 
-import { ApiError, checkRefused } from '@/data/ApiError';
+import { ApiError, isRefusal } from '@/data/ApiError';
 import { computeBackoffMs } from '@/utils/backoff';
 import { Emitter } from '@/utils/Emitter';
 import { awaitWithTimeout } from '@/utils/timeouts';
@@ -29,9 +29,9 @@ interface QueueOptions {
 }
 
 interface QueueDependencies {
-  checkOnline: () => boolean;
   clock: ServerClock;
   crashReports: CrashReportsAdapter;
+  isOnline: () => boolean;
   storage: AccountStorage;
 }
 
@@ -146,12 +146,12 @@ export class SyncQueue {
     newItem: NewQueueItem<unknown>,
     finalBody?: Promise<unknown>,
   ): Promise<void> {
-    const { checkOnline, clock, crashReports } = this.dependencies;
+    const { clock, crashReports, isOnline } = this.dependencies;
     if (finalBody) {
       const hold = this.applyFinalBody(newItem.id, finalBody).catch(crashReports.reportError);
       this.holds.set(newItem.id, hold);
     }
-    const offline = this.isStalled || !checkOnline();
+    const offline = this.isStalled || !isOnline();
     await this.store.addItem({ ...newItem, createdAt: clock.getIsoTime(), offline, type });
     if (!(this.isStalled && this.getHandler({ type }).waitsForBackoff)) {
       this.flush();
@@ -185,7 +185,7 @@ export class SyncQueue {
   }
 
   private async sendUrgentItem(item: QueueItem): Promise<void> {
-    if (!this.isRunning || this.inFlightIds.has(item.id) || this.checkBlocked(item)) {
+    if (!this.isRunning || this.inFlightIds.has(item.id) || this.isBlocked(item)) {
       return;
     }
     this.inFlightIds.add(item.id);
@@ -199,14 +199,14 @@ export class SyncQueue {
     }
   }
 
-  private checkBlocked({ dependsOn }: QueueItem): boolean {
+  private isBlocked({ dependsOn }: QueueItem): boolean {
     return dependsOn !== undefined && this.store.getItem(dependsOn) !== undefined;
   }
 
   private findNextBatch(): QueueBatch<unknown> | undefined {
     let batch: QueueBatch<unknown> | undefined;
     for (const item of this.store.iterateItems()) {
-      if (item.failureCode || this.checkBlocked(item)) {
+      if (item.failureCode || this.isBlocked(item)) {
         continue;
       }
       if (this.holds.has(item.id) || (batch && item.type !== batch[0].type)) {
@@ -241,7 +241,7 @@ export class SyncQueue {
     try {
       await handler.send(batch, (id, failureCode) => failureCodes.set(id, failureCode));
     } catch (error) {
-      if (!checkRefused(error) || this.options.isUrgent) {
+      if (!isRefusal(error) || this.options.isUrgent) {
         throw error;
       }
       const { errorCode } = error;

@@ -44,12 +44,12 @@ export class GpsMonitor {
     };
   }
 
-  async checkStatus(): Promise<void> {
+  async refreshStatus(): Promise<void> {
     const { adapters, store } = this.core;
     const { shift } = this;
     const [isEnabled, isPermitted] = await Promise.all([
-      adapters.location.checkEnabled(),
-      adapters.permissions.checkGranted('location'),
+      adapters.location.isLocationEnabled(),
+      adapters.permissions.isGranted('location'),
     ]);
     if (!shift || shift !== this.shift) {
       return;

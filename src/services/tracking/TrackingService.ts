@@ -55,7 +55,7 @@ export class TrackingService implements AccountService {
       if (this.expiry.enforceExpiry(shift)) {
         return;
       }
-      this.gps.checkStatus().catch(adapters.crashReports.reportError);
+      this.gps.refreshStatus().catch(adapters.crashReports.reportError);
       this.pings.reportIfDue();
     };
     // Fixes drive the checks too, because Android may delay timers while the screen is off.

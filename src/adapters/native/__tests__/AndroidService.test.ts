@@ -37,7 +37,7 @@ it('starts a special-use service when no location is needed', async () => {
 });
 
 it('does not claim the location type without the permission', async () => {
-  rig.checkGranted.mockResolvedValue(false);
+  rig.isGranted.mockResolvedValue(false);
 
   await rig.adapter.setOngoingNotification(ON_SHIFT);
 

@@ -2,15 +2,15 @@ import { loadReactNative } from './loadReactNative';
 
 const COORDS = { accuracy: 8, latitude: 51.5, longitude: -0.12 };
 
-function createRig({ isGranted = true } = {}) {
+function createRig({ hasPermission = true } = {}) {
   const native = {
     setConfiguration: jest.fn(),
     startObserving: jest.fn(),
     stopObserving: jest.fn(),
   };
   const { reactNative, setAppState } = loadReactNative('ios', { RNCGeolocation: native });
-  const checkGranted = jest.fn(async () => isGranted);
-  jest.doMock('../permissions', () => ({ nativePermissions: { checkGranted } }));
+  const isGranted = jest.fn(async () => hasPermission);
+  jest.doMock('../permissions', () => ({ nativePermissions: { isGranted } }));
   jest.doMock('react-native-device-info', () => ({ isLocationEnabled: jest.fn() }));
   const onFix = jest.fn();
   const stopWatch = require('../location').createNativeLocation().watchPosition(onFix);
@@ -24,7 +24,7 @@ function createRig({ isGranted = true } = {}) {
     });
   }
 
-  return { checkGranted, emitPosition, native, onFix, setAppState, stopWatch };
+  return { emitPosition, isGranted, native, onFix, setAppState, stopWatch };
 }
 
 it('turns on background updates and turns off the prompts of the library', () => {
@@ -89,11 +89,11 @@ it('drops a position with a negative accuracy', async () => {
 });
 
 it('starts the native watch once the permission is granted', async () => {
-  const { checkGranted, native, setAppState } = createRig({ isGranted: false });
+  const { isGranted, native, setAppState } = createRig({ hasPermission: false });
   await setAppState('background');
   expect(native.startObserving).not.toHaveBeenCalled();
 
-  checkGranted.mockResolvedValue(true);
+  isGranted.mockResolvedValue(true);
   await setAppState('active');
 
   expect(native.startObserving).toHaveBeenCalledTimes(1);

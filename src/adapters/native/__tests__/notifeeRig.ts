@@ -24,17 +24,17 @@ export function createNotifeeRig(os: 'android' | 'ios', overrides = {}) {
     .mockImplementation((name, getTask) => {
       headlessTasks[name] = getTask;
     });
-  const checkGranted = jest.fn(async () => true);
-  jest.doMock('../permissions', () => ({ nativePermissions: { checkGranted } }));
+  const isGranted = jest.fn(async () => true);
+  jest.doMock('../permissions', () => ({ nativePermissions: { isGranted } }));
   const onError = jest.fn();
 
   return {
     adapter: require('../notifications').createNativeNotifications(onError),
-    checkGranted,
     deviceWake,
     emitForegroundEvent: (event) =>
       reactNative.DeviceEventEmitter.emit('app.notifee.notification-event', event),
     getLastDisplayed: () => native.displayNotification.mock.lastCall?.[0],
+    isGranted,
     native,
     onError,
     runHeadlessTask: (name: string, data = {}) => headlessTasks[`app.notifee.${name}`]()(data),

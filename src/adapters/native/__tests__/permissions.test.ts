@@ -48,20 +48,20 @@ it('accepts approximate location on Android', async () => {
     name.includes('COARSE') ? 'granted' : 'denied',
   );
 
-  expect(await permissions.checkGranted('location')).toBe(true);
+  expect(await permissions.isGranted('location')).toBe(true);
 });
 
 it('counts background location as granted where Android has no such permission', async () => {
   const { library, permissions } = createRig('android');
   library.check.mockResolvedValue('unavailable');
 
-  expect(await permissions.checkGranted('backgroundLocation')).toBe(true);
+  expect(await permissions.isGranted('backgroundLocation')).toBe(true);
 });
 
 it('reports no battery exemption while Android optimizes the app', async () => {
   const { permissions } = createRig('android');
 
-  expect(await permissions.checkGranted('batteryExemption')).toBe(false);
+  expect(await permissions.isGranted('batteryExemption')).toBe(false);
 });
 
 it('opens the battery settings for the exemption', async () => {
@@ -76,7 +76,7 @@ it('reports full-screen alerts that Android denies', async () => {
   const { library, permissions } = createRig('android');
   library.canUseFullScreenIntent.mockResolvedValue(false);
 
-  expect(await permissions.checkGranted('fullScreenAlerts')).toBe(false);
+  expect(await permissions.isGranted('fullScreenAlerts')).toBe(false);
 });
 
 it('opens the settings page for full-screen alerts', async () => {

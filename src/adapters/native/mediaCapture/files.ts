@@ -29,13 +29,13 @@ export const nativeMediaFiles: MediaFiles = {
   async appendToForm(form, fieldName, path, mime) {
     form.append(fieldName, { name: path.split('/').at(-1), type: mime, uri: getUri(path) });
   },
-  checkExists: (path) => exists(resolvePath(path)),
   async deletePath(path) {
     if (await exists(resolvePath(path))) {
       await unlink(resolvePath(path));
     }
   },
   getUri,
+  hasFile: (path) => exists(resolvePath(path)),
   async importFile(uri, path) {
     const destination = resolvePath(path);
     // Evidence stays out of the guard's personal iCloud backup.

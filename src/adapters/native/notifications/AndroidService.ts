@@ -41,7 +41,7 @@ export class AndroidService {
   }
 
   private async show({ body, title, usesLocation }: OngoingNotification): Promise<void> {
-    const needsLocation = usesLocation && (await nativePermissions.checkGranted('location'));
+    const needsLocation = usesLocation && (await nativePermissions.isGranted('location'));
     const content = await prepareAndroidContent('ongoing', title, body);
     // Android crashes an app that starts the service, or adds the location type, in the
     // background, and one that claims the location type without the permission.

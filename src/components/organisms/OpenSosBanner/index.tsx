@@ -9,7 +9,7 @@ import { colors, radii, sizes, spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { Touchable } from '@/components/atoms/Touchable';
 import { useOpenSosQuery } from '@/hooks/alerts';
-import { checkUnacknowledged } from '@/utils/sosAlerts';
+import { isSosUnacknowledged } from '@/utils/sosAlerts';
 
 /** One alert opens its detail screen. Several open the Dashboard, which lists them. */
 export function OpenSosBanner(): null | ReactElement {
@@ -20,7 +20,7 @@ export function OpenSosBanner(): null | ReactElement {
     return null;
   }
   const isOnlyAlert = alerts.length === 1;
-  const isAcknowledged = !checkUnacknowledged(alert);
+  const isAcknowledged = !isSosUnacknowledged(alert);
 
   return (
     <Touchable

@@ -13,7 +13,7 @@ import { AppText } from '@/components/atoms/AppText';
 import { Button } from '@/components/atoms/Button';
 import { useAccount } from '@/hooks/account/contexts';
 import { describeError } from '@/utils/errorMessages';
-import { checkUnacknowledged } from '@/utils/sosAlerts';
+import { isSosUnacknowledged } from '@/utils/sosAlerts';
 
 interface NoticeProps {
   color: 'dangerText' | 'success';
@@ -56,7 +56,7 @@ export function SosNotices({ acknowledgeError, alert }: Props): ReactElement {
           message={`Acknowledged by ${alert.ackByName}`}
         />
       )}
-      {acknowledgeError && checkUnacknowledged(alert) && (
+      {acknowledgeError && isSosUnacknowledged(alert) && (
         <>
           <Notice
             color="dangerText"

@@ -32,7 +32,7 @@ async function restoreNetwork() {
   await advanceTime();
 }
 
-const checkOpen = () => selectHasOpenSos(rig.account.store.getState());
+const hasOpenSos = () => selectHasOpenSos(rig.account.store.getState());
 const getAlerts = () => rig.server.getRecords('POST /sos');
 const getPositions = () => rig.server.getRecords('POST /sos/{alert_id}/positions');
 
@@ -333,7 +333,7 @@ describe('resolving', () => {
 
     await rig.launchApp();
 
-    expect(checkOpen()).toBe(false);
+    expect(hasOpenSos()).toBe(false);
   });
 
   it('stays silent at later launches after a kill that left the resolved SOS stored', async () => {
@@ -362,7 +362,7 @@ describe('resolving', () => {
   it('shows the SOS of another phone without ringing', async () => {
     await routes.pushChange({ id: 'other-phone' });
 
-    expect([checkOpen(), rig.phone.alarm.isRinging]).toEqual([true, false]);
+    expect([hasOpenSos(), rig.phone.alarm.isRinging]).toEqual([true, false]);
   });
 
   it('resolves the SOS of another phone', async () => {
