@@ -6,6 +6,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { AppState, StatusBar, StyleSheet } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, textVariants } from '@/assets/theme';
@@ -58,8 +59,10 @@ function AppContent(): null | ReactElement {
 
 function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   return (
     <FlashMessage
+      animated={!isMotionReduced}
       duration={3000}
       floating
       position="top"

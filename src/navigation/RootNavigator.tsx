@@ -4,6 +4,7 @@ import type { StackRoutes } from './types';
 
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { colors } from '@/assets/theme';
 import { ChangePasswordScreen } from '@/screens/ChangePassword';
@@ -45,9 +46,12 @@ interface Props {
 }
 
 export function RootNavigator({ role }: Props): ReactElement {
+  const isMotionReduced = useReducedMotion();
   return (
     <NavigationContainer documentTitle={{ enabled: false }} theme={NAVIGATION_THEME}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ animation: isMotionReduced ? 'none' : 'default', headerShown: false }}
+      >
         {!role && (
           <>
             <Stack.Screen component={SignInScreen} name="SignIn" />
@@ -70,7 +74,11 @@ export function RootNavigator({ role }: Props): ReactElement {
             <Stack.Screen component={UnsentItemsScreen} name="UnsentItems" />
             <Stack.Screen component={IncidentFormScreen} name="IncidentForm" />
             <Stack.Screen component={DraftsScreen} name="Drafts" />
-            <Stack.Screen component={ScanScreen} name="Scan" options={{ animation: 'fade' }} />
+            <Stack.Screen
+              component={ScanScreen}
+              name="Scan"
+              options={{ animation: isMotionReduced ? 'none' : 'fade' }}
+            />
           </>
         )}
         {role === 'admin' && (

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, sizes, spacing, tintColor } from '@/assets/theme';
@@ -21,9 +22,10 @@ interface Props {
 export function Sheet({ children, isVisible, onClose, subtitle, title }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const isSuppressed = useContext(ModalSuppressionContext);
+  const isMotionReduced = useReducedMotion();
   return (
     <Modal
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={title}
       navigationBarTranslucent
       onRequestClose={onClose}

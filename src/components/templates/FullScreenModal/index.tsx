@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import CloseIcon from 'lucide-react-native/icons/x';
 import { useContext } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/assets/theme';
@@ -22,9 +23,10 @@ interface Props {
 export function FullScreenModal({ children, isVisible, onClose, title }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const isSuppressed = useContext(ModalSuppressionContext);
+  const isMotionReduced = useReducedMotion();
   return (
     <Modal
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={title}
       navigationBarTranslucent
       onRequestClose={onClose}
