@@ -136,6 +136,23 @@ async def test_arriving_audio_is_acknowledged(speaker, monkeypatch):
     await wait_until(lambda: speaker.statuses == ["active", "active"])
 
 
+async def test_empty_frame_does_not_end_the_transmission(speaker, listener):
+    await speaker.transmit_frames([b"", FRAME], listener)
+
+    assert listener.audio == FRAME
+
+
+async def test_empty_frame_is_not_acknowledged_as_audio(speaker, listener, monkeypatch):
+    monkeypatch.setattr(transmission, "ACKNOWLEDGEMENT_INTERVAL_SECONDS", 0)
+    await speaker.transmit_frames([b""], listener)
+
+    # The speaker frame follows anything that was queued for the speaker's socket.
+    await listener.start_transmission()
+    await wait_until(lambda: speaker.speaker)
+
+    assert speaker.statuses == ["active"]
+
+
 async def test_audio_faster_than_real_time_is_dropped(speaker, listener):
     await speaker.transmit_frames([FRAME] * 100, listener)
 

@@ -84,14 +84,18 @@ class TransmissionHandler:
             )
 
     async def _receive_audio(self) -> bytes | None:
-        """Return None after `stop_transmission`."""
+        """Return the next frame that holds samples, or None after `stop_transmission`.
+
+        An empty frame does not restart the timeout, so a dead microphone cannot hold the channel.
+        """
         async with asyncio.timeout(AUDIO_TIMEOUT_SECONDS):
             while True:
                 received = await receive_input(self._socket)
-                if isinstance(received, bytes):
+                if isinstance(received, TalkCommand):
+                    if received.type == "stop_transmission":
+                        return None
+                elif received:
                     return received
-                if received.type == "stop_transmission":
-                    return None
 
     def _publish_audio(self, pcm: bytes) -> None:
         if self._rate_limiter.admit_frame(len(pcm)):
