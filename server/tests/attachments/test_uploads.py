@@ -175,14 +175,51 @@ async def test_body_is_not_read_without_authentication(video):
     assert (response.status_code, observed_body.is_read) == (401, False)
 
 
-async def test_content_length_of_101_mb_is_refused_before_the_body_is_read(video):
-    headers, body = video.encode_form(H264_VIDEO)
-    headers["Content-Length"] = str(101 * 2**20)
-    observed_body = split_body(body)
+async def post_oversized_body(declared_file):
+    """Return the response and the body, whose Content-Length is 1 GB."""
+    headers, body = declared_file.encode_form(H264_VIDEO)
+    headers["Content-Length"] = str(2**30)
+    observed_body = ObservedBody(body[:1000], body[1000:])
+    return await declared_file.post_body(headers, observed_body), observed_body
+
+
+async def test_oversized_body_is_refused_after_its_id(video):
+    response, observed_body = await post_oversized_body(video)
+
+    assert (response.status_code, observed_body.paused.is_set()) == (413, False)
+
+
+async def test_oversized_body_without_an_id_is_refused_after_64_kb(video):
+    headers = {"Content-Type": "multipart/form-data; boundary=b", "Content-Length": str(2**30)}
+    part_header = b'--b\r\nContent-Disposition: form-data; name="other"\r\n\r\n'
+    observed_body = ObservedBody(part_header + bytes(64 * 1024))
 
     response = await video.post_body(headers, observed_body)
 
-    assert (response.status_code, observed_body.is_read) == (413, False)
+    assert (response.status_code, observed_body.paused.is_set()) == (413, False)
+
+
+async def test_oversized_body_shows_as_failed_to_admins(video, admin):
+    await post_oversized_body(video)
+
+    attachment = await video.fetch_attachment(admin)
+    assert (attachment["uploadState"], attachment["failureCode"]) == ("failed", "file_too_large")
+
+
+async def test_oversized_body_from_another_guard_leaves_the_file_pending(video, factory, site):
+    colleague = await factory.create_user(Role.GUARD, site)
+
+    await post_oversized_body(replace(video, guard=colleague))
+
+    assert (await video.fetch_attachment())["uploadState"] == "pending"
+
+
+async def test_oversized_body_leaves_a_stored_file_done(video):
+    await video.upload_content(H264_VIDEO)
+
+    await post_oversized_body(video)
+
+    assert (await video.fetch_attachment())["uploadState"] == "done"
 
 
 async def test_upload_holds_no_database_connection_while_its_body_arrives(video, context):

@@ -19,7 +19,7 @@ MAX_FORM_OVERHEAD_BYTES = 64 * 1024
 # A phone that loses coverage never closes its connection.
 CHUNK_TIMEOUT_SECONDS = 300
 
-# Uploads take turns, so that they use one core and an SOS waits behind one chunk at most.
+# Writes are serialized, so that uploads use one core and an SOS waits behind one chunk at most.
 write_limiter = CapacityLimiter(1)
 
 UPLOAD_FORM_SCHEMA = {
@@ -51,12 +51,18 @@ class UploadForm:
 
     async def read_request(self, request: Request) -> UUID:
         """Write the `file` part to the file, and return the `id` part."""
-        set_body_limit(request, MAX_FILE_BYTES + MAX_FORM_OVERHEAD_BYTES)
+        content_length = int(request.headers.get("content-length", 0))
+        # An oversized body is refused below, once its `id` says which attachment has failed.
+        set_body_limit(request, max(content_length, MAX_FILE_BYTES + MAX_FORM_OVERHEAD_BYTES))
         chunks = request.stream()
+        received_bytes = 0
         try:
             parser = self._create_parser(request.headers.get("content-type"))
             while chunk := await asyncio.wait_for(anext(chunks), CHUNK_TIMEOUT_SECONDS):
                 await to_thread.run_sync(parser.write, chunk, limiter=write_limiter)
+                received_bytes += len(chunk)
+                if self.attachment_id or received_bytes > MAX_FORM_OVERHEAD_BYTES:
+                    require_size_within_limit(content_length - MAX_FORM_OVERHEAD_BYTES)
         except (ClientDisconnect, TimeoutError) as error:
             raise ApiError(408, "upload_interrupted", "body stopped before its end") from error
         except FormParserError as error:
