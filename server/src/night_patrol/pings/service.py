@@ -16,8 +16,10 @@ from night_patrol.users.models import Role, User
 
 # The `checked` rule is that of shifts.record_times.require_time_in_shift. Site membership is not
 # checked: a guard who was unassigned while offline still owns the shift.
+# The row lock orders the batch with `erase_user`: a batch that waited for it finds no active
+# caller. It costs no further write, because the foreign key check takes the same lock.
 INSERT_PINGS = text(f"""
-    WITH caller AS ({CALLER_QUERY.with_only_columns(User.id, User.role)}),
+    WITH caller AS ({CALLER_QUERY.with_only_columns(User.id, User.role)} FOR KEY SHARE OF users),
     checked AS (
         SELECT batch.*, caller.id AS guard_id,
             CASE

@@ -23,6 +23,8 @@ async def erase_user(transaction: Transaction, user: User) -> None:
     await deactivate_user(transaction, user)
     for site_id in await list_site_ids(session, user.id):
         await end_memberships(transaction, site_id, user.id)
+    # Wait for the ping batches in flight, so that the DELETE below sees their rows.
+    await session.execute(select(User.id).where(User.id == user.id).with_for_update())
     user.name = FORMER_USER_NAME
     user.email = user.phone = user.password_hash = None
     user.deleted_at = transaction.now
