@@ -21,6 +21,13 @@ async def test_guard_without_a_ping_is_listed(fetch_guards, shift):
     assert (row["name"], row["lat"], row["lastSeenAt"]) == ("Amara Okafor", None, None)
 
 
+async def test_guards_are_listed_by_name_whatever_its_case(fetch_guards, factory, site):
+    for name in ("Zoe Adams", "de Vries"):
+        await factory.create_shift(await factory.create_user(Role.GUARD, site, name=name), site)
+
+    assert [row["name"] for row in await fetch_guards()] == ["de Vries", "Zoe Adams"]
+
+
 async def test_newest_position_wins_over_a_late_arrival(fetch_guards, post_pings, shift, clock):
     clock.advance_time(minutes=10)
     await post_pings(build_ping(shift, at=clock.format_time(), lat=52))

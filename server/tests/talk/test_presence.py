@@ -28,6 +28,14 @@ async def test_members_are_listed_by_name_with_presence(admin, guard, speaker):
     ]
 
 
+async def test_order_of_members_ignores_case(join_channel, worker, factory, site, secretary):
+    await factory.create_user(Role.GUARD, site, name="de Vries")
+
+    client = await join_channel(worker, secretary)
+
+    assert [member["name"] for member in client.members] == ["de Vries", "Mei Chen"]
+
+
 async def test_users_who_cannot_sign_in_are_not_listed(join_channel, worker, factory, site, guard):
     await factory.create_user(Role.GUARD, site, active=False)
     await factory.create_user(Role.GUARD, site, password_hash=None)

@@ -20,7 +20,7 @@ from night_patrol.pings.models import LocationPing
 from night_patrol.pings.schemas import GuardOnShift
 from night_patrol.scans.models import PatrolScan
 from night_patrol.shifts.models import Shift, ShiftStatus
-from night_patrol.users.models import User
+from night_patrol.users.models import NAME_ORDER, User
 
 
 def select_last_ping(*conditions: ColumnElement[bool]) -> FromClause:
@@ -63,7 +63,7 @@ def select_guards_on_shift() -> Executable:
         .outerjoin(last_ping, true())
         .outerjoin(last_position, true())
         .where(Shift.status == ShiftStatus.ACTIVE, Shift.site_id.in_(bindparam("site_ids")))
-        .order_by(User.name, User.id)
+        .order_by(*NAME_ORDER)
     )
 
 

@@ -24,7 +24,7 @@ from night_patrol.core.notifications import publish_notification
 from night_patrol.sites.models import SiteMembership
 from night_patrol.talk.models import TalkChannel, TalkConnection
 from night_patrol.talk.schemas import TalkSpeaker, TalkSpeakerFrame
-from night_patrol.users.models import CAN_SIGN_IN, User
+from night_patrol.users.models import CAN_SIGN_IN, NAME_ORDER, User
 
 CONNECTION_TTL = timedelta(seconds=15)
 
@@ -156,7 +156,7 @@ async def load_members(session: AsyncSession, channel_ids: Sequence[UUID]) -> di
     member = func.json_build_object(
         "id", User.id, "name", User.name, "role", User.role, "isOnline", is_online
     )
-    members_json = func.json_agg(aggregate_order_by(member, User.name, User.id)).cast(Text)
+    members_json = func.json_agg(aggregate_order_by(member, *NAME_ORDER)).cast(Text)
     rows = await session.execute(
         select(TalkChannel.id, members_json)
         .join(SiteMembership, SiteMembership.site_id == TalkChannel.site_id)

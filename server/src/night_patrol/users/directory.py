@@ -4,18 +4,26 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, exists, or_, select
+from pydantic import TypeAdapter
+from sqlalchemy import Select, exists, literal, or_, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from night_patrol.attachments.models import Attachment, UploadState
 from night_patrol.auth.caller import Caller
 from night_patrol.auth.models import CodePurpose, VerificationCode
 from night_patrol.core.context import Transaction
+from night_patrol.core.pagination import Page, PageRequest, decode_cursor, fetch_sorted_page
 from night_patrol.incidents.models import Incident
 from night_patrol.shifts.models import Shift, ShiftStatus
 from night_patrol.sites.models import SiteMembership
-from night_patrol.users.models import CAN_SIGN_IN, User
-from night_patrol.users.schemas import UserDetailResponse, UserFilter, UserResponse, UserStatus
+from night_patrol.users.models import CAN_SIGN_IN, NAME_ORDER, User
+from night_patrol.users.schemas import (
+    UserDetailResponse,
+    UserFilter,
+    UserName,
+    UserResponse,
+    UserStatus,
+)
 from night_patrol.users.scope import HAS_SITE, are_all_sites_managed, select_managed_users
 
 STATUS_CONDITIONS = {
@@ -23,6 +31,8 @@ STATUS_CONDITIONS = {
     UserStatus.INVITED: User.active & User.password_hash.is_(None),
     UserStatus.DEACTIVATED: ~User.active,
 }
+
+name_key_adapter: TypeAdapter[tuple[str, UUID]] = TypeAdapter(tuple[UserName, UUID])
 
 
 def select_filtered_users(admin: Caller, user_filter: UserFilter) -> Select[User]:
@@ -39,6 +49,19 @@ def select_filtered_users(admin: Caller, user_filter: UserFilter) -> Select[User
             or_(*(column.icontains(word, autoescape=True) for column in (User.name, User.email)))
         )
     return query
+
+
+async def fetch_user_page(
+    session: AsyncSession, admin: Caller, user_filter: UserFilter, page: PageRequest
+) -> Page[UserResponse]:
+    query = select_filtered_users(admin, user_filter).order_by(*NAME_ORDER)
+    if page.cursor:
+        last_key = decode_cursor(page.cursor, name_key_adapter)
+        query = query.where(tuple_(*NAME_ORDER) > tuple_(*map(literal, last_key)))
+    users, next_cursor = await fetch_sorted_page(
+        session, query, page.limit, lambda user: (user.name, user.id)
+    )
+    return Page(items=await build_user_responses(session, admin, users), next_cursor=next_cursor)
 
 
 async def build_user_responses(

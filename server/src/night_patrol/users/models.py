@@ -42,3 +42,5 @@ class User(Base):
 
 
 CAN_SIGN_IN = User.active & User.password_hash.is_not(None)
+# Alphabetical whatever the case or accents. A database's default collation may sort by code point.
+NAME_ORDER = (User.name.collate("und-x-icu"), User.id)

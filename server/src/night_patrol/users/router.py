@@ -5,10 +5,10 @@ from fastapi import APIRouter, Query
 
 from night_patrol.auth.dependencies import CurrentAdmin, CurrentUser
 from night_patrol.core.context import RequestTransaction
-from night_patrol.core.pagination import Page, RequestedPage, fetch_page
+from night_patrol.core.pagination import Page, RequestedPage
 from night_patrol.core.schemas import constrain_line
 from night_patrol.users import directory, service
-from night_patrol.users.models import Role, User
+from night_patrol.users.models import MAX_EMAIL_LENGTH, Role, User
 from night_patrol.users.schemas import (
     InvitationResponse,
     ProfileUpdate,
@@ -46,14 +46,11 @@ async def list_users(
     site_id: Annotated[UUID | None, Query(alias="siteId")] = None,
     role: Role | None = None,
     status: UserStatus | None = None,
-    search: Annotated[str, constrain_line(254, min_length=0), Query()] = "",
+    search: Annotated[str, constrain_line(MAX_EMAIL_LENGTH, min_length=0), Query()] = "",
 ) -> Page[UserResponse]:
-    query = directory.select_filtered_users(admin, UserFilter(site_id, role, status, search))
-    users, next_cursor = await fetch_page(
-        transaction.session, query, User.created_at, User.id, page
-    )
-    items = await directory.build_user_responses(transaction.session, admin, users)
-    return Page(items=items, next_cursor=next_cursor)
+    """By name."""
+    user_filter = UserFilter(site_id, role, status, search)
+    return await directory.fetch_user_page(transaction.session, admin, user_filter, page)
 
 
 @router.post("/users", status_code=201)
