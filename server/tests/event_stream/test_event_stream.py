@@ -1,11 +1,27 @@
+import gc
+
 import pytest
 from sqlalchemy import text
 from websockets.asyncio.client import connect
 
 from night_patrol.event_stream import client_socket
-from night_patrol.event_stream.client_socket import CloseCode
+from night_patrol.event_stream.client_socket import ClientSocket, CloseCode
+from night_patrol.users.models import Role
 from tests.shifts.requests import build_shift_body
 from tests.support.live_server import receive_json, wait_for_close_code
+from tests.support.waiting import wait_until
+
+
+@pytest.fixture
+def disabled_garbage_collector():
+    gc.collect()
+    gc.disable()
+    yield
+    gc.enable()
+
+
+def count_client_sockets():
+    return sum(type(instance) is ClientSocket for instance in gc.get_objects())
 
 
 async def test_push_crosses_workers(start_worker, admin, guard, site, clock):
@@ -62,8 +78,8 @@ async def test_first_frame_must_authenticate(start_worker, frame):
         assert await wait_for_close_code(socket) == CloseCode.UNAUTHENTICATED
 
 
-async def test_deactivated_user_is_refused(start_worker, factory, guard, site):
-    user = await factory.create_user(guard.record.role, site, active=False)
+async def test_deactivated_user_is_refused(start_worker, factory, site):
+    user = await factory.create_user(Role.GUARD, site, active=False)
     worker = await start_worker()
 
     async with worker.open_socket("/events", user.create_access_token()) as socket:
@@ -93,3 +109,13 @@ async def test_lost_listener_connection_asks_clients_to_reconnect(start_worker, 
             await transaction.session.execute(terminate_listener)
 
         assert await wait_for_close_code(socket) == CloseCode.RECONNECT
+
+
+@pytest.mark.usefixtures("disabled_garbage_collector")
+async def test_closed_socket_is_freed_without_a_garbage_collection(start_worker, guard):
+    worker = await start_worker()
+
+    async with worker.open_ready_socket("/events", guard):
+        open_count = count_client_sockets()
+
+    await wait_until(lambda: count_client_sockets() == open_count - 1)

@@ -3,14 +3,15 @@
 import asyncio
 import enum
 from collections.abc import Awaitable, Callable
-from contextlib import ExitStack, suppress
+from contextlib import suppress
 
 import structlog
 from fastapi import WebSocket, WebSocketDisconnect
+from fastapi.websockets import WebSocketState
 from pydantic import ValidationError
 
 from night_patrol.auth.caller import Caller, build_access_topic, load_caller
-from night_patrol.auth.tokens import decode_access_token
+from night_patrol.auth.tokens import AccessClaims, UnauthenticatedError, decode_access_token
 from night_patrol.core.context import AppContext
 from night_patrol.core.errors import DATABASE_ERRORS, ApiError
 from night_patrol.core.notifications import LISTENER_DISCONNECTED_TOPIC
@@ -68,13 +69,23 @@ class ClientSocket:
             await asyncio.sleep(HEARTBEAT_INTERVAL_SECONDS)
             self.send_frame(HEARTBEAT_FRAME)
 
-    async def write_frames_forever(self) -> None:
-        while True:
-            frame = await self._outgoing_frames.get()
-            if isinstance(frame, bytes):
-                await self._websocket.send_bytes(frame)
-            else:
-                await self._websocket.send_text(frame)
+    async def write_frames_until_disconnected(self) -> None:
+        with suppress(WebSocketDisconnect):
+            while True:
+                frame = await self._outgoing_frames.get()
+                if isinstance(frame, bytes):
+                    await self._websocket.send_bytes(frame)
+                else:
+                    await self._websocket.send_text(frame)
+        self.request_close(CloseCode.NORMAL)
+
+    async def send_close_frame(self) -> None:
+        websocket = self._websocket
+        if WebSocketState.DISCONNECTED in (websocket.client_state, websocket.application_state):
+            return
+        # A client that stopped reading never takes the close frame.
+        with suppress(TimeoutError, WebSocketDisconnect):
+            await asyncio.wait_for(websocket.close(self.close_code.result()), CLOSE_TIMEOUT_SECONDS)
 
 
 SocketHandler = Callable[[ClientSocket, Caller], Awaitable[None]]
@@ -87,55 +98,58 @@ async def serve_socket(websocket: WebSocket, context: AppContext, handler: Socke
     """
     await websocket.accept()
     socket = ClientSocket(websocket)
-    try:
-        async with asyncio.TaskGroup() as task_group:
-            tasks = [
-                task_group.create_task(socket.write_frames_forever()),
-                task_group.create_task(socket.send_heartbeats_forever()),
-                task_group.create_task(authenticate_and_handle(socket, context, handler)),
-            ]
-            await socket.close_code
-            for task in tasks:
-                task.cancel()
-    except* WebSocketDisconnect:
-        pass
-    else:
-        # A client that stopped reading never takes the close frame.
-        with suppress(TimeoutError, WebSocketDisconnect):
-            await asyncio.wait_for(
-                websocket.close(socket.close_code.result()), CLOSE_TIMEOUT_SECONDS
-            )
+    # No task raises for a disconnect. On Python 3.11 the group's exception is in a reference cycle,
+    # which would keep the whole socket in memory until the next full garbage collection.
+    async with asyncio.TaskGroup() as task_group:
+        tasks = [
+            task_group.create_task(socket.write_frames_until_disconnected()),
+            task_group.create_task(socket.send_heartbeats_forever()),
+            task_group.create_task(authenticate_and_handle(socket, context, handler)),
+        ]
+        await socket.close_code
+        for task in tasks:
+            task.cancel()
+    await socket.send_close_frame()
 
 
 async def authenticate_and_handle(
     socket: ClientSocket, context: AppContext, handler: SocketHandler
 ) -> None:
-    try:
-        async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
-            frame = AuthenticateFrame.model_validate_json(await socket.receive_frame())
-        claims = decode_access_token(frame.access_token, context.settings, context.clock())
-    except (ApiError, TimeoutError, ValidationError):
-        socket.request_close(CloseCode.UNAUTHENTICATED)
-        return
-
     def request_reconnect(_payload: str) -> None:
         socket.request_close(CloseCode.RECONNECT)
 
-    with ExitStack() as subscriptions:
+    subscribe = context.listener.subscribe
+    try:
+        claims = await receive_claims(socket, context)
         # Subscribing before access is read leaves no moment in which a change is missed.
-        for topic in (build_access_topic(claims.user_id), LISTENER_DISCONNECTED_TOPIC):
-            subscriptions.enter_context(context.listener.subscribe(topic, request_reconnect))
-        await context.listener.connected.wait()
-        try:
-            async with context.begin_transaction() as transaction:
-                caller = await load_caller(transaction, claims)
-            await handler(socket, caller)
-        except ApiError as error:
-            is_unauthenticated = error.status_code == 401
-            socket.request_close(
-                CloseCode.UNAUTHENTICATED if is_unauthenticated else CloseCode.FORBIDDEN
-            )
-        except DATABASE_ERRORS as error:
-            logger.warning("socket_query_failed", error_type=type(error).__name__)
-            socket.request_close(CloseCode.RECONNECT)
+        with (
+            subscribe(build_access_topic(claims.user_id), request_reconnect),
+            subscribe(LISTENER_DISCONNECTED_TOPIC, request_reconnect),
+        ):
+            await context.listener.connected.wait()
+            await handler(socket, await fetch_caller(context, claims))
+    except WebSocketDisconnect:
+        pass
+    except UnauthenticatedError:
+        socket.request_close(CloseCode.UNAUTHENTICATED)
+    except ApiError:
+        socket.request_close(CloseCode.FORBIDDEN)
+    except DATABASE_ERRORS as error:
+        logger.warning("socket_query_failed", error_type=type(error).__name__)
+        socket.request_close(CloseCode.RECONNECT)
     socket.request_close(CloseCode.NORMAL)
+
+
+async def receive_claims(socket: ClientSocket, context: AppContext) -> AccessClaims:
+    try:
+        async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
+            frame = AuthenticateFrame.model_validate_json(await socket.receive_frame())
+    except (TimeoutError, ValidationError) as error:
+        raise UnauthenticatedError("the first frame is missing or is not `authenticate`") from error
+    return decode_access_token(frame.access_token, context.settings, context.clock())
+
+
+async def fetch_caller(context: AppContext, claims: AccessClaims) -> Caller:
+    """In its own function, so that the database session is freed while the socket stays open."""
+    async with context.begin_transaction() as transaction:
+        return await load_caller(transaction, claims)
