@@ -2,25 +2,16 @@
 
 import asyncio
 
-from sqlalchemy import select, text
+from sqlalchemy import select
 
 from night_patrol.pings.models import LocationPing
 from night_patrol.shifts.models import Shift
 from night_patrol.users.erasure import erase_user
 from night_patrol.users.models import User
 from tests.pings.requests import build_ping
+from tests.support.locks import count_blocked_statements
 from tests.support.patrol_records import create_ended_shift
 from tests.support.waiting import wait_until
-
-COUNT_BLOCKED_STATEMENTS = text("""
-    SELECT count(*) FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'
-""")
-
-
-async def count_blocked_statements(context):
-    async with context.engine.connect() as connection:
-        return await connection.scalar(COUNT_BLOCKED_STATEMENTS)
 
 
 async def erase_guard(context, guard):

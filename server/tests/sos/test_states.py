@@ -1,8 +1,12 @@
+import asyncio
 from datetime import datetime
 
 from night_patrol.sos.closure import close_acknowledged_alerts
-from night_patrol.users.models import Role
+from night_patrol.users.deactivation import deactivate_user
+from night_patrol.users.models import Role, User
 from tests.sos.requests import insert_alert
+from tests.support.locks import count_blocked_statements
+from tests.support.waiting import wait_until
 
 
 async def post_action(client, alert, action, user, body=None):
@@ -85,3 +89,20 @@ async def test_acknowledging_closes_the_alert_of_a_deactivated_guard(client, fac
     alert = await post_action(client, {"id": record.id}, "acknowledge", admin)
 
     assert (alert["state"], alert["closedByAdmin"]) == ("resolved", True)
+
+
+async def test_acknowledging_during_the_guards_deactivation_closes_the_alert(
+    raise_sos, fetch_alert, client, context, admin, guard
+):
+    alert = await raise_sos()
+
+    async def is_finished_or_blocked():
+        return acknowledgement.done() or await count_blocked_statements(context)
+
+    async with context.begin_transaction() as transaction:
+        await deactivate_user(transaction, await transaction.session.get_one(User, guard.id))
+        acknowledgement = asyncio.create_task(post_action(client, alert, "acknowledge", admin))
+        await wait_until(is_finished_or_blocked)
+    await acknowledgement
+
+    assert (await fetch_alert(alert))["state"] == "resolved"

@@ -83,16 +83,18 @@ async def update_position(
 
 async def acknowledge_alert(transaction: Transaction, admin: Caller, alert_id: UUID) -> SosAlert:
     """The first acknowledgement stands."""
-    alert = await get_alert(transaction.session, admin, alert_id, for_update=True)
+    session = transaction.session
+    alert = await get_alert(session, admin, alert_id)
+    # Unserialized, this and the guard's deactivation would each leave the closing to the other.
+    await lock_user(session, alert.guard_id)
+    await session.refresh(alert, with_for_update={"key_share": True})
     if alert.state == SosState.ACTIVE:
         alert.state = SosState.ACKNOWLEDGED
         alert.ack_by = admin.id
         alert.ack_at = transaction.now
         await push_alert_change(transaction, alert)
         # A deactivated guard cannot resolve the alert.
-        if not await transaction.session.scalar(
-            select(User.active).where(User.id == alert.guard_id)
-        ):
+        if not await session.scalar(select(User.active).where(User.id == alert.guard_id)):
             await close_acknowledged_alerts(transaction, alert.guard_id)
     return alert
 
