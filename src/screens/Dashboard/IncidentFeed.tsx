@@ -1,16 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { DateOption, StatusOption } from './incidentFilters';
 
+import SearchXIcon from 'lucide-react-native/icons/search-x';
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
-import { IconTile } from '@/components/atoms/IconTile';
 import { IncidentRow } from '@/components/molecules/IncidentRow';
-import { ListRow } from '@/components/molecules/ListRow';
-import { RowGroup } from '@/components/molecules/RowGroup';
+import { StateMessage } from '@/components/molecules/StateMessage';
 import { FilterChip } from '@/components/organisms/FilterChip';
 import { NightPicker } from '@/components/organisms/NightPicker';
 import { RowList } from '@/components/organisms/RowList';
@@ -52,17 +51,22 @@ export function IncidentFeed({ header, siteId }: Props): ReactElement {
   return (
     <RowList
       emptyState={
-        <RowGroup>
-          <ListRow
-            leading={<IconTile icon={ShieldCheckIcon} tone="success" />}
-            subtitle={
-              hasDefaultFilters
-                ? 'Reports appear here as guards submit them.'
-                : 'Try another status or date.'
-            }
-            title={hasDefaultFilters ? 'No open incidents' : 'No incidents match'}
+        hasDefaultFilters ? (
+          <StateMessage
+            icon={ShieldCheckIcon}
+            isCompact
+            message="Reports appear here as guards submit them."
+            title="No open incidents"
+            tone="success"
           />
-        </RowGroup>
+        ) : (
+          <StateMessage
+            icon={SearchXIcon}
+            isCompact
+            message="Try another status or date."
+            title="No incidents match"
+          />
+        )
       }
       getKey={({ id }) => id}
       header={
@@ -97,6 +101,7 @@ export function IncidentFeed({ header, siteId }: Props): ReactElement {
           )}
         </>
       }
+      isErrorCompact
       items={query.data}
       // A pull also refreshes the sections in `header`.
       query={{ ...query, refetch: () => queryClient.invalidateQueries() }}

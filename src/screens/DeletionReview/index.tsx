@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import type { StackScreenProps } from '@/navigation/types';
 
+import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import InfoIcon from 'lucide-react-native/icons/info';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/atoms/AppText';
+import { spacing } from '@/assets/theme';
 import { Button } from '@/components/atoms/Button';
+import { IconTile } from '@/components/atoms/IconTile';
 import { InitialsAvatar } from '@/components/atoms/InitialsAvatar';
-import { Pill } from '@/components/atoms/Pill';
 import { AccessLossWarnings } from '@/components/molecules/AccessLossWarnings';
 import { DeletionEffects } from '@/components/molecules/DeletionEffects';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -48,15 +50,21 @@ export function DeletionReviewScreen({
   return (
     <StackScreen
       footer={
-        <>
+        <View style={styles.actions}>
+          <Button
+            label="Reject"
+            onPress={() => setOpenSheet('reject')}
+            style={styles.action}
+            variant="secondary"
+          />
           <Button
             isDisabled={!detail || detail.hasOtherSites}
             label="Approve"
             onPress={() => setOpenSheet('approve')}
+            style={styles.action}
             variant="danger"
           />
-          <Button label="Reject" onPress={() => setOpenSheet('reject')} variant="secondary" />
-        </>
+        </View>
       }
       title="Deletion request"
     >
@@ -66,7 +74,11 @@ export function DeletionReviewScreen({
             leading={<InitialsAvatar name={user.name} />}
             subtitle={`${ROLE_LABELS[user.role]}, asked ${formatDateTime(requestedAt)}`}
             title={user.name}
-            trailing={<Pill label={formatDaysLeft(dueAt, now)} tone="warning" />}
+          />
+          <ListRow
+            leading={<IconTile icon={HourglassIcon} tone="warning" />}
+            subtitle="If nobody answers, their data is deleted."
+            title={formatDaysLeft(dueAt, now)}
           />
         </RowGroup>
         {detail?.hasOtherSites && (
@@ -75,11 +87,12 @@ export function DeletionReviewScreen({
         {detail ? (
           <AccessLossWarnings user={detail} />
         ) : (
-          <QueryFallback query={userQuery} skeleton={<RowsSkeleton rowCount={1} />} />
+          <QueryFallback
+            isErrorCompact
+            query={userQuery}
+            skeleton={<RowsSkeleton rowCount={1} />}
+          />
         )}
-        <AppText color="textSecondary">
-          If nobody answers, their data is deleted 30 days after the request.
-        </AppText>
         <DeletionEffects />
       </ScrollBody>
       <ConfirmSheet
@@ -103,3 +116,8 @@ export function DeletionReviewScreen({
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { flex: 1 },
+  actions: { flexDirection: 'row', gap: spacing.small },
+});

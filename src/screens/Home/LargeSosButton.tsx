@@ -10,8 +10,7 @@ import { HoldFill } from '@/components/atoms/HoldFill';
 import { HoldRing } from '@/components/atoms/HoldRing';
 import { HoldControl } from '@/components/molecules/HoldControl';
 import { useAccount } from '@/hooks/account/contexts';
-
-import { useIsShortWindow } from './useIsShortWindow';
+import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 
 export function LargeSosButton(): ReactElement {
   const { sos } = useAccount();

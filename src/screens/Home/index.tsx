@@ -11,6 +11,7 @@ import { ScrollBody } from '@/components/templates/ScrollBody';
 import { TabScreen } from '@/components/templates/TabScreen';
 import { useAccount } from '@/hooks/account/contexts';
 import { useCurrentTime } from '@/hooks/account/useCurrentTime';
+import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import { useProfileQuery } from '@/hooks/profile';
 import { useActiveShift, useGuardSite } from '@/hooks/shift';
 import { getFirstName } from '@/utils/textFormats';
@@ -23,7 +24,6 @@ import { LargeSosButton } from './LargeSosButton';
 import { QuickResponseStatus } from './QuickResponseStatus';
 import { ShiftSection } from './ShiftSection';
 import { TrackingWarnings } from './TrackingWarnings';
-import { useIsShortWindow } from './useIsShortWindow';
 
 export function HomeTab(): ReactElement {
   const { queryClient, shifts } = useAccount();

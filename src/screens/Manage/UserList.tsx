@@ -32,8 +32,8 @@ type FilterName = keyof typeof FILTERS;
 const FILTER_ORDER: FilterName[] = [
   'all',
   'guards',
-  'secretaries',
   'admins',
+  'secretaries',
   'invited',
   'deactivated',
 ];
@@ -46,18 +46,26 @@ export function UserList(): ReactElement {
   const usersQuery = useUsersQuery({ ...FILTERS[filterName].filter, search });
   const isNarrowed = search !== '' || filterName !== 'all';
 
+  function clearFilters(): void {
+    setSearchText('');
+    setFilterName('all');
+  }
+
   return (
     <RowList
       emptyState={
         isNarrowed ? (
           <StateMessage
+            action={{ label: 'Show everyone', onPress: clearFilters }}
             icon={SearchXIcon}
-            message="Try another name, or choose Everyone."
+            isCompact
+            message="Try another name or filter."
             title="Nobody matches"
           />
         ) : (
           <StateMessage
             icon={UsersIcon}
+            isCompact
             message="Invite your guards and your client’s secretary."
             title="No users yet"
           />
@@ -66,7 +74,6 @@ export function UserList(): ReactElement {
       getKey={(user) => user.id}
       header={
         <>
-          <DeletionRequestRows />
           <TextField
             {...EMAIL_INPUT_PROPS}
             inputMode="search"
@@ -94,8 +101,10 @@ export function UserList(): ReactElement {
               />
             ))}
           </ScrollView>
+          {!isNarrowed && <DeletionRequestRows />}
         </>
       }
+      isErrorCompact
       items={usersQuery.data}
       query={usersQuery}
       renderRow={(user) => (

@@ -15,7 +15,7 @@ export function LastPosition({ alert }: { alert: PatrolAlert }): ReactElement {
   const query = useGuardsOnShiftQuery(alert.siteId);
   const now = useCurrentTime(10_000);
   if (!query.data) {
-    return <QueryFallback query={query} />;
+    return <QueryFallback isErrorCompact query={query} />;
   }
   const guard = query.data.find(({ shiftId }) => shiftId === alert.shiftId);
   if (!guard) {

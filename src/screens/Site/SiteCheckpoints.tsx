@@ -29,6 +29,7 @@ export function SiteCheckpoints({ header, siteId }: Props): ReactElement {
       }
       getKey={(checkpoint) => checkpoint.id}
       header={header}
+      isErrorCompact
       items={checkpointsQuery.data}
       query={checkpointsQuery}
       renderRow={({ active, id, instructions, name, order, qrPayload }) => (

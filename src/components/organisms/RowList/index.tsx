@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
@@ -30,10 +31,13 @@ interface Props<Item> {
   getItemType?: (item: Item) => string;
   getKey: (item: Item) => string;
   header?: ReactNode;
+  /** For a `header` so tall that a full-size error would put Retry out of view. */
+  isErrorCompact?: boolean;
   /** Undefined until the query has data. */
   items: readonly Item[] | undefined;
   /** Gives the list its loading, error and saved-data states, pull to refresh and paging. */
   query?: ListQuery;
+  ref?: Ref<FlashListRef<Item>>;
   renderRow: (item: Item, index: number) => ReactElement;
 }
 
@@ -45,8 +49,10 @@ export function RowList<Item>({
   getItemType,
   getKey,
   header,
+  isErrorCompact,
   items,
   query,
+  ref,
   renderRow,
 }: Props<Item>): ReactElement {
   const bottomPadding = useScrollBottomPadding();
@@ -92,7 +98,13 @@ export function RowList<Item>({
       getItemType={getItemType}
       keyboardShouldPersistTaps="handled"
       keyExtractor={getKey}
-      ListEmptyComponent={items || !query ? emptyState : <QueryFallback query={query} />}
+      ListEmptyComponent={
+        items || !query ? (
+          emptyState
+        ) : (
+          <QueryFallback isErrorCompact={isErrorCompact} query={query} />
+        )
+      }
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       ListHeaderComponent={
         <View
@@ -103,6 +115,7 @@ export function RowList<Item>({
       }
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadNextPage}
+      ref={ref}
       refreshControl={query && <PullToRefresh onRefresh={query.refetch} />}
       renderItem={({ index, item }) => renderCardRow(item, index)}
       tabIndex={0}

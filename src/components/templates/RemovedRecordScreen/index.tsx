@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useNavigation } from '@react-navigation/native';
 import SearchXIcon from 'lucide-react-native/icons/search-x';
 
 import { StateMessage } from '@/components/molecules/StateMessage';
@@ -13,10 +14,12 @@ interface Props {
 
 /** Replaces a detail screen whose record was deleted while it was open. */
 export function RemovedRecordScreen({ title }: Props): ReactElement {
+  const navigation = useNavigation();
   return (
     <StackScreen title={title}>
       <ScrollBody>
         <StateMessage
+          action={{ label: 'Go back', onPress: navigation.goBack }}
           icon={SearchXIcon}
           message={describeErrorCode('not_found')}
           title="Not available"
