@@ -38,7 +38,7 @@ test('a site with checkpoints', async ({ openPhone }) => {
   await pressButton(page, 'Back');
   await page.getByRole('radio', { name: 'People' }).click();
   await captureScreen(page, 'site-people');
-  await pressButton(page, 'Add someone from your team');
+  await pressButton(page, 'Add from your team');
   await captureScreen(page, 'site-member-picker');
 });
 

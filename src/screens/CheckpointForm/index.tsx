@@ -95,7 +95,7 @@ export function CheckpointFormScreen({ route }: StackScreenProps<'CheckpointForm
             <SwitchRow
               isOn={field.value}
               onChange={field.onChange}
-              subtitle="Only active checkpoints can be scanned and count."
+              subtitle="Turn off to leave it out of the patrol."
               title="Active"
             />
           </RowGroup>

@@ -64,6 +64,15 @@ function StatusPills({ guards }: { guards: TrackedGuard[] }): ReactElement {
   );
 }
 
+export function GuardsOnShiftSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonBlock borderRadius={radii.card} height={MAP_HEIGHT} />
+      <RowsSkeleton rowCount={1} />
+    </>
+  );
+}
+
 export function GuardsOnShift({ siteId }: Props): ReactElement {
   const query = useGuardsOnShiftQuery(siteId);
   const sites = useSitesQuery().data ?? [];
@@ -73,12 +82,7 @@ export function GuardsOnShift({ siteId }: Props): ReactElement {
 
   // The failure stays on screen between polls, each of which clears `query.error` while it runs.
   if (!query.data && query.errorUpdateCount === 0) {
-    return (
-      <>
-        <SkeletonBlock borderRadius={radii.card} height={MAP_HEIGHT} />
-        <RowsSkeleton rowCount={1} />
-      </>
-    );
+    return <GuardsOnShiftSkeleton />;
   }
 
   const guards = buildTrackedGuards(query.data ?? [], openAlerts, now);

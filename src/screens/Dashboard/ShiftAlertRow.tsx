@@ -36,7 +36,7 @@ export function ShiftAlertRow({ alert, now }: Props): ReactElement {
       >
         <IconTile icon={icon} tone={tone} />
         <View style={styles.texts}>
-          <AppText numberOfLines={2} variant="bodyStrong">
+          <AppText numberOfLines={3} variant="bodyStrong">
             {label}: {record.guardName}
           </AppText>
           {detail !== null && (
@@ -44,7 +44,7 @@ export function ShiftAlertRow({ alert, now }: Props): ReactElement {
               {detail}
             </AppText>
           )}
-          <AppText color="textSecondary" numberOfLines={1} variant="caption">
+          <AppText color="textSecondary" numberOfLines={2} variant="caption">
             {capitalizeFirstLetter(formatAge(now - Date.parse(occurredAt)))}, {record.siteName}
           </AppText>
         </View>

@@ -10,7 +10,7 @@ import { useSite, useSitesQuery } from '@/hooks/sites';
 
 import { AlertSetupNotices } from './AlertSetupNotices';
 import { AttentionSection } from './AttentionSection';
-import { GuardsOnShift } from './GuardsOnShift';
+import { GuardsOnShift, GuardsOnShiftSkeleton } from './GuardsOnShift';
 import { IncidentFeed } from './IncidentFeed';
 import { OpenSosCards } from './OpenSosCards';
 
@@ -42,7 +42,7 @@ export function DashboardTab(): ReactElement {
           <OpenSosCards />
           {/* A phone that was offline can still send an alert for a deleted site. */}
           <AttentionSection siteId={undefined} />
-          <SitesFallback />
+          <SitesFallback skeleton={<GuardsOnShiftSkeleton />} />
         </ScrollBody>
       )}
     </TabScreen>

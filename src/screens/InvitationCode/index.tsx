@@ -25,7 +25,7 @@ function CodeCard({ code, email }: { code: string; email: string }): ReactElemen
         {groupedCode}
       </AppText>
       <AppText color="textSecondary" isCentered variant="caption">
-        Works once, for 7 days
+        You can also hand it over in person. It works once, for 7 days.
       </AppText>
       <Button
         icon={Share2Icon}
@@ -48,7 +48,7 @@ export function InvitationCodeScreen({
       <ScrollBody>
         <StateMessage
           icon={MailCheckIcon}
-          message={`A code is on its way to ${email}.${verificationCode ? ' You can also hand it over in person.' : ''}`}
+          message={`A code is on its way to\n${email}`}
           title={`${name} is invited`}
           tone="success"
         />

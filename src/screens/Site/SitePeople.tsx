@@ -1,12 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { ManagedUser } from '@/data/users';
 
-import { useNavigation } from '@react-navigation/native';
 import UserMinusIcon from 'lucide-react-native/icons/user-minus';
 import UsersIcon from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
-import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
 import { Pill } from '@/components/atoms/Pill';
 import { StateMessage } from '@/components/molecules/StateMessage';
@@ -22,7 +20,6 @@ interface Props {
 }
 
 export function SitePeople({ header, siteId }: Props): ReactElement {
-  const navigation = useNavigation();
   const { userId } = useAccount();
   const usersQuery = useUsersQuery({ siteId });
   const update = useUpdateUser();
@@ -50,16 +47,9 @@ export function SitePeople({ header, siteId }: Props): ReactElement {
             title="Nobody here yet"
           />
         }
-        footer={
-          <Button
-            icon={UsersIcon}
-            label="Add someone from your team"
-            onPress={() => navigation.navigate('SiteMemberPicker', { siteId })}
-            variant="secondary"
-          />
-        }
         getKey={(user) => user.id}
         header={header}
+        isErrorCompact
         items={usersQuery.data}
         query={usersQuery}
         renderRow={(user) => (

@@ -2,10 +2,8 @@ import type { ReactElement } from 'react';
 import type { StackScreenProps } from '@/navigation/types';
 
 import PencilIcon from 'lucide-react-native/icons/pencil';
-import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 
-import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { RemovedRecordScreen } from '@/components/templates/RemovedRecordScreen';
@@ -16,6 +14,7 @@ import { SiteCheckpoints } from './SiteCheckpoints';
 import { SiteCheckpointsFooter } from './SiteCheckpointsFooter';
 import { SiteOverview } from './SiteOverview';
 import { SitePeople } from './SitePeople';
+import { SitePeopleFooter } from './SitePeopleFooter';
 
 const SECTIONS = [
   { label: 'Checkpoints', value: 'checkpoints' },
@@ -51,11 +50,7 @@ export function SiteScreen({ navigation, route }: StackScreenProps<'Site'>): Rea
         section === 'checkpoints' ? (
           <SiteCheckpointsFooter site={site} />
         ) : (
-          <Button
-            icon={UserPlusIcon}
-            label="Invite someone"
-            onPress={() => navigation.navigate('InviteUser', { siteId })}
-          />
+          <SitePeopleFooter siteId={siteId} />
         )
       }
       title={site.name}

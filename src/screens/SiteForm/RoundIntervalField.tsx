@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 
 import RepeatIcon from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -24,18 +26,20 @@ export function RoundIntervalField({ minutes, onChange }: Props): ReactElement {
   const [isPicking, setIsPicking] = useState(false);
   return (
     <>
-      <RowGroup>
-        <ListRow
-          leading={<IconTile icon={RepeatIcon} />}
-          onPress={() => setIsPicking(true)}
-          subtitle={formatRoundInterval(minutes)}
-          title="Rounds"
-        />
-      </RowGroup>
-      <AppText color="textSecondary" variant="caption">
-        In each round a guard scans every checkpoint, and you are alerted if one is missed. A change
-        applies from the next shift.
-      </AppText>
+      <View style={styles.field}>
+        <RowGroup>
+          <ListRow
+            leading={<IconTile icon={RepeatIcon} />}
+            onPress={() => setIsPicking(true)}
+            subtitle={formatRoundInterval(minutes)}
+            title="Rounds"
+          />
+        </RowGroup>
+        <AppText color="textSecondary" variant="caption">
+          In each round a guard scans every checkpoint, and you are alerted if one is missed. A
+          change applies from the next shift.
+        </AppText>
+      </View>
       <OptionSheet
         isVisible={isPicking}
         onChange={onChange}
@@ -47,3 +51,7 @@ export function RoundIntervalField({ minutes, onChange }: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.small },
+});

@@ -5,8 +5,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import GlobeIcon from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 
+import { spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { IconTile } from '@/components/atoms/IconTile';
 import { FormField } from '@/components/molecules/FormField';
@@ -61,17 +63,19 @@ export function SiteFormScreen({ navigation, route }: StackScreenProps<'SiteForm
       title={site ? 'Edit site' : 'New site'}
     >
       <FormField autoCapitalize="words" control={control} label="Site name" name="name" />
-      <RowGroup>
-        <ListRow
-          leading={<IconTile icon={GlobeIcon} />}
-          onPress={() => setIsPickingTimezone(true)}
-          subtitle={formatTimezone(watch('timezone'))}
-          title="Time zone"
-        />
-      </RowGroup>
-      <AppText color="textSecondary" variant="caption">
-        A night runs from 18:00 to 08:00 in this time zone.
-      </AppText>
+      <View style={styles.field}>
+        <RowGroup>
+          <ListRow
+            leading={<IconTile icon={GlobeIcon} />}
+            onPress={() => setIsPickingTimezone(true)}
+            subtitle={formatTimezone(watch('timezone'))}
+            title="Time zone"
+          />
+        </RowGroup>
+        <AppText color="textSecondary" variant="caption">
+          A night runs from 18:00 to 08:00 in this time zone.
+        </AppText>
+      </View>
       <RoundIntervalField
         minutes={watch('roundIntervalMinutes')}
         onChange={(minutes) => setValue('roundIntervalMinutes', minutes, { shouldDirty: true })}
@@ -85,3 +89,7 @@ export function SiteFormScreen({ navigation, route }: StackScreenProps<'SiteForm
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.small },
+});

@@ -47,7 +47,7 @@ export function SiteMemberPickerScreen({
           <UserRow
             trailing={
               user.siteIds.includes(siteId) ? (
-                <Pill label="On this site" tone="success" />
+                <Pill label="Added" tone="success" />
               ) : (
                 <IconButton
                   backgroundColor={colors.surfaceRaised}

@@ -22,7 +22,7 @@ const VARIANTS = {
     minHeight: sizes.touchTarget,
   },
   onDangerSecondary: {
-    backgroundColor: tintColor('dangerDeep', 0.6),
+    backgroundColor: tintColor('black', 0.25),
     color: 'white',
     minHeight: sizes.touchTarget,
   },

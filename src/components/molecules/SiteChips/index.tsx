@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import CheckIcon from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
@@ -19,6 +20,7 @@ export function SiteChips({ onChange, siteIds }: Props): ReactElement {
     <View aria-label="Sites" role="group" style={styles.chips}>
       {sites.map(({ id, name }) => (
         <Chip
+          icon={siteIds.includes(id) ? CheckIcon : undefined}
           isSelected={siteIds.includes(id)}
           key={id}
           label={name}

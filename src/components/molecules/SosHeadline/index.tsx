@@ -25,18 +25,27 @@ export function SosHeadline({ alert, numberOfLines }: Props): ReactElement {
         <AppText color="white" numberOfLines={numberOfLines} variant="heading">
           SOS: {alert.guardName}
         </AppText>
-        <AppText color="white" numberOfLines={numberOfLines} variant="caption">
-          {formatSosLocation(alert)}
-        </AppText>
+        <View style={styles.details}>
+          <AppText
+            color="white"
+            numberOfLines={numberOfLines}
+            style={styles.location}
+            variant="caption"
+          >
+            {formatSosLocation(alert)}
+          </AppText>
+          <AppText color="white" variant="bodyStrong">
+            {formatSosDuration(durationMs)}
+          </AppText>
+        </View>
       </View>
-      <AppText color="white" variant="bodyStrong">
-        {formatSosDuration(durationMs)}
-      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  details: { alignItems: 'baseline', flexDirection: 'row', gap: spacing.small },
+  location: { flex: 1 },
   row: { alignItems: 'center', flexDirection: 'row', gap: spacing.medium },
   texts: { flex: 1, gap: 2 },
 });

@@ -1,6 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { ManagedUser } from '@/data/users';
 
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/assets/theme';
 import { InitialsAvatar } from '@/components/atoms/InitialsAvatar';
 import { ListRow } from '@/components/molecules/ListRow';
 import { ROLE_LABELS } from '@/utils/textFormats';
@@ -18,13 +21,19 @@ interface Props {
   user: ManagedUser;
 }
 
-export function UserRow({ user, ...rowProps }: Props): ReactElement {
+export function UserRow({ onPress, trailing, user }: Props): ReactElement {
   return (
     <ListRow
-      {...rowProps}
       leading={<InitialsAvatar name={user.name} />}
+      onPress={onPress}
       subtitle={describeUser(user)}
       title={user.name}
+      trailing={trailing && <View style={styles.trailing}>{trailing}</View>}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // An icon button is taller than the avatar, and would otherwise make its row taller.
+  trailing: { marginVertical: -spacing.tiny },
+});

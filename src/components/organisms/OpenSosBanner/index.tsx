@@ -32,7 +32,7 @@ export function OpenSosBanner(): null | ReactElement {
       style={[styles.banner, isAcknowledged && styles.acknowledgedBanner]}
     >
       <SirenIcon color={colors.white} size={20} />
-      <AppText color="white" numberOfLines={1} style={styles.title} variant="bodyStrong">
+      <AppText color="white" numberOfLines={2} style={styles.title} variant="bodyStrong">
         {isOnlyAlert ? `SOS: ${alert.guardName}` : `${alerts.length} open SOS alerts`}
       </AppText>
       <AppText color="white" variant="label">
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.medium,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.medium,
+    paddingVertical: spacing.tiny,
   },
   title: { flex: 1 },
 });
