@@ -102,6 +102,14 @@ async def test_round_is_listed_in_the_period_that_holds_most_of_it(
     assert [item["number"] for item in summary["rounds"]] == [2]
 
 
+async def test_rounds_of_the_previous_night_are_omitted(fetch_summary, create_hourly_shift):
+    await create_hourly_shift("2027-01-09T06:00", "2027-01-09T09:00")
+
+    summary = await fetch_summary("2027-01-09")
+
+    assert [item["number"] for item in summary["daytime"]["rounds"] + summary["rounds"]] == [3]
+
+
 async def test_shift_without_an_interval_has_no_rounds(fetch_summary, shift, checkpoint):
     summary = await fetch_summary()
 

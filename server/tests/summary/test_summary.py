@@ -54,6 +54,15 @@ async def test_checkpoint_row_has_the_time_guard_and_flags_of_each_scan(
     ]
 
 
+async def test_scan_keeps_all_of_its_flags(factory, fetch_summary, shift, checkpoint):
+    flags = [ScanFlag.DISTANT_POSITION, ScanFlag.MOCKED_POSITION]
+    await create_scan(factory, shift, checkpoint, "2027-01-08T22:10", flags=flags)
+
+    [scan] = (await fetch_summary())["checkpoints"][0]["scans"]
+
+    assert scan["flags"] == flags
+
+
 async def test_checkpoint_rows_are_in_patrol_order(factory, fetch_summary, site):
     await factory.create_checkpoint(site, name="Second", order=2)
     await factory.create_checkpoint(site, name="First", order=1)
@@ -262,3 +271,10 @@ async def test_query_count_does_not_grow_with_the_records(
         await create_one_of_each_record(factory, other_shift, other_checkpoint, "2027-01-08T23")
 
     assert await count_queries(context.engine, fetch_summary()) == initial_count == 9
+
+
+@pytest.mark.parametrize("night", ["2027-02-30", "tonight", "9999-12-31"])
+async def test_invalid_night_is_rejected(client, admin, site, night):
+    response = await client.get(f"/summary?siteId={site.id}&night={night}", auth=admin)
+
+    assert response.status_code == 422

@@ -6,7 +6,12 @@ import pytest
 from night_patrol.core.geometry import compute_distance_meters
 from night_patrol.summary.local_plane import METERS_PER_DEGREE
 from night_patrol.summary.nights import TimeWindow
-from night_patrol.summary.trail import TOLERANCE_METERS, ShiftPings, build_polylines
+from night_patrol.summary.trail import (
+    MAX_SPAN_STEP_COUNT,
+    TOLERANCE_METERS,
+    build_polylines,
+    build_shift_pings,
+)
 
 START_TIME = datetime(2027, 1, 8, 22, tzinfo=UTC)
 WINDOW = TimeWindow(START_TIME - timedelta(hours=4), START_TIME + timedelta(hours=10))
@@ -23,7 +28,7 @@ def build_ping(minutes, north_meters, accuracy_m=8):
 
 
 def build_trail(pings):
-    return build_polylines(ShiftPings(*zip(*pings, strict=True)), WINDOW)
+    return build_polylines(build_shift_pings(list(zip(*pings, strict=True))), WINDOW)
 
 
 def simplify_path(points):
@@ -101,3 +106,25 @@ def test_trail_breaks_after_150_seconds_without_a_ping(gap_minutes, expected_cou
 
 def test_single_ping_draws_nothing():
     assert build_trail([build_ping(0, 0)]) == []
+
+
+def test_stationary_guard_draws_a_line_of_no_length():
+    pings = [build_ping(minutes, 0) for minutes in range(5)]
+
+    assert build_trail(pings) == [[build_point(0), build_point(0)]]
+
+
+def test_isolated_pings_draw_nothing():
+    assert build_trail([build_ping(0, 0), build_ping(10, 40)]) == []
+
+
+def test_pings_outside_the_window_are_left_out():
+    pings = [build_ping(598 + index, index * 40) for index in range(4)]
+
+    assert build_trail(pings) == [[build_point(0), build_point(40)]]
+
+
+def test_run_longer_than_a_span_stays_one_polyline():
+    points = [build_point(index * 10) for index in range(MAX_SPAN_STEP_COUNT + 2)]
+
+    assert simplify_path(points) == [points[0], points[-2], points[-1]]

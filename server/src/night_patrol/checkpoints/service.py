@@ -26,7 +26,7 @@ from night_patrol.users.models import Role
 MAX_CHECKPOINTS_PER_SITE = 500
 
 
-def select_site_checkpoints(site_id: UUID) -> Select[Checkpoint]:
+def select_site_checkpoints(site_id: UUID | ColumnElement[UUID]) -> Select[Checkpoint]:
     """Every checkpoint of the site in patrol order, archived ones included."""
     return (
         select(Checkpoint)
@@ -35,7 +35,9 @@ def select_site_checkpoints(site_id: UUID) -> Select[Checkpoint]:
     )
 
 
-def match_active_between(start: datetime, end: datetime) -> ColumnElement[bool]:
+def match_active_between(
+    start: datetime | ColumnElement[datetime], end: datetime | ColumnElement[datetime]
+) -> ColumnElement[bool]:
     """Matches a checkpoint that was active at some time from `start` until before `end`."""
     return exists().where(
         CheckpointActivePeriod.checkpoint_id == Checkpoint.id,

@@ -4,13 +4,20 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import select
 
 from night_patrol.checkpoints.models import Checkpoint
 from night_patrol.checkpoints.service import match_active_between, select_site_checkpoints
 from night_patrol.core.context import Transaction
 from night_patrol.scans.models import PatrolScan
 from night_patrol.summary.nights import NightState, TimeWindow, get_night_state
+from night_patrol.summary.query_parts import (
+    SITE_ID,
+    WINDOW_END,
+    WINDOW_START,
+    build_parameters,
+    match_window,
+)
 from night_patrol.summary.schemas import Completion
 
 
@@ -21,27 +28,36 @@ class CheckpointState(NamedTuple):
     is_scanned: bool
 
 
+IS_SCANNED = Checkpoint.id.in_(
+    select(PatrolScan.checkpoint_id).where(
+        PatrolScan.site_id == SITE_ID, match_window(PatrolScan.scanned_at)
+    )
+)
+CHECKPOINTS_QUERY = select_site_checkpoints(SITE_ID).with_only_columns(
+    Checkpoint.id,
+    Checkpoint.name,
+    Checkpoint.active,
+    match_active_between(WINDOW_START, WINDOW_END).label("was_active"),
+    IS_SCANNED.label("is_scanned"),
+)
+
+
 async def fetch_checkpoint_states(
     transaction: Transaction, site_id: UUID, window: TimeWindow
 ) -> list[CheckpointState]:
     """Every checkpoint of the site in patrol order, archived ones included."""
-    is_scanned = Checkpoint.id.in_(
-        select(PatrolScan.checkpoint_id).where(
-            PatrolScan.site_id == site_id, window.match_column(PatrolScan.scanned_at)
-        )
-    )
+    rows = await transaction.session.execute(CHECKPOINTS_QUERY, build_parameters(site_id, window))
     # A finished night counts the checkpoints that were active then, so later edits leave it alone.
-    is_counted = (
-        or_(match_active_between(window.start, window.end), is_scanned)
-        if get_night_state(window, transaction.now) == NightState.FINISHED
-        else Checkpoint.active
-    )
-    rows = await transaction.session.execute(
-        select_site_checkpoints(site_id).with_only_columns(
-            Checkpoint.id, Checkpoint.name, is_counted, is_scanned
+    is_finished = get_night_state(window, transaction.now) == NightState.FINISHED
+    return [
+        CheckpointState(
+            id=row.id,
+            name=row.name,
+            is_counted=(row.was_active or row.is_scanned) if is_finished else row.active,
+            is_scanned=row.is_scanned,
         )
-    )
-    return list(map(CheckpointState._make, rows))
+        for row in rows
+    ]
 
 
 def compute_completion(checkpoints: Sequence[CheckpointState]) -> Completion:

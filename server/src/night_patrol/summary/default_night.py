@@ -16,6 +16,7 @@ from night_patrol.summary.nights import (
     compute_night_window,
     get_current_night,
 )
+from night_patrol.summary.query_parts import SITE_ID, build_parameters, match_window
 
 ACTIVITY_COLUMNS = [
     (Shift.site_id, Shift.started_at),
@@ -24,6 +25,12 @@ ACTIVITY_COLUMNS = [
     (SosAlert.site_id, SosAlert.started_at),
     (EmergencyResponse.site_id, EmergencyResponse.sent_at),
 ]
+HAS_ACTIVITY = or_(
+    *(
+        exists().where(site_column == SITE_ID, match_window(time_column))
+        for site_column, time_column in ACTIVITY_COLUMNS
+    )
+)
 
 
 async def choose_default_night(transaction: Transaction, site: Site) -> date:
@@ -41,11 +48,7 @@ async def choose_default_night(transaction: Transaction, site: Site) -> date:
     had_checkpoint = exists().where(
         Checkpoint.site_id == site.id, match_active_between(last_window.start, last_window.end)
     )
-    has_activity_today = or_(
-        *(
-            exists().where(site_column == site.id, daytime.match_column(time_column))
-            for site_column, time_column in ACTIVITY_COLUMNS
-        )
+    is_last_night = await transaction.session.scalar(
+        select(had_checkpoint & ~HAS_ACTIVITY), build_parameters(site.id, daytime)
     )
-    is_last_night = await transaction.session.scalar(select(had_checkpoint & ~has_activity_today))
     return last_night if is_last_night else current_night

@@ -1,5 +1,8 @@
 import math
 
+import numpy as np
+from numpy.typing import NDArray
+
 from night_patrol.core.geometry import EARTH_RADIUS_METERS
 
 METERS_PER_DEGREE = math.radians(EARTH_RADIUS_METERS)
@@ -17,3 +20,8 @@ class LocalPlane:
 
     def project_coordinates(self, lat: float, lng: float) -> complex:
         return complex(lng * self.meters_per_lng_degree, lat * METERS_PER_DEGREE)
+
+    def project_arrays(
+        self, lats: NDArray[np.float64], lngs: NDArray[np.float64]
+    ) -> NDArray[np.complex128]:
+        return lngs * self.meters_per_lng_degree + lats * METERS_PER_DEGREE * 1j

@@ -5,8 +5,6 @@ from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_
-
 NIGHT_START = time(18)
 NIGHT_END = time(8)
 
@@ -26,9 +24,6 @@ class TimeWindow:
 
     def __contains__(self, event_time: datetime) -> bool:
         return self.start <= event_time < self.end
-
-    def match_column(self, column: SQLColumnExpression[datetime]) -> ColumnElement[bool]:
-        return and_(column >= self.start, column < self.end)
 
 
 def convert_local_time(day: date, local_time: time, timezone: str) -> datetime:

@@ -5,11 +5,13 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import DateTime, bindparam, func, select, true
+from sqlalchemy import DateTime, Double, bindparam, func, literal, select, true
 
 from night_patrol.core.context import Transaction
 from night_patrol.rounds.queries import Round, count_due_rounds
 from night_patrol.shifts.models import SHIFT_END, Shift
+from night_patrol.summary.nights import TimeWindow
+from night_patrol.summary.query_parts import IS_LISTED_SHIFT, match_window
 from night_patrol.summary.schemas import (
     RoundCompletion,
     RoundResult,
@@ -24,6 +26,8 @@ ROUND_NUMBERS = (
     func.generate_series(1, DUE_ROUND_COUNT + 1).table_valued("number").render_derived().lateral()
 )
 ROUND = Round(ROUND_NUMBERS.c.number)
+# A round that spans 08:00 or 18:00 is listed once, in the period that holds this time.
+MIDPOINT = ROUND.starts_at + (ROUND.ends_at - ROUND.starts_at) * literal(0.5, Double)
 ROUNDS_QUERY = (
     select(
         Shift.id.label("shift_id"),
@@ -32,13 +36,14 @@ ROUNDS_QUERY = (
         ROUND.starts_at.label("starts_at"),
         ROUND.due_at.label("due_at"),
         ROUND.ends_at.label("ends_at"),
+        MIDPOINT.label("midpoint"),
         (ROUND_NUMBERS.c.number <= DUE_ROUND_COUNT).label("is_due"),
         func.array(ROUND.select_scanned_ids().scalar_subquery()).label("scanned"),
         func.array(ROUND.select_unscanned_ids().scalar_subquery()).label("unscanned"),
     )
     .join_from(Shift, User)
     .join(ROUND_NUMBERS, true())
-    .where(Shift.id.in_(bindparam("shift_ids")), ROUND.starts_at < SHIFT_END)
+    .where(IS_LISTED_SHIFT, ROUND.starts_at < SHIFT_END, match_window(MIDPOINT))
     .order_by(Shift.started_at, Shift.id, ROUND_NUMBERS.c.number)
 )
 
@@ -52,20 +57,20 @@ UNSCANNED_RESULTS = {
 @dataclass(frozen=True)
 class RoundRecord:
     summary: SummaryRound
-    # A round that spans 08:00 or 18:00 is listed once, in the period that holds this time.
     midpoint: datetime
     results_by_checkpoint_id: dict[UUID, RoundResult]
 
 
 async def fetch_rounds(
-    transaction: Transaction, shifts: Sequence[SummaryShift]
+    transaction: Transaction, shifts: Sequence[SummaryShift], window: TimeWindow
 ) -> list[RoundRecord]:
     """Shift by shift. A round is omitted if it has no checkpoint, or was cut short with no scan."""
     shift_ids = [shift.id for shift in shifts if shift.round_interval_minutes]
     if not shift_ids:
         return []
     rows = await transaction.session.execute(
-        ROUNDS_QUERY, {"now": transaction.now, "shift_ids": shift_ids}
+        ROUNDS_QUERY,
+        {"now": transaction.now, "shift_ids": shift_ids, "start": window.start, "end": window.end},
     )
     rounds = []
     for row in rows:
@@ -80,7 +85,7 @@ async def fetch_rounds(
         rounds.append(
             RoundRecord(
                 summary=SummaryRound.model_validate(row._asdict() | {"status": status}),
-                midpoint=row.starts_at + (row.ends_at - row.starts_at) / 2,
+                midpoint=row.midpoint,
                 results_by_checkpoint_id=results,
             )
         )

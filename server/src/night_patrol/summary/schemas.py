@@ -49,13 +49,13 @@ class RoundCompletion(ApiModel):
     total_count: int = Field(description="Leaves out rounds cut short by a shift's end")
 
 
-# A night holds thousands, and a dataclass is several times cheaper to build than a model.
+# A night holds thousands of scans and points, and a dataclass is cheaper to build than a model.
 @dataclass(slots=True)
 class SummaryScan:
     guard_name: str
     scanned_at: datetime
     offline: bool
-    flags: list[ScanFlag]
+    flags: tuple[ScanFlag, ...]
 
 
 class SummaryCheckpoint(ApiModel):
@@ -98,11 +98,13 @@ class SummaryQuickResponse(ApiModel):
     ack_at: datetime | None
 
 
-class TrailPoint(ApiModel):
+@dataclass(slots=True)
+class TrailPoint:
     lat: float
     lng: float
 
 
+@dataclass(slots=True)
 class ScanPoint(TrailPoint):
     checkpoint_name: str
     is_flagged: bool

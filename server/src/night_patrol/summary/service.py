@@ -1,11 +1,7 @@
-from bisect import bisect_left
-from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date, datetime
-from uuid import UUID
 
 from night_patrol.core.context import Transaction
-from night_patrol.scans.models import ScanFlag
 from night_patrol.shifts.models import MAX_SHIFT_DURATION
 from night_patrol.sites.models import Site
 from night_patrol.summary.completion import (
@@ -13,7 +9,6 @@ from night_patrol.summary.completion import (
     compute_completion,
     fetch_checkpoint_states,
 )
-from night_patrol.summary.local_plane import LocalPlane
 from night_patrol.summary.nights import (
     NightState,
     TimeWindow,
@@ -21,12 +16,12 @@ from night_patrol.summary.nights import (
     compute_night_window,
     get_night_state,
 )
-from night_patrol.summary.records import ScanRow, SiteRecords, fetch_site_records
+from night_patrol.summary.records import SiteRecords, fetch_site_records
 from night_patrol.summary.rounds import RoundRecord, compute_round_completion, list_round_results
+from night_patrol.summary.scans import NO_SCANS, build_scan_points
 from night_patrol.summary.schemas import (
     PeriodSummary,
     RoundResult,
-    ScanPoint,
     SummaryCheckpoint,
     SummaryResponse,
     SummaryScan,
@@ -35,8 +30,6 @@ from night_patrol.summary.schemas import (
     TrailSegment,
 )
 from night_patrol.summary.trail import build_polylines
-
-SCAN_POINT_MERGE_METERS = 25
 
 
 async def build_summary(transaction: Transaction, site: Site, night: date) -> SummaryResponse:
@@ -72,18 +65,18 @@ async def build_summary(transaction: Transaction, site: Site, night: date) -> Su
 def build_period_summary(
     records: SiteRecords, checkpoints: Sequence[CheckpointState], window: TimeWindow, now: datetime
 ) -> PeriodSummary:
-    scans_by_checkpoint_id: dict[UUID, list[ScanRow]] = defaultdict(list)
-    first_index, end_index = (
-        bisect_left(records.scans, time, key=lambda scan: scan.scanned_at)
-        for time in (window.start, window.end)
-    )
-    for scan in records.scans[first_index:end_index]:
-        scans_by_checkpoint_id[scan.checkpoint_id].append(scan)
+    checkpoint_scans = [
+        (
+            checkpoint,
+            records.scans_by_checkpoint_id.get(checkpoint.id, NO_SCANS).slice_window(window),
+        )
+        for checkpoint in checkpoints
+    ]
     is_finished = get_night_state(window, now) == NightState.FINISHED
     rounds = [record for record in records.rounds if record.midpoint in window]
     rows = [
-        build_checkpoint_row(checkpoint, scans_by_checkpoint_id[checkpoint.id], rounds, is_finished)
-        for checkpoint in checkpoints
+        build_checkpoint_row(checkpoint, in_window.scans, rounds, is_finished)
+        for checkpoint, in_window in checkpoint_scans
     ]
 
     return PeriodSummary(
@@ -103,8 +96,8 @@ def build_period_summary(
         shifts=[shift for shift in records.shifts if is_shift_in_window(shift, window, now)],
         scan_points=[
             point
-            for checkpoint in checkpoints
-            for point in build_scan_points(checkpoint.name, scans_by_checkpoint_id[checkpoint.id])
+            for checkpoint, in_window in checkpoint_scans
+            for point in build_scan_points(checkpoint.name, in_window)
         ],
         trail=build_trail(records, window),
     )
@@ -112,7 +105,7 @@ def build_period_summary(
 
 def build_checkpoint_row(
     checkpoint: CheckpointState,
-    scans: Sequence[ScanRow],
+    scans: list[SummaryScan],
     rounds: Sequence[RoundRecord],
     is_finished: bool,
 ) -> SummaryCheckpoint:
@@ -122,45 +115,13 @@ def build_checkpoint_row(
         is_counted=checkpoint.is_counted,
         is_missed=is_finished and checkpoint.is_counted and not scans,
         round_results=list_round_results(rounds, checkpoint.id),
-        scans=[
-            SummaryScan(
-                scan.guard_name, scan.scanned_at, scan.offline, [*map(ScanFlag, scan.flags)]
-            )
-            for scan in scans
-        ],
+        scans=scans,
     )
 
 
 def is_shift_in_window(shift: SummaryShift, window: TimeWindow, now: datetime) -> bool:
     worked_until = shift.ended_at or min(now, shift.started_at + MAX_SHIFT_DURATION)
     return shift.started_at in window or shift.started_at < window.start < worked_until
-
-
-def build_scan_points(checkpoint_name: str, scans: Sequence[ScanRow]) -> list[ScanPoint]:
-    """One point for each location that the checkpoint was scanned from, flagged scans apart."""
-    plane = LocalPlane(next((scan.lat for scan in scans if scan.lat is not None), 0))
-    points = []
-    positions_by_flag: dict[bool, list[complex]] = {False: [], True: []}
-    for scan in scans:
-        if scan.lat is None or scan.lng is None:
-            continue
-        is_flagged = bool(scan.flags)
-        position = plane.project_coordinates(scan.lat, scan.lng)
-        positions = positions_by_flag[is_flagged]
-        for other in positions:
-            if abs(position - other) <= SCAN_POINT_MERGE_METERS:
-                break
-        else:
-            positions.append(position)
-            points.append(
-                ScanPoint(
-                    checkpoint_name=checkpoint_name,
-                    is_flagged=is_flagged,
-                    lat=scan.lat,
-                    lng=scan.lng,
-                )
-            )
-    return points
 
 
 def build_trail(records: SiteRecords, window: TimeWindow) -> list[TrailSegment]:
