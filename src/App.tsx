@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import type { AccountManager } from '@/services/account/AccountManager';
 
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState, StatusBar, StyleSheet } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -15,35 +15,25 @@ import { FailureScreen } from '@/components/templates/FailureScreen';
 import { AccountManagerContext, useAccountManager } from '@/hooks/account/contexts';
 import { AccountRoot } from '@/navigation/AccountRoot';
 import { RootNavigator } from '@/navigation/RootNavigator';
+import { RestoreFailureScreen } from '@/screens/RestoreFailure';
 import { createQueryClient } from '@/services/account/queryCache';
 
 const signedOutQueryClient = createQueryClient();
-
-function RestoreFailureScreen(): ReactElement {
-  const manager = useAccountManager();
-  // iOS can launch the app in the background before the first unlock, when the keychain is locked.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') {
-        void manager.restore();
-      }
-    });
-    return () => subscription.remove();
-  }, [manager]);
-  return (
-    <FailureScreen
-      message="The app could not read what is saved on this phone."
-      onRetry={() => manager.restore()}
-    />
-  );
-}
 
 function AppContent(): null | ReactElement {
   const manager = useAccountManager();
   const status = useSyncExternalStore(manager.changes.subscribe, manager.getStatus);
   switch (status.kind) {
     case 'failed':
-      return <RestoreFailureScreen />;
+      return status.account ? (
+        <AccountRoot
+          account={status.account}
+          failureScreen={<RestoreFailureScreen />}
+          key={`sosOnly/${status.account.userId}`}
+        />
+      ) : (
+        <RestoreFailureScreen />
+      );
     case 'open':
       return <AccountRoot account={status.account} key={status.account.userId} />;
     case 'restoring':

@@ -13,6 +13,8 @@ const SECRET_KEY = 'keychain';
 export class FakeStorage implements KeyValueStorage, SecretStorage {
   /** Makes every write fail, as on a phone with no free space. */
   isFull = false;
+  /** Makes reading the secret fail, as on an iPhone before its first unlock. */
+  isKeychainLocked = false;
 
   constructor(readonly store: TextStore) {}
 
@@ -43,8 +45,11 @@ export class FakeStorage implements KeyValueStorage, SecretStorage {
     return this.removeMany([SECRET_KEY]);
   }
 
-  readSecret(): Promise<null | string> {
-    return this.getItem(SECRET_KEY);
+  async readSecret(): Promise<null | string> {
+    if (this.isKeychainLocked) {
+      throw new Error('The keychain is locked');
+    }
+    return this.store.get(SECRET_KEY) ?? null;
   }
 
   writeSecret(secret: string): Promise<void> {

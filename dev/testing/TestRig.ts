@@ -45,7 +45,7 @@ export class TestRig {
 
   /** Starts the app from what the phone has stored. A second call is a kill and a relaunch. */
   async launchApp(): Promise<void> {
-    this.manager?.account?.stop();
+    this.manager?.getStatus().account?.stop();
     const transport = {
       apiUrl: 'https://api.test',
       openSocket: this.openSocket,

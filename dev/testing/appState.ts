@@ -2,7 +2,19 @@ import type { AppStateStatus } from 'react-native';
 
 import { AppState } from 'react-native';
 
-/** Calls every listener added since `AppState.addEventListener` was last cleared. */
+const listeners = new Set<(state: AppStateStatus) => void>();
+
+/** React Native's own mock keeps a listener after its removal, and has no current state. */
+export function resetAppState(): void {
+  listeners.clear();
+  AppState.currentState = 'active';
+  jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
+    listeners.add(listener);
+    return { remove: () => listeners.delete(listener) };
+  });
+}
+
 export function setAppState(state: AppStateStatus): void {
-  jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state));
+  AppState.currentState = state;
+  [...listeners].forEach((listener) => listener(state));
 }

@@ -18,6 +18,8 @@ beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-08T22:00:00Z') });
 });
 
+beforeEach(require('./appState').resetAppState);
+
 afterEach(() => {
   jest.clearAllTimers();
 });

@@ -2,7 +2,10 @@ export type VibrationPattern = 'error' | 'impact' | 'success' | 'warning';
 
 export interface DeviceAdapter {
   appVersion: string;
-  /** Opens the dialer. Rejects on a device that cannot call. */
+  /**
+   * Opens the dialer, where the user confirms the call. An empty `phoneNumber` is for an emergency
+   * call. Rejects on a device that cannot call.
+   */
   callPhoneNumber(phoneNumber: string): Promise<void>;
   /** From 0 to 1, or null when unknown. */
   getBatteryLevel(): Promise<null | number>;

@@ -15,16 +15,22 @@ import { selectIsOverlayVisible, selectIsRaisedHere } from '@/store/sos';
 
 import { RootNavigator } from './RootNavigator';
 
-function AccountScreens(): ReactElement {
+interface Props {
+  account: Account;
+  /** Replaces the navigator, for an account that runs only the SOS. */
+  failureScreen?: ReactElement;
+}
+
+function AccountScreens({ failureScreen }: Pick<Props, 'failureScreen'>): ReactElement {
   const { adapters, role } = useAccount();
   const isExpired = useAccountState((state) => state.session.isExpired);
   const isCovered = useAccountState(selectIsOverlayVisible);
   const isRaisedHere = useAccountState(selectIsRaisedHere);
 
-  function renderFailure(retry: () => void): ReactElement {
+  function renderFailure(screen: ReactElement): ReactElement {
     return (
       <>
-        <FailureScreen onRetry={retry} />
+        {screen}
         {role === 'guard' && !isExpired && (
           <SosButtonBar explanation="In danger? Hold SOS. It still works." />
         )}
@@ -40,27 +46,30 @@ function AccountScreens(): ReactElement {
         importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
         style={styles.screens}
       >
-        <CrashBoundary onError={adapters.crashReports.reportError} renderFallback={renderFailure}>
-          <ModalSuppressionContext value={isCovered && isRaisedHere}>
-            <RootNavigator role={isExpired ? undefined : role} />
-          </ModalSuppressionContext>
-        </CrashBoundary>
+        {failureScreen ? (
+          renderFailure(failureScreen)
+        ) : (
+          <CrashBoundary
+            onError={adapters.crashReports.reportError}
+            renderFallback={(retry) => renderFailure(<FailureScreen onRetry={retry} />)}
+          >
+            <ModalSuppressionContext value={isCovered && isRaisedHere}>
+              <RootNavigator role={isExpired ? undefined : role} />
+            </ModalSuppressionContext>
+          </CrashBoundary>
+        )}
       </View>
       {role === 'guard' && <SosOverlay />}
     </>
   );
 }
 
-interface Props {
-  account: Account;
-}
-
-export function AccountRoot({ account }: Props): ReactElement {
+export function AccountRoot({ account, failureScreen }: Props): ReactElement {
   return (
     <AccountContext value={account}>
       <StoreProvider store={account.store}>
         <QueryClientProvider client={account.queryClient}>
-          <AccountScreens />
+          <AccountScreens failureScreen={failureScreen} />
         </QueryClientProvider>
       </StoreProvider>
     </AccountContext>

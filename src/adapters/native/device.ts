@@ -1,10 +1,13 @@
 import type { DeviceAdapter } from '@/adapters/device';
 
 import NetInfo from '@react-native-community/netinfo';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { getBatteryLevel, getVersion } from 'react-native-device-info';
 import { trigger } from 'react-native-haptic-feedback';
 import { getTimeZone } from 'react-native-localize';
+
+/** iOS cannot open an empty keypad. Mobile phones treat 112 as an emergency call everywhere. */
+const EMERGENCY_NUMBER = '112';
 
 const HAPTIC_TYPES = {
   error: 'notificationError',
@@ -21,7 +24,8 @@ export function createNativeDevice(): DeviceAdapter {
     async callPhoneNumber(phoneNumber) {
       // "+44 (0)20 ..." is a common way to write a number; the 0 must not be dialed.
       const digits = phoneNumber.replace(/^(\+\d+)\s*\(0\)/, '$1').replace(/[^\d+]/g, '');
-      await Linking.openURL(`tel:${digits}`);
+      const fallbackNumber = Platform.OS === 'ios' ? EMERGENCY_NUMBER : '';
+      await Linking.openURL(`tel:${digits || fallbackNumber}`);
     },
     async getBatteryLevel() {
       const level = await getBatteryLevel();

@@ -17,50 +17,76 @@ import { createAccountCore } from './AccountCore';
 import { ConnectionService } from './ConnectionService';
 import { PushTokenService } from './PushTokenService';
 
-/** Everything that runs for one signed-in user. */
-export interface Account extends AccountCore {
+interface Features {
   adminAlerts: AdminAlertService;
   quickResponses: QuickResponseService;
   reports: ReportService;
   scans: ScanService;
   shifts: ShiftService;
   sos: SosService;
-  stop(): void;
   talk: TalkService;
 }
 
-/** Builds the account's services, restores what they stored, and starts them. */
-export async function openAccount(adapters: Adapters, session: Session): Promise<Account> {
-  const core = createAccountCore(adapters, session);
-  const connection = new ConnectionService(core);
-  const shifts = new ShiftService(core);
-  const quickResponses = new QuickResponseService(core);
-  const scans = new ScanService(core);
-  const features = {
+/** Everything that runs for one signed-in user. */
+export interface Account extends AccountCore, Features {
+  start(): void;
+  stop(): void;
+}
+
+export function createFeatures(core: AccountCore): Features {
+  return {
     adminAlerts: new AdminAlertService(core),
+    quickResponses: new QuickResponseService(core),
     reports: new ReportService(core),
-    shifts,
+    scans: new ScanService(core),
+    shifts: new ShiftService(core),
     sos: new SosService(core),
     talk: new TalkService(core),
   };
-  const queues = Object.values(core.queues);
+}
+
+/** An account whose `start` runs the queues, `connection` and `services`, in that order. */
+export function buildAccount(
+  core: AccountCore,
+  features: Features,
+  connection: ConnectionService,
+  services: AccountService[],
+): Account {
+  let stopFunctions: (() => void)[] = [];
+  return {
+    ...core,
+    ...features,
+    start() {
+      const parts = [...Object.values(core.queues), connection, ...services];
+      stopFunctions = parts.flatMap((part) => part.start());
+      connection.resumeSync();
+    },
+    stop() {
+      stopFunctions.forEach((stopFunction) => stopFunction());
+      core.location.cancelWaits();
+    },
+  };
+}
+
+/** Builds the account's services and restores what they stored. Nothing runs before `start`. */
+export async function loadAccount(adapters: Adapters, session: Session): Promise<Account> {
+  const core = createAccountCore(adapters, session);
+  const features = createFeatures(core);
+  const connection = new ConnectionService(core);
   const services: AccountService[] = [
-    connection,
     new HistoryService(core),
     new PushTokenService(core),
     new RoundReminderService(core),
-    ...Object.values(features),
-    new TrackingService(core, shifts),
+    features.adminAlerts,
+    features.reports,
+    features.shifts,
+    features.sos,
+    features.talk,
+    new TrackingService(core, features.shifts),
   ];
 
+  const queues = Object.values(core.queues);
   await Promise.all([core.clock, core.location, ...queues].map((part) => part.restore()));
-  await Promise.all(services.map((service) => service.restore?.()));
-  const stopFunctions = [...queues, ...services].flatMap((service) => service.start());
-  connection.resumeSync();
-
-  function stop(): void {
-    stopFunctions.forEach((stopFunction) => stopFunction());
-    core.location.cancelWaits();
-  }
-  return { ...core, ...features, quickResponses, scans, stop };
+  await Promise.all([connection, ...services].map((service) => service.restore?.()));
+  return buildAccount(core, features, connection, services);
 }

@@ -10,21 +10,31 @@ import { logOut } from '@/data/auth';
 import { selectIsRaisedHere } from '@/store/sos';
 import { Emitter } from '@/utils/Emitter';
 
-import { openAccount } from './Account';
+import { loadAccount } from './Account';
 import { eraseAccountData, listDeletedAccounts } from './deletedAccounts';
 import { QUERY_KEY_PREFIX } from './queryCache';
 import { buildCredentials, Session } from './Session';
+import { loadSosOnlyAccount } from './sosOnlyAccount';
 
 const SIGN_OUT_FLUSH_TIMEOUT_MS = 3000;
 
+/** While the keychain is unreadable. With no tokens, an SOS stays queued. */
+const UNKNOWN_GUARD: Credentials = { role: 'guard', tokens: null, userId: 'unknown' };
+
 export type AccountStatus =
-  { account: Account; kind: 'open' } | { kind: 'failed' | 'restoring' | 'signedOut' };
+  | { account: Account; kind: 'open' }
+  /** `account` runs only the SOS. It is undefined when the user is known not to be a guard. */
+  | { account?: Account; kind: 'failed' }
+  | { account?: undefined; kind: 'restoring' | 'signedOut' };
 
 /** Owns the one account that is open on this phone. An entry point creates it, outside React. */
 export class AccountManager {
   readonly changes = new Emitter();
   /** For the routes that need no token. */
   readonly publicClient: AxiosInstance;
+  private pendingRestore?: Promise<void>;
+  /** Kept between attempts to open the account, so that only one holds the refresh token. */
+  private session?: Session;
   private status: AccountStatus = { kind: 'restoring' };
   private stopSavingCredentials?: () => void;
 
@@ -40,18 +50,7 @@ export class AccountManager {
 
   /** Reopens the last account from the keychain. It needs no network. */
   async restore(): Promise<void> {
-    // Removes the retry button, since two attempts at once would start every service twice.
-    this.setStatus({ kind: 'restoring' });
-    try {
-      const secret = await this.adapters.secretStorage.readSecret();
-      if (secret) {
-        await this.startSession(JSON.parse(secret));
-      } else {
-        this.setStatus({ kind: 'signedOut' });
-      }
-    } catch (error) {
-      this.handleOpenFailure(error);
-    }
+    await this.restoreOnce();
     this.startDeletedAccountCleanup();
   }
 
@@ -85,7 +84,8 @@ export class AccountManager {
   }
 
   private hasRaisedSos(): boolean {
-    return this.account !== undefined && selectIsRaisedHere(this.account.store.getState());
+    const { account } = this.status;
+    return account !== undefined && selectIsRaisedHere(account.store.getState());
   }
 
   /** Closing the open account would silence its SOS and leave it unsent. */
@@ -107,8 +107,9 @@ export class AccountManager {
 
   /** Stops the open account and sets the status at once, then removes the account's query cache. */
   private async closeAccount(nextKind: 'restoring' | 'signedOut'): Promise<void> {
-    const { account } = this;
+    const { account } = this.status;
     this.stopSavingCredentials?.();
+    this.session = undefined;
     account?.stop();
     account?.session.setTokens(null);
     this.setStatus({ kind: nextKind });
@@ -147,22 +148,75 @@ export class AccountManager {
     this.changes.emit();
   }
 
-  private handleOpenFailure(error: unknown): void {
-    this.adapters.crashReports.reportError(error);
-    this.setStatus({ kind: 'failed' });
+  /** Concurrent calls share one attempt, since two would start every service twice. */
+  private restoreOnce(): Promise<void> {
+    this.pendingRestore ??= this.openStoredAccount()
+      .catch((error) => this.handleOpenFailure(error))
+      .finally(() => {
+        this.pendingRestore = undefined;
+      });
+    return this.pendingRestore;
+  }
+
+  private async openStoredAccount(): Promise<void> {
+    if (this.account) {
+      return;
+    }
+    if (!this.session) {
+      const secret = await this.adapters.secretStorage.readSecret();
+      this.session = secret ? this.createSession(JSON.parse(secret)) : undefined;
+    }
+    this.replaceAccount(
+      this.session
+        ? { account: await loadAccount(this.adapters, this.session), kind: 'open' }
+        : { kind: 'signedOut' },
+    );
+  }
+
+  private async handleOpenFailure(error: unknown): Promise<void> {
+    const { account, kind } = this.status;
+    if (kind !== 'failed') {
+      this.adapters.crashReports.reportError(error);
+    }
+    const session =
+      this.session ?? account?.session ?? new Session(this.publicClient, UNKNOWN_GUARD);
+    if (session.credentials.role !== 'guard') {
+      this.replaceAccount({ kind: 'failed' });
+    } else if (session !== account?.session) {
+      const retryOpening = (): void => void this.restoreOnce();
+      const sosOnlyAccount = await loadSosOnlyAccount(this.adapters, session, retryOpening);
+      this.replaceAccount({ account: sosOnlyAccount, kind: 'failed' });
+    }
+  }
+
+  /** Starts the account of `status`, and moves to it the SOS of an SOS-only account. */
+  private replaceAccount(status: AccountStatus): void {
+    const previousAccount = this.status.account;
+    const guardAccount = status.account?.role === 'guard' ? status.account : undefined;
+    if (this.hasRaisedSos() && !guardAccount) {
+      // Only a guard's account can keep the siren ringing.
+      return;
+    }
+    previousAccount?.stop();
+    status.account?.start();
+    if (previousAccount) {
+      guardAccount?.sos.takeOverFrom(previousAccount.sos);
+    }
+    this.setStatus(status);
   }
 
   private async switchAccount(credentials: Credentials): Promise<void> {
     try {
       await this.closeAccount('restoring');
+      this.session = this.createSession(credentials);
       await this.saveCredentials(credentials);
-      await this.startSession(credentials);
+      await this.openStoredAccount();
     } catch (error) {
-      this.handleOpenFailure(error);
+      await this.handleOpenFailure(error);
     }
   }
 
-  private async startSession(credentials: Credentials): Promise<void> {
+  private createSession(credentials: Credentials): Session {
     const session = new Session(this.publicClient, credentials);
     this.stopSavingCredentials = session.changes.subscribe((newCredentials) => {
       this.saveCredentials(newCredentials).catch(this.adapters.crashReports.reportError);
@@ -170,6 +224,6 @@ export class AccountManager {
         this.startDeletedAccountCleanup();
       }
     });
-    this.setStatus({ account: await openAccount(this.adapters, session), kind: 'open' });
+    return session;
   }
 }

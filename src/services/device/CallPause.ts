@@ -20,7 +20,9 @@ export class CallPause {
         this.scheduleResume();
       }
     });
-    this.scheduleResume();
+    if (AppState.currentState !== 'background') {
+      this.scheduleResume();
+    }
   }
 
   /** Ends the pause without calling `onResume`. */

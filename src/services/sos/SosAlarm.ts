@@ -34,12 +34,16 @@ export class SosAlarm implements AccountService {
     ];
   }
 
-  /** Pauses the siren until the app is in front again. Rejects on a device that cannot call. */
+  /** Rejects on a device that cannot call. */
   async callPhoneNumber(phoneNumber: string): Promise<void> {
-    const { adapters, store } = this.core;
-    store.dispatch(setAlarmPaused(true));
+    this.pauseForCall();
+    await this.core.adapters.device.callPhoneNumber(phoneNumber);
+  }
+
+  /** Pauses the siren until the app is in front again. */
+  pauseForCall(): void {
+    this.core.store.dispatch(setAlarmPaused(true));
     this.callPause.start();
-    await adapters.device.callPhoneNumber(phoneNumber);
   }
 
   /** Sends nothing. */

@@ -5,6 +5,7 @@ import type { OpenSos } from '@/store/sos';
 import { createSos, defineSosQuery, resolveSos } from '@/data/sos';
 import { selectOpenSos, setSosSent } from '@/store/sos';
 
+export type ShiftFields = Pick<OpenSos, 'shiftId' | 'siteId'>;
 type SosRequest = QueueBodies['sos'];
 
 /** Delivers alerts and their resolutions through the SOS queue. */
@@ -36,6 +37,15 @@ export class SosSender {
       id: `${alertId}:resolution`,
       label: "SOS: I'm safe",
     });
+  }
+
+  copyItemsFrom(other: SosSender, shiftFields: ShiftFields): void {
+    for (const item of other.alerts.getItems()) {
+      void this.alerts.enqueue({ ...item, body: { ...item.body, ...shiftFields } });
+    }
+    for (const item of other.resolutions.getItems()) {
+      void this.resolutions.enqueue(item);
+    }
   }
 
   /** The ids of the alerts whose resolution is queued. */

@@ -1,13 +1,14 @@
 import type { Site } from '@/data/sites';
 import type { AccountCore, AccountService } from '@/services/account/AccountCore';
 import type { OpenSos } from '@/store/sos';
+import type { ShiftFields } from './SosSender';
 
 import { v4 as generateUuid } from 'uuid';
 
 import { defineSitesQuery } from '@/data/sites';
 import { subscribeToState } from '@/store';
 import { selectActiveShift } from '@/store/shift';
-import { selectOpenSos, setOpenSos } from '@/store/sos';
+import { selectIsRaisedHere, selectOpenSos, setOpenSos } from '@/store/sos';
 
 import { SosAlarm } from './SosAlarm';
 import { SosReconciler } from './SosReconciler';
@@ -64,17 +65,14 @@ export class SosService implements AccountService {
 
   raiseSos(): void {
     const { clock, store } = this.core;
-    const state = store.getState();
-    if (state.sos.openSos?.isRaisedHere) {
+    if (selectIsRaisedHere(store.getState())) {
       return;
     }
-    const shift = selectActiveShift(state);
     const sos = {
+      ...this.getShiftFields(),
       id: generateUuid(),
       isRaisedHere: true,
       sentAt: null,
-      shiftId: shift?.id ?? null,
-      siteId: shift?.siteId ?? state.shift.selectedSiteId ?? this.getFirstSiteId(),
       startedAt: clock.getIsoTime(),
     };
     store.dispatch(setOpenSos(sos));
@@ -90,6 +88,21 @@ export class SosService implements AccountService {
     this.reconciler.markResolved([sos.id]);
     this.sender.enqueueResolution(sos.id);
     store.dispatch(setOpenSos(null));
+  }
+
+  /** Continues the SOS and the unsent items of `previous`, a stopped service that stored nothing. */
+  takeOverFrom(previous: SosService): void {
+    const { isAlarmPaused, openSos } = previous.core.store.getState().sos;
+    // `previous` may have been unable to read the shift.
+    const shiftFields = this.getShiftFields();
+    if (openSos?.isRaisedHere) {
+      this.core.store.dispatch(setOpenSos({ ...openSos, ...shiftFields }));
+      if (isAlarmPaused) {
+        this.alarm.pauseForCall();
+      }
+    }
+    this.reconciler.markResolved(previous.sender.listResolvedAlertIds());
+    this.sender.copyItemsFrom(previous.sender, shiftFields);
   }
 
   async refresh(): Promise<void> {
@@ -127,8 +140,14 @@ export class SosService implements AccountService {
     }
   }
 
-  private getFirstSiteId(): null | string {
-    const { apiClient, queryClient } = this.core;
-    return queryClient.getQueryData<Site[]>(defineSitesQuery(apiClient).queryKey)?.[0]?.id ?? null;
+  private getShiftFields(): ShiftFields {
+    const { apiClient, queryClient, store } = this.core;
+    const state = store.getState();
+    const shift = selectActiveShift(state);
+    const sites = queryClient.getQueryData<Site[]>(defineSitesQuery(apiClient).queryKey);
+    return {
+      shiftId: shift?.id ?? null,
+      siteId: shift?.siteId ?? state.shift.selectedSiteId ?? sites?.[0]?.id ?? null,
+    };
   }
 }

@@ -151,7 +151,7 @@ export class SyncQueue {
       const hold = this.applyFinalBody(newItem.id, finalBody).catch(crashReports.reportError);
       this.holds.set(newItem.id, hold);
     }
-    const offline = this.isStalled || !isOnline();
+    const offline = newItem.offline || this.isStalled || !isOnline();
     await this.store.addItem({ ...newItem, createdAt: clock.getIsoTime(), offline, type });
     if (!(this.isStalled && this.getHandler({ type }).waitsForBackoff)) {
       this.flush();

@@ -23,6 +23,8 @@ export interface NewQueueItem<Body> {
   id: string;
   /** What the guard reads in the list of unsent items. */
   label: string;
+  /** True for an item that has already waited in another queue. */
+  offline?: boolean;
 }
 
 /** Stored as JSON, one key per item. */

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { getBatteryLevel } from 'react-native-device-info';
 import { trigger } from 'react-native-haptic-feedback';
 
@@ -21,6 +21,17 @@ it.each([
   ['(020) 7946 0018', 'tel:02079460018'],
 ])('dials %s as %s', async (phoneNumber, expectedUrl) => {
   await createNativeDevice().callPhoneNumber(phoneNumber);
+
+  expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
+});
+
+it.each([
+  ['android', 'tel:'],
+  ['ios', 'tel:112'],
+])('opens an empty number on %s as %s', async (platform, expectedUrl) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  await createNativeDevice().callPhoneNumber('');
 
   expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
 });

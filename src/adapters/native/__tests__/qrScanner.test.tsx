@@ -1,8 +1,8 @@
 import { act, render, renderHook, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { getDefaultCameraDevice, useObjectOutput } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 
+import { setAppState } from '../../../../dev/testing/appState';
 import { NativeQrScanner } from '../qrScanner';
 import { useQrOutput as useAndroidQrOutput } from '../qrScanner/useQrOutput.android';
 
@@ -30,7 +30,6 @@ function getCameraProps() {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  AppState.currentState = 'active';
 });
 
 it('reports a phone with no back camera', async () => {
@@ -60,8 +59,7 @@ it('neither offers nor sets a torch that the camera lacks', async () => {
 it('stops the camera in the background', async () => {
   await renderScanner({ hasTorch: true });
 
-  AppState.currentState = 'background';
-  act(() => jest.mocked(AppState.addEventListener).mock.lastCall[1]('background'));
+  act(() => setAppState('background'));
 
   expect(getCameraProps().isActive).toBe(false);
 });

@@ -25,16 +25,20 @@ interface Props {
 /** Calls the admin who acknowledged, else the site's first. The numbers are saved on the phone. */
 export function CallAdminButton({ acknowledgedBy, siteId }: Props): ReactElement {
   const { alarm } = useAccount().sos;
-  const sites = [useSite(siteId), ...(useSitesQuery().data ?? [])];
+  const { data: allSites } = useSitesQuery();
+  const sites = [useSite(siteId), ...(allSites ?? [])];
   const contacts = sites.flatMap((site) => site?.adminContacts ?? []);
   const contact = contacts.find(({ id }) => id === acknowledgedBy) ?? contacts[0];
   const call = useMutation({ mutationFn: () => alarm.callPhoneNumber(contact?.phone ?? '') });
   const failureMessage = `The call did not start. Dial ${contact?.phone ?? 'the emergency number'}.`;
+  const noContactMessage = allSites
+    ? 'No admin has saved a phone number.'
+    : 'The admins’ numbers are not available.';
   return (
     <>
       {(call.isError || !contact) && (
         <AppText color="white" isCentered variant="captionStrong">
-          {call.isError ? failureMessage : 'No admin has saved a phone number.'}
+          {call.isError ? failureMessage : noContactMessage}
         </AppText>
       )}
       <OverlayButton

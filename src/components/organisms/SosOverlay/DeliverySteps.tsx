@@ -30,6 +30,7 @@ interface Props {
 }
 
 export function DeliverySteps({ alert, sos }: Props): ReactElement {
+  const hasStorageError = useAccountState((state) => state.sync.hasStorageError);
   const isExpired = useAccountState((state) => state.session.isExpired);
   const isOnline = useAccountState((state) => state.sync.isOnline);
   const isStalled = useQueueValue(useAccount().queues.sos, (queue) => queue.isStalled);
@@ -59,7 +60,9 @@ export function DeliverySteps({ alert, sos }: Props): ReactElement {
       })}
       {steps[0]?.status === 'blocked' && (
         <AppText color="white" variant="caption">
-          It is saved, and goes as soon as it can. Call for help if you are able to.
+          {hasStorageError
+            ? 'Keep the app open, and it goes as soon as it can. Call for help if you are able to.'
+            : 'It is saved, and goes as soon as it can. Call for help if you are able to.'}
         </AppText>
       )}
     </View>

@@ -1,5 +1,3 @@
-import { AppState } from 'react-native';
-
 import {
   AdminRig,
   buildOpenSos,
@@ -24,8 +22,6 @@ async function createSlowRig(sosAlerts) {
   link.delayMs = 8000;
   return rig;
 }
-
-beforeEach(() => AppState.addEventListener.mockClear());
 
 describe('an SOS', () => {
   it('rings after a push', async () => {

@@ -1,5 +1,3 @@
-import { AppState } from 'react-native';
-
 import { selectHasOpenSos } from '@/store/sos';
 
 import { setAppState } from '../../../../dev/testing/appState';
@@ -12,7 +10,6 @@ let rig;
 let routes;
 
 beforeEach(async () => {
-  jest.mocked(AppState.addEventListener).mockClear();
   rig = await createSignedInRig();
   routes = new SosRoutes(rig);
 });

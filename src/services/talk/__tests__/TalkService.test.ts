@@ -1,5 +1,4 @@
-import { AppState } from 'react-native';
-
+import { setAppState } from '../../../../dev/testing/appState';
 import { SITE_ID } from '../../../../dev/testing/records';
 import { buildPcm, createTalkRig } from '../../../../dev/testing/talk';
 import { advanceTime } from '../../../../dev/testing/TestRig';
@@ -145,7 +144,7 @@ describe('transmitting', () => {
   it('stops when the app leaves the screen', async () => {
     const { audio } = await startTransmitting();
 
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background'));
+    setAppState('background');
 
     expect(audio.isCapturing).toBe(false);
   });
