@@ -12,7 +12,7 @@ async function openDrafts() {
   return rig;
 }
 
-describe('Drafts', () => {
+describe('Drafts screen', () => {
   it('reopens a draft with its fields', async () => {
     await openDrafts();
 

@@ -1,15 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildQrPayload } from '../../../../dev/testing/records';
 import { performAction, pressControl, renderApp } from '../../../../dev/testing/renderApp';
 import { createDraft, submitDraft } from '../../../../dev/testing/reports';
 import { buildScanEntry } from '../../../../dev/testing/summary';
+import { scanCheckpoints } from '../../../../dev/testing/sync';
 import { advanceTime, TestRig } from '../../../../dev/testing/TestRig';
 
 /** Longer than a scan waits for the shift's first fix. */
 const SCAN_DELIVERY_MS = 16_000;
+/** Longer than the delay before a failed query's only retry. */
+const QUERY_RETRY_MS = 2000;
 
-async function createRig(entries = []) {
+async function createHistoryRig(entries = []) {
   const rig = new TestRig();
   rig.server.setHandler('GET /history', () => ({ items: [...entries], nextCursor: null }));
   await rig.signIn();
@@ -17,33 +19,32 @@ async function createRig(entries = []) {
 }
 
 async function recordScan(rig) {
-  await rig.account.scans.recordScan(buildQrPayload(1));
+  await scanCheckpoints(rig, [1]);
   await advanceTime(SCAN_DELIVERY_MS);
 }
 
 async function openHistory(rig) {
   await renderApp(rig);
-  await pressControl(/History/, 'tab');
-  // Lets a failing request use up its retry.
-  await performAction(() => undefined, 2000);
+  await pressControl('History', 'tab');
+  await performAction(() => undefined, QUERY_RETRY_MS);
 }
 
 describe('History tab', () => {
   it('says what will appear when it is empty', async () => {
-    await openHistory(await createRig());
+    await openHistory(await createHistoryRig());
 
     expect(screen.getByText('Nothing here yet')).toBeOnTheScreen();
   });
 
   it('lists a scan under its shift', async () => {
-    await openHistory(await createRig([buildScanEntry()]));
+    await openHistory(await createHistoryRig([buildScanEntry()]));
 
     expect(screen.getByText('Harbour Yard · 20:00 to 06:00 · 10 h')).toBeOnTheScreen();
     expect(screen.getByText('Boiler room')).toBeOnTheScreen();
   });
 
   it('is readable offline after a restart, though the tab was never opened', async () => {
-    const rig = await createRig([buildScanEntry()]);
+    const rig = await createHistoryRig([buildScanEntry()]);
     rig.server.setFault(503);
     await rig.launchApp();
 
@@ -54,7 +55,7 @@ describe('History tab', () => {
   });
 
   it('marks an unsent scan', async () => {
-    const rig = await createRig();
+    const rig = await createHistoryRig();
     await rig.startShift();
     rig.server.setFault(503);
     await recordScan(rig);
@@ -67,7 +68,7 @@ describe('History tab', () => {
 
   it('lists a scan once when its reply was lost', async () => {
     const entries = [];
-    const rig = await createRig(entries);
+    const rig = await createHistoryRig(entries);
     await rig.startShift();
     rig.server.setFault('lostReply', 'POST /scans');
     await recordScan(rig);
@@ -80,7 +81,7 @@ describe('History tab', () => {
   });
 
   it('marks a scan that the server refused', async () => {
-    const rig = await createRig();
+    const rig = await createHistoryRig();
     await rig.startShift();
     rig.server.setFault({ errorCode: 'unknown_checkpoint', status: 422 }, 'POST /scans');
     await recordScan(rig);
@@ -91,7 +92,7 @@ describe('History tab', () => {
   });
 
   it('lists an unsent report once, and not as a draft', async () => {
-    const rig = await createRig();
+    const rig = await createHistoryRig();
     rig.server.setFault(503);
     await submitDraft(rig, await createDraft(rig));
 
@@ -102,7 +103,7 @@ describe('History tab', () => {
   });
 
   it('lists an SOS that was raised and resolved offline', async () => {
-    const rig = await createRig();
+    const rig = await createHistoryRig();
     rig.server.setFault(503);
     rig.account.sos.raiseSos();
     await advanceTime(60_000);
@@ -114,7 +115,7 @@ describe('History tab', () => {
   });
 
   it('deletes a draft after a confirmation', async () => {
-    const rig = await createRig();
+    const rig = await createHistoryRig();
     await createDraft(rig);
     await openHistory(rig);
 
@@ -139,7 +140,7 @@ describe('History tab', () => {
   it('mounts only the visible rows of 5,000', async () => {
     const entries = Array.from({ length: 5000 }, (_, index) => buildScanEntry({ id: `${index}` }));
 
-    await openHistory(await createRig(entries));
+    await openHistory(await createHistoryRig(entries));
 
     expect(screen.getAllByText('Boiler room').length).toBeLessThan(50);
   });

@@ -11,13 +11,20 @@ import { createOnShiftRig, createSignedInRig } from '../../../../dev/testing/Tes
 
 const NOTE_LABEL = 'Note (optional)';
 
-async function openSheet(rig) {
+/** Returns the server's list of responses, newest first. */
+function stubResponseRoutes(rig) {
   const responses = [];
   rig.server.setHandler('POST /responses', ({ body }) => {
     responses.unshift(buildResponse(body));
     return responses[0];
   });
   rig.server.setHandler('GET /responses', () => ({ items: responses, nextCursor: null }));
+  return responses;
+}
+
+/** Opens the sheet and selects "Intruder seen". Returns the server's list of responses. */
+async function prepareResponse(rig) {
+  const responses = stubResponseRoutes(rig);
   await renderApp(rig);
   await pressControl('Quick response');
   await pressControl('Intruder seen', 'radio');
@@ -31,7 +38,7 @@ function pressSend() {
 describe('quick response', () => {
   it('sends the preset, the note on one line and the position', async () => {
     const rig = await createOnShiftRig();
-    await openSheet(rig);
+    await prepareResponse(rig);
     await fillField(NOTE_LABEL, ' Two people\nat the fence ');
 
     await pressSend();
@@ -46,7 +53,7 @@ describe('quick response', () => {
     const rig = await createSignedInRig();
     rig.phone.location.hasSignal = false;
     await rig.startShift();
-    await openSheet(rig);
+    await prepareResponse(rig);
 
     await pressSend();
 
@@ -55,7 +62,7 @@ describe('quick response', () => {
 
   it('refuses a note of 141 characters', async () => {
     const rig = await createOnShiftRig();
-    await openSheet(rig);
+    await prepareResponse(rig);
     await fillField(NOTE_LABEL, 'x'.repeat(141));
 
     await pressSend();
@@ -64,32 +71,41 @@ describe('quick response', () => {
     expect(rig.server.getRequests('POST /responses')).toEqual([]);
   });
 
-  it('says so when the shift ends while the sheet is open', async () => {
+  it('shows an error when the shift ends while the sheet is open', async () => {
     const rig = await createOnShiftRig();
-    await openSheet(rig);
+    await prepareResponse(rig);
 
     await performAction(() => rig.account.shifts.endShift());
 
     expect(screen.getByText(/Your shift has ended\. Start a shift/)).toBeOnTheScreen();
   });
 
-  it('goes from queued to sent when the network returns', async () => {
+  it('shows as queued with no network', async () => {
     const rig = await createOnShiftRig();
     rig.phone.device.setOnline(false);
-    await openSheet(rig);
+    await prepareResponse(rig);
+
     await pressSend();
+
     expect(screen.getByText('Queued')).toBeOnTheScreen();
+  });
+
+  it('shows as sent when the network returns', async () => {
+    const rig = await createOnShiftRig();
+    rig.phone.device.setOnline(false);
+    await prepareResponse(rig);
+    await pressSend();
 
     await performAction(() => rig.phone.device.setOnline(true));
 
     expect(screen.getByText('Waiting for an admin')).toBeOnTheScreen();
   });
 
-  it('waits for a shift start that the server refused', async () => {
+  it('shows as failed, and is not sent, when the server refused the shift start', async () => {
     const rig = await createSignedInRig();
     rig.server.setFault(404, 'POST /shifts');
     await rig.startShift();
-    await openSheet(rig);
+    await prepareResponse(rig);
 
     await pressSend();
 
@@ -100,7 +116,7 @@ describe('quick response', () => {
   it('shows why the server refused it', async () => {
     const rig = await createOnShiftRig();
     rig.server.setFault({ errorCode: 'outside_shift', status: 422 }, 'POST /responses');
-    await openSheet(rig);
+    await prepareResponse(rig);
 
     await pressSend();
 
@@ -109,7 +125,7 @@ describe('quick response', () => {
 
   it('shows who acknowledged it', async () => {
     const rig = await createOnShiftRig();
-    const responses = await openSheet(rig);
+    const responses = await prepareResponse(rig);
     await pressSend();
     responses[0] = { ...responses[0], ackAt: '2027-01-08T22:01:00Z', ackByName: 'Daniel Reyes' };
 

@@ -4,9 +4,9 @@ import { Platform } from 'react-native';
 import { createAdminRig } from '../../../../dev/testing/alerts';
 import { pressControl, renderApp } from '../../../../dev/testing/renderApp';
 
-async function openProfile(platformName, deniedNames = []) {
+async function openProfile(platformName, deniedPermissions = []) {
   const rig = await createAdminRig();
-  deniedNames.forEach((name) => rig.phone.permissions.deniedNames.add(name));
+  deniedPermissions.forEach((name) => rig.phone.permissions.deniedNames.add(name));
   await renderApp(rig);
   jest.replaceProperty(Platform, 'OS', platformName);
   await pressControl('Profile', 'tab');
@@ -16,7 +16,7 @@ async function openProfile(platformName, deniedNames = []) {
 afterEach(() => jest.restoreAllMocks());
 
 describe('OnDutyCard', () => {
-  it('stops the foreground service on Android', async () => {
+  it('stops the foreground service on Android when switched off', async () => {
     const rig = await openProfile('android');
 
     await pressControl('On duty', 'switch');

@@ -10,9 +10,9 @@ async function openProfile(rig) {
   await pressControl('Profile', 'tab');
 }
 
-async function createRigWithUnsentScan({ isFull = false } = {}) {
+async function createRigWithUnsentScan({ isStorageFull = false } = {}) {
   const rig = await createOnShiftRig();
-  rig.phone.storage.isFull = isFull;
+  rig.phone.storage.isFull = isStorageFull;
   rig.server.setFault(500, 'POST /scans');
   await rig.account.scans.recordScan(buildQrPayload(1));
   return rig;
@@ -38,13 +38,13 @@ describe('Profile tab', () => {
   });
 
   it('offers no sign-out while an unsent item could not be stored', async () => {
-    await openProfile(await createRigWithUnsentScan({ isFull: true }));
+    await openProfile(await createRigWithUnsentScan({ isStorageFull: true }));
 
     expect(screen.getByText('Free some space to save unsent items')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Sign out/ })).toBeNull();
   });
 
-  it('holds a deletion request while an item is unsent', async () => {
+  it('disables the deletion request while an item is unsent', async () => {
     await openProfile(await createRigWithUnsentScan());
 
     await pressControl('Request data deletion');

@@ -10,7 +10,7 @@ async function openScanner(rig) {
 }
 
 describe('Scan screen', () => {
-  it('handles a code that is held in view once', async () => {
+  it('logs once while a code stays in view', async () => {
     const rig = await createOnShiftRig();
     await openScanner(rig);
 
@@ -19,6 +19,16 @@ describe('Scan screen', () => {
     }
 
     expect(rig.phone.device.vibrations).toEqual(['success']);
+  });
+
+  it('titles a report with the checkpoint after "Report issue"', async () => {
+    const rig = await createOnShiftRig();
+    await openScanner(rig);
+    await performAction(() => rig.phone.qrScanner.showCode(buildQrPayload(1)));
+
+    await pressControl('Report issue');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Issue at Main gate');
   });
 
   it('turns the torch on', async () => {

@@ -15,7 +15,8 @@ describe('Sign-in screen', () => {
   it.each([
     ['guard', 'Home'],
     ['admin', 'Dashboard'],
-  ])('routes a %s to %s', async (role, tabName) => {
+    ['secretary', 'Summary'],
+  ])('routes the %s to %s', async (role, tabName) => {
     await submitSignIn(new TestRig(role));
 
     expect(screen.getByRole('tab', { name: tabName })).toBeSelected();

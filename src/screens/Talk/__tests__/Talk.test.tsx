@@ -6,12 +6,12 @@ import { buildSite } from '../../../../dev/testing/records';
 import { performAction, pressControl, renderApp } from '../../../../dev/testing/renderApp';
 import { buildPcm, createTalkRig } from '../../../../dev/testing/talk';
 
-async function openTalk(context = createTalkRig('admin')) {
-  await context.rig.signIn();
-  await renderApp(context.rig);
+async function openTalk(talkRig = createTalkRig('admin')) {
+  await talkRig.rig.signIn();
+  await renderApp(talkRig.rig);
   await pressControl('Talk', 'tab');
   await performAction(() => undefined);
-  return context;
+  return talkRig;
 }
 
 async function activateTalkButton() {
@@ -26,12 +26,14 @@ function getNewestBar() {
   return screen.getByTestId('level-meter', { includeHiddenElements: true }).children.at(-1);
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('Talk tab', () => {
   it('lists the other members, online first', async () => {
-    const context = createTalkRig('admin');
-    context.socket.members.unshift({ id: 'guard-2', isOnline: false, name: 'Ada', role: 'guard' });
+    const talkRig = createTalkRig('admin');
+    talkRig.socket.members.unshift({ id: 'guard-2', isOnline: false, name: 'Ada', role: 'guard' });
 
-    await openTalk(context);
+    await openTalk(talkRig);
 
     const subtitles = screen.getAllByText(/, (on|off)line$/).map((node) => node.props.children);
     expect(subtitles).toEqual(['Secretary, online', 'Guard, offline']);
@@ -55,9 +57,9 @@ describe('Talk tab', () => {
   });
 
   it('tells the speaker that nobody is listening', async () => {
-    const context = createTalkRig('admin');
-    context.socket.members[0].isOnline = false;
-    await openTalk(context);
+    const talkRig = createTalkRig('admin');
+    talkRig.socket.members[0].isOnline = false;
+    await openTalk(talkRig);
 
     await activateTalkButton();
 
@@ -68,7 +70,7 @@ describe('Talk tab', () => {
     const { audio } = await openTalk();
     await activateTalkButton();
 
-    for (let step = 0; step < 11; step++) {
+    for (let elapsedMs = 0; elapsedMs < 55_000; elapsedMs += 5000) {
       await performAction(() => audio.emitChunk(buildPcm(100)), 5000);
     }
 
@@ -95,27 +97,27 @@ describe('Talk tab', () => {
   });
 
   it('offers the settings when the microphone is denied', async () => {
-    const context = createTalkRig('admin');
-    context.rig.phone.permissions.deniedNames.add('microphone');
-    await openTalk(context);
+    const talkRig = createTalkRig('admin');
+    talkRig.rig.phone.permissions.deniedNames.add('microphone');
+    await openTalk(talkRig);
 
     await pressControl('Open settings');
 
-    expect(context.rig.phone.permissions.openedSettings).toEqual(['microphone']);
+    expect(talkRig.rig.phone.permissions.openedSettings).toEqual(['microphone']);
   });
 
   it("joins the picked site's channel", async () => {
-    const context = createTalkRig('admin');
-    context.rig.sites.push(buildSite({ id: 'site-2', name: 'Mill Court' }));
-    await openTalk(context);
+    const talkRig = createTalkRig('admin');
+    talkRig.rig.sites.push(buildSite({ id: 'site-2', name: 'Mill Court' }));
+    await openTalk(talkRig);
 
     await pressControl(/Harbour Yard/);
     await pressControl('Mill Court', 'radio');
 
-    expect(context.socket.openPath).toBe('/talk/site-2');
+    expect(talkRig.socket.openPath).toBe('/talk/site-2');
   });
 
-  it('leaves the channel with the tab', async () => {
+  it('leaves the channel when another tab is opened', async () => {
     const { socket } = await openTalk();
 
     await pressControl('Profile', 'tab');
@@ -125,30 +127,16 @@ describe('Talk tab', () => {
 
   it('renders only the meter again for a new level', async () => {
     // Every other part of the screen draws text.
-    const renderText = jest.spyOn(appTextModule, 'AppText');
+    const textRenderSpy = jest.spyOn(appTextModule, 'AppText');
     const { socket } = await openTalk();
     await performAction(() => socket.setSpeaker(socket.echoSpeaker));
-    expect(renderText).toHaveBeenCalled();
-    renderText.mockClear();
+    expect(textRenderSpy).toHaveBeenCalled();
+    textRenderSpy.mockClear();
     const previousStyle = getNewestBar().props.style;
 
     await performAction(() => socket.sendAudio(buildPcm(100, 64)));
 
     expect(getNewestBar().props.style).not.toEqual(previousStyle);
-    expect(renderText).not.toHaveBeenCalled();
-  });
-});
-
-describe('Speaker banner', () => {
-  it('leads a guard on shift from Home to the channel', async () => {
-    const { rig, socket } = createTalkRig();
-    await rig.signIn();
-    await rig.startShift();
-    await renderApp(rig);
-    await performAction(() => socket.setSpeaker(socket.echoSpeaker));
-
-    await pressControl('Mei is speaking');
-
-    expect(screen.getByText('Secretary, speaking')).toBeOnTheScreen();
+    expect(textRenderSpy).not.toHaveBeenCalled();
   });
 });

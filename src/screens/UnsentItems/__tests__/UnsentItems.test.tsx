@@ -15,7 +15,7 @@ async function openFailedScan() {
   return rig;
 }
 
-describe('UnsentItemsScreen', () => {
+describe('Unsent items screen', () => {
   it('gives the reason for a failure', async () => {
     await openFailedScan();
 
@@ -31,7 +31,7 @@ describe('UnsentItemsScreen', () => {
     expect(screen.getByText('Everything is sent')).toBeOnTheScreen();
   });
 
-  it('keeps the item when Discard is cancelled', async () => {
+  it('keeps the item when Discard is canceled', async () => {
     const rig = await openFailedScan();
 
     await pressControl('Discard');
@@ -65,10 +65,10 @@ describe('UnsentItemsScreen', () => {
   it('offers no Discard for a refused item of the SOS queue', async () => {
     const rig = await createOnShiftRig();
     rig.server.setFault(422, 'POST /sos');
-    const alerts = rig.account.queues.sos.register('test', {
+    const alertSender = rig.account.queues.sos.register('test', {
       send: () => rig.account.apiClient.post('/sos', {}),
     });
-    await alerts.enqueue({ body: {}, id: 'alert', label: 'SOS alert' });
+    await alertSender.enqueue({ body: {}, id: 'alert', label: 'SOS alert' });
     await advanceTime();
     rig.phone.device.setOnline(false);
     await renderApp(rig);

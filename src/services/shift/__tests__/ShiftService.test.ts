@@ -1,6 +1,7 @@
 import { selectActiveShift } from '@/store/shift';
 
-import { buildQrPayload, SITE_ID } from '../../../../dev/testing/records';
+import { buildQrPayload, buildSite, SITE_ID } from '../../../../dev/testing/records';
+import { createRoundsRig } from '../../../../dev/testing/rounds';
 import {
   getDeliveredPayloads,
   HOUR_MS,
@@ -99,5 +100,14 @@ describe('ShiftService', () => {
     await rig.account.shifts.refresh();
 
     expect(getActiveShift(rig)).toEqual(shift);
+  });
+
+  it('sends the round interval that an offline shift started with', async () => {
+    const rig = await createRoundsRig(120);
+    rig.sites = [buildSite({ roundIntervalMinutes: 30 })];
+
+    await reconnectPhone(rig);
+
+    expect(rig.server.getRecords('POST /shifts')).toMatchObject([{ roundIntervalMinutes: 120 }]);
   });
 });
