@@ -1,3 +1,6 @@
+from collections import defaultdict
+from ctypes import c_double
+
 import pypdfium2
 import zxingcpp
 
@@ -15,6 +18,22 @@ class PdfReader:
         """Every page's text, with each run of white space as one space."""
         texts = [page.get_textpage().get_text_range() for page in self.pages]
         return " ".join(" ".join(texts).split())
+
+    def list_printed_lines(self):
+        """Each line's characters from left to right, without spaces. `text` reorders them."""
+        characters_by_line = defaultdict(list)
+        for page_index, page in enumerate(self.pages):
+            text_page = page.get_textpage()
+            for index in range(text_page.count_chars()):
+                character = chr(pypdfium2.raw.FPDFText_GetUnicode(text_page, index))
+                x, y = c_double(), c_double()
+                pypdfium2.raw.FPDFText_GetCharOrigin(text_page, index, x, y)
+                if not character.isspace():
+                    characters_by_line[page_index, -round(y.value)].append((x.value, character))
+        return [
+            "".join(character for _, character in sorted(characters))
+            for _, characters in sorted(characters_by_line.items())
+        ]
 
     def render_page(self, index):
         return self.pages[index].render(scale=RENDER_SCALE).to_pil()

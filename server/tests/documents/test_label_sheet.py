@@ -54,7 +54,7 @@ def test_500_labels_fill_numbered_pages(clock):
     assert set(pdf.decode_qr_codes(55)) == {label.qr_payload for label in labels[495:]}
 
 
-@pytest.mark.parametrize("character", ["W", "🚪"])
+@pytest.mark.parametrize("character", ["W", "🚪", "门", "ش"])
 def test_longest_names_leave_every_code_readable(clock, character):
     labels = [build_label(f"9999. {character * 60}") for _ in range(9)]
 

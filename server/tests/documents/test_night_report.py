@@ -1,3 +1,6 @@
+from dataclasses import replace
+from datetime import timedelta
+
 import pytest
 
 from night_patrol.documents.night_report import render_night_report
@@ -121,6 +124,17 @@ async def summary(client, admin, factory, site, shift, checkpoint):
     await create_scan(factory, shift, checkpoint, "2027-01-08T23:15")
     response = await client.get(f"/summary?siteId={site.id}&night=2027-01-08", auth=admin)
     return SummaryResponse.model_validate(response.json())
+
+
+def test_scan_times_stay_in_order_after_a_right_to_left_name(summary, clock):
+    [scan] = summary.checkpoints[0].scans
+    scan.guard_name = "שרה"
+    later_scan = replace(scan, scanned_at=scan.scanned_at + timedelta(minutes=30))
+    summary.checkpoints[0].scans.append(later_scan)
+
+    pdf = PdfReader(render_night_report(summary, clock()))
+
+    assert any(line.endswith(":23:15,23:45") for line in pdf.list_printed_lines())
 
 
 def test_500_checkpoints_with_the_longest_name_are_all_listed(summary, clock):

@@ -5,6 +5,7 @@ from collections.abc import Mapping, Sequence
 from reportlab.platypus import CondPageBreak, Flowable, Table
 
 from night_patrol.documents import typography
+from night_patrol.documents.font_selection import REGULAR_FONT
 from night_patrol.documents.pages import CONTENT_WIDTH
 from night_patrol.documents.typography import build_paragraph
 
@@ -41,7 +42,7 @@ def build_table(column_weights: Mapping[str, int], rows: Sequence[Row]) -> Table
         repeatRows=1,
         splitInRow=MIN_ROW_PART_HEIGHT,
         style=[
-            ("FONTNAME", (0, 0), (-1, -1), typography.REGULAR_FONT),
+            ("FONTNAME", (0, 0), (-1, -1), REGULAR_FONT),
             ("BACKGROUND", (0, 0), (-1, 0), typography.PANEL_COLOR),
             ("LINEBELOW", (0, 1), (-1, -1), 0.5, typography.BORDER_COLOR),
             ("VALIGN", (0, 0), (-1, -1), "TOP"),
@@ -59,7 +60,7 @@ def build_panel(rows: Sequence[Row]) -> Table:
         cornerRadii=[8] * 4,
         spaceBefore=12,
         style=[
-            ("FONTNAME", (0, 0), (-1, -1), typography.REGULAR_FONT),
+            ("FONTNAME", (0, 0), (-1, -1), REGULAR_FONT),
             ("BACKGROUND", (0, 0), (-1, -1), typography.PANEL_COLOR),
             ("VALIGN", (0, 0), (-1, -1), "TOP"),
             ("LEFTPADDING", (0, 0), (-1, -1), 12),

@@ -11,6 +11,7 @@ from reportlab.platypus import Flowable, KeepInFrame, Table
 
 from night_patrol.documents import typography
 from night_patrol.documents.blocks import build_notice
+from night_patrol.documents.font_selection import REGULAR_FONT
 from night_patrol.documents.pages import CONTENT_HEIGHT, CONTENT_WIDTH, build_pdf
 from night_patrol.documents.typography import build_paragraph
 
@@ -75,7 +76,7 @@ def build_label_row(labels: list[Label], site_name: str) -> Table:
         rowHeights=LABEL_HEIGHT,
         hAlign="LEFT",
         style=[
-            ("FONTNAME", (0, 0), (-1, -1), typography.REGULAR_FONT),
+            ("FONTNAME", (0, 0), (-1, -1), REGULAR_FONT),
             ("GRID", (0, 0), (-1, -1), 0.5, typography.BORDER_COLOR),
             ("VALIGN", (0, 0), (-1, -1), "TOP"),
             ("TOPPADDING", (0, 0), (-1, -1), LABEL_PADDING),

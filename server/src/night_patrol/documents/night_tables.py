@@ -8,6 +8,8 @@ from reportlab.platypus import Flowable, Paragraph
 
 from night_patrol.documents import local_times, typography
 from night_patrol.documents.blocks import Cell, Row, format_enum
+from night_patrol.documents.font_selection import convert_to_markup
+from night_patrol.documents.right_to_left import isolate_direction
 from night_patrol.documents.typography import build_paragraph
 from night_patrol.emergency_responses.models import ResponsePreset
 from night_patrol.scans.models import ScanFlag
@@ -44,7 +46,7 @@ ROUND_MARKS = {
 
 def format_round_mark(result: RoundResult) -> str:
     mark, color = ROUND_MARKS[result]
-    return f'<font color="{color.hexval()}">{typography.convert_to_markup(mark)}</font>'
+    return f'<font color="{color.hexval()}">{convert_to_markup(mark)}</font>'
 
 
 def build_round_legend() -> Paragraph:
@@ -53,7 +55,7 @@ def build_round_legend() -> Paragraph:
     return Paragraph(markup, typography.CAPTION.clone("legend", spaceBefore=6))
 
 
-def build_status_cell(text: str, is_problem: bool) -> Paragraph:
+def build_status_cell(text: str, is_problem: bool) -> Flowable:
     return build_paragraph(text, typography.DANGER_CELL if is_problem else typography.CELL)
 
 
@@ -100,7 +102,10 @@ class PeriodTables:
         times_by_guard = defaultdict(list)
         for scan in checkpoint.scans:
             times_by_guard[scan.guard_name].append(self.format_time(scan.scanned_at))
-        scans = "\n".join(f"{name}: {', '.join(times)}" for name, times in times_by_guard.items())
+        scans = "\n".join(
+            f"{isolate_direction(name)}: {', '.join(times)}"
+            for name, times in times_by_guard.items()
+        )
         no_scans = "Missed" if checkpoint.is_missed else "Not scanned"
 
         cells: list[Cell] = [build_paragraph(checkpoint.name, typography.STRONG_CELL)]

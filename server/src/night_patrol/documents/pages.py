@@ -9,6 +9,7 @@ from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import BaseDocTemplate, Flowable, Frame, PageTemplate
 
 from night_patrol.documents import typography
+from night_patrol.documents.font_selection import REGULAR_FONT, STRONG_FONT
 from night_patrol.documents.local_times import format_date_time
 
 BRAND_NAME = "Night Patrol Guard"
@@ -26,7 +27,7 @@ PAGE_COUNT_LEFT = PAGE_WIDTH - MARGIN - 10
 
 
 def set_footer_style(canvas: Canvas) -> None:
-    canvas.setFont(typography.REGULAR_FONT, typography.CAPTION.fontSize)
+    canvas.setFont(REGULAR_FONT, typography.CAPTION.fontSize)
     canvas.setFillColor(typography.SECONDARY_COLOR)
 
 
@@ -70,7 +71,7 @@ def draw_brand_mark(canvas: Canvas) -> None:
 
 def draw_header(canvas: Canvas, title: str) -> None:
     draw_brand_mark(canvas)
-    canvas.setFont(typography.STRONG_FONT, 11)
+    canvas.setFont(STRONG_FONT, 11)
     canvas.setFillColor(typography.TEXT_COLOR)
     canvas.drawString(MARGIN + BRAND_MARK_SIZE + 8, HEADER_CENTER - 4, BRAND_NAME)
     paragraph = typography.build_paragraph(title, typography.RIGHT_CAPTION)
@@ -102,7 +103,7 @@ def build_pdf(title: str, content: list[Flowable], timezone: str, created_at: da
         output,
         author=BRAND_NAME,
         creator=BRAND_NAME,
-        initialFontName=typography.REGULAR_FONT,
+        initialFontName=REGULAR_FONT,
         lang="en",
         pagesize=A4,
         pageTemplates=[PageTemplate(frames=[frame], onPage=decorate_page)],

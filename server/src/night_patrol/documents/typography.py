@@ -1,22 +1,14 @@
-"""Fonts, colors and styles, and the only way from plain text to a paragraph."""
+"""Colors and styles, and the only way from plain text to a paragraph."""
 
 import unicodedata
-from itertools import groupby
-from pathlib import Path
-from xml.sax.saxutils import escape
 
 from reportlab.lib.colors import HexColor
 from reportlab.lib.enums import TA_CENTER, TA_RIGHT
 from reportlab.lib.styles import ParagraphStyle
-from reportlab.pdfbase.pdfmetrics import registerFont
-from reportlab.pdfbase.ttfonts import TTFont
-from reportlab.platypus import Paragraph
+from reportlab.platypus import Flowable, Paragraph
 
-REGULAR_FONT = "Montserrat-Regular"
-STRONG_FONT = "Montserrat-SemiBold"
-EMOJI_FONT = "NotoEmoji-Regular"
-# Printed for a character that no bundled font has.
-REPLACEMENT_CHARACTER = "□"
+from night_patrol.documents.font_selection import REGULAR_FONT, STRONG_FONT, convert_to_markup
+from night_patrol.documents.right_to_left import BidirectionalParagraph, has_right_to_left_letter
 
 TEXT_COLOR = HexColor("#16213E")
 SECONDARY_COLOR = HexColor("#55607F")
@@ -41,37 +33,9 @@ RIGHT_CAPTION = CAPTION.clone("right_caption", alignment=TA_RIGHT)
 OVERLINE = CAPTION.clone("overline", fontName=STRONG_FONT, fontSize=7)
 
 
-def load_font(name: str) -> frozenset[str]:
-    """Register the bundled font `name` and return the characters that it has."""
-    font = TTFont(name, Path(__file__).parent / "fonts" / f"{name}.ttf")
-    registerFont(font)
-    return frozenset(map(chr, font.face.charToGlyph))
-
-
-TEXT_CHARACTERS = load_font(REGULAR_FONT) & load_font(STRONG_FONT)
-EMOJI_CHARACTERS = load_font(EMOJI_FONT) - TEXT_CHARACTERS
-
-
-def convert_to_printable(character: str) -> str:
-    category = unicodedata.category(character)
-    if character.isspace():
-        return " "
-    # Joiners and direction marks have no appearance of their own.
-    if category == "Cf":
-        return ""
-    has_glyph = character in TEXT_CHARACTERS or character in EMOJI_CHARACTERS
-    return character if has_glyph and category != "Cc" else REPLACEMENT_CHARACTER
-
-
-def convert_to_markup(line: str) -> str:
-    characters = "".join(map(convert_to_printable, unicodedata.normalize("NFC", line)))
-    parts = []
-    for is_emoji, run in groupby(characters, lambda character: character in EMOJI_CHARACTERS):
-        text = escape("".join(run))
-        parts.append(f'<font name="{EMOJI_FONT}">{text}</font>' if is_emoji else text)
-    return "".join(parts)
-
-
-def build_paragraph(text: str, style: ParagraphStyle = BODY) -> Paragraph:
+def build_paragraph(text: str, style: ParagraphStyle = BODY) -> Flowable:
     """`text` is plain text. Its line breaks are kept, and nothing in it is read as markup."""
-    return Paragraph("<br/>".join(map(convert_to_markup, text.splitlines())), style)
+    lines = unicodedata.normalize("NFC", text).splitlines()
+    if has_right_to_left_letter(text):
+        return BidirectionalParagraph(lines, style)
+    return Paragraph("<br/>".join(map(convert_to_markup, lines)), style)
