@@ -63,21 +63,21 @@ async def run_database_statement(connection: asyncpg.Connection, template: str, 
     )
 
 
-async def prepare_database(database_url: str) -> None:
+async def prepare_database(database_url: str, revision: str = "head") -> None:
     """Create the database if it is absent, and migrate it."""
     name = urlsplit(database_url).path.removeprefix("/")
     async with connect_to_maintenance_database(database_url) as connection:
         if not await connection.fetchval("SELECT true FROM pg_database WHERE datname = $1", name):
             await run_database_statement(connection, "CREATE DATABASE %I", name)
-    await upgrade_database(database_url)
+    await upgrade_database(database_url, revision)
 
 
 @asynccontextmanager
-async def create_temporary_database() -> AsyncIterator[str]:
-    """Yield the URL of a new, migrated database, and drop it afterwards."""
+async def create_temporary_database(revision: str = "head") -> AsyncIterator[str]:
+    """Yield the URL of a new database that is migrated to `revision`, and drop it afterwards."""
     name = f"night_patrol_test_{secrets.token_hex(6)}"
     database_url = replace_database_name(DevDatabaseSettings().database_url, name)
-    await prepare_database(database_url)
+    await prepare_database(database_url, revision)
     try:
         yield database_url
     finally:

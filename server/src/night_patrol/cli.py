@@ -115,3 +115,4 @@ async def insert_admin(database_url: str, admin: NewAdmin) -> None:
             password_hash=await hash_password(admin.password),
             created_at=get_system_time(),
         )
+        await session.commit()

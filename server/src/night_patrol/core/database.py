@@ -68,10 +68,10 @@ def create_engine(
 
 @asynccontextmanager
 async def open_connection(database_url: str) -> AsyncIterator[AsyncConnection]:
-    """One connection in one transaction, for a command that runs outside the application."""
+    """A connection for a command that runs outside the application. The caller commits."""
     engine = create_engine(database_url, query_timeout_seconds=None)
     try:
-        async with engine.begin() as connection:
+        async with engine.connect() as connection:
             yield connection
     finally:
         await engine.dispose()

@@ -13,9 +13,9 @@ def build_alembic_config(connection: Connection) -> Config:
     return config
 
 
-async def upgrade_database(database_url: str) -> None:
+async def upgrade_database(database_url: str, revision: str = "head") -> None:
     def run_upgrade(connection: Connection) -> None:
-        command.upgrade(build_alembic_config(connection), "head")
+        command.upgrade(build_alembic_config(connection), revision)
 
     async with open_connection(database_url) as connection:
         await connection.run_sync(run_upgrade)

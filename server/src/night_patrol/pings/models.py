@@ -11,7 +11,17 @@ class LocationPing(GuardRecord):
     """A ping with no position is a heartbeat: the phone is alive and has no current fix."""
 
     __tablename__ = "location_pings"
-    __table_args__ = (Index(None, "shift_id", "at"), Index(None, "shift_id", "seen_at"))
+    __table_args__ = (
+        # All guards' pings are stored in arrival order, so a shift's lie on one heap page each.
+        # A trail is read from this index alone, once vacuum has marked those pages as visible.
+        Index(
+            "ix_location_pings_trail",
+            "shift_id",
+            "at",
+            postgresql_include=["lat", "lng", "accuracy_m"],
+        ),
+        Index(None, "shift_id", "seen_at"),
+    )
 
     shift_id: Mapped[UUID] = mapped_column(ForeignKey("shifts.id"))
     at: Mapped[datetime]
