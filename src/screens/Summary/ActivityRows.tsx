@@ -68,11 +68,11 @@ export function ShiftRow({ shift, timezone }: ShiftRowProps): ReactElement {
       leading={<InitialsAvatar name={shift.guardName} />}
       subtitle={[
         formatShiftTimes(shift, timezone),
+        ...(isActive ? ['Still on shift'] : []),
         ...(shift.status === 'auto_ended' ? ['Ended automatically'] : []),
         ...(isActive || shift.isSynced ? [] : ['The phone has not finished syncing']),
       ].join('\n')}
       title={shift.guardName}
-      trailing={isActive && <Pill hasDot label="On shift" tone="success" />}
     />
   );
 }

@@ -13,10 +13,10 @@ import { Touchable } from '@/components/atoms/Touchable';
 import { formatCount } from '@/utils/textFormats';
 import { formatTime } from '@/utils/timeFormats';
 
-import { ROUND_MARKS_WIDTH, RoundMarks } from './RoundMarks';
+import { getRoundMarksWidth, RoundMarks } from './RoundMarks';
 import { countResults } from './roundResults';
 
-const COLUMN_WIDTH = 54;
+const COLUMN_WIDTH = 50;
 const MAX_FONT_SCALE = 1.3;
 
 const STATUS_MARKS = {
@@ -34,12 +34,14 @@ function getStatus({ isMissed, scans }: Schemas['SummaryCheckpoint']): keyof typ
 }
 
 /** The columns after the name grow with the text size, so that they stay aligned. */
-function useColumnStyle(): { minWidth: number } {
-  return { minWidth: COLUMN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE) };
+function useColumnStyle(width = COLUMN_WIDTH): { minWidth: number } {
+  return { minWidth: width * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE) };
 }
 
-export function CheckpointTableHeader({ hasRounds }: { hasRounds: boolean }): ReactElement {
+export function CheckpointTableHeader({ roundCount }: { roundCount: number }): ReactElement {
   const columnStyle = useColumnStyle();
+  const roundsStyle = useColumnStyle(getRoundMarksWidth(roundCount));
+  const hasRounds = roundCount > 0;
   const textProps = {
     color: 'textSecondary',
     maxFontSizeMultiplier: MAX_FONT_SCALE,
@@ -51,10 +53,10 @@ export function CheckpointTableHeader({ hasRounds }: { hasRounds: boolean }): Re
       <AppText {...textProps} style={styles.name}>
         Checkpoint
       </AppText>
-      <AppText {...textProps} style={hasRounds ? styles.rounds : columnStyle}>
+      <AppText {...textProps} style={hasRounds ? roundsStyle : columnStyle}>
         {hasRounds ? 'Rounds' : 'Scans'}
       </AppText>
-      <AppText {...textProps} style={[columnStyle, styles.lastScan]}>
+      <AppText {...textProps} style={[columnStyle, styles.lastScanHeading]}>
         Last
       </AppText>
     </View>
@@ -68,8 +70,9 @@ interface Props {
 }
 
 export function CheckpointTableRow({ checkpoint, onPress, timezone }: Props): ReactElement {
-  const columnStyle = useColumnStyle();
   const { isMissed, name, roundResults, scans } = checkpoint;
+  const columnStyle = useColumnStyle();
+  const roundsStyle = useColumnStyle(getRoundMarksWidth(roundResults.length));
   const hasRounds = roundResults.length > 0;
   const { scannedCount, totalCount } = countResults(roundResults);
   const status = getStatus(checkpoint);
@@ -89,9 +92,8 @@ export function CheckpointTableRow({ checkpoint, onPress, timezone }: Props): Re
       <AppText style={styles.name} variant="bodyStrong">
         {name}
       </AppText>
-      {hasRounds && status === 'flagged' && <Icon color={colors[color]} size={14} />}
       {hasRounds ? (
-        <View style={styles.rounds}>
+        <View style={[roundsStyle, styles.rounds]}>
           <RoundMarks maxFontScale={MAX_FONT_SCALE} results={roundResults} />
         </View>
       ) : (
@@ -104,22 +106,25 @@ export function CheckpointTableRow({ checkpoint, onPress, timezone }: Props): Re
           )}
         </View>
       )}
-      <AppText
-        color={isMissed ? 'dangerText' : 'textSecondary'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[columnStyle, styles.lastScan]}
-        variant="caption"
-      >
-        {lastScanText}
-      </AppText>
+      <View style={[columnStyle, styles.lastScan]}>
+        {hasRounds && status === 'flagged' && <Icon color={colors[color]} size={14} />}
+        <AppText
+          color={isMissed ? 'dangerText' : 'textSecondary'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant="caption"
+        >
+          {lastScanText}
+        </AppText>
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  lastScan: { textAlign: 'right' },
+  lastScan: { alignItems: 'flex-end' },
+  lastScanHeading: { textAlign: 'right' },
   name: { flex: 1 },
-  rounds: { alignItems: 'center', flexDirection: 'row', width: ROUND_MARKS_WIDTH },
+  rounds: { alignItems: 'center', flexDirection: 'row' },
   row: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -9,7 +9,13 @@ import { countResults, RESULT_MARKS } from './roundResults';
 /** More marks than this leave too little room for the name on a small phone. */
 const MAX_MARK_COUNT = 6;
 const MARK_SIZE = 14;
-export const ROUND_MARKS_WIDTH = MAX_MARK_COUNT * MARK_SIZE;
+const MIN_MARKS_WIDTH = 64;
+
+/** No wider than the marks need, which leaves the rest of the row to the checkpoint's name. */
+export function getRoundMarksWidth(roundCount: number): number {
+  const markCount = roundCount <= MAX_MARK_COUNT ? roundCount : 1;
+  return Math.max(markCount * MARK_SIZE, MIN_MARKS_WIDTH);
+}
 
 interface Props {
   maxFontScale: number;

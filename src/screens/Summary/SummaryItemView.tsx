@@ -64,7 +64,7 @@ export function SummaryItemView({
       return <View style={styles.spacer} />;
     }
     case 'tableHeader': {
-      return <CheckpointTableHeader hasRounds={item.hasRounds} />;
+      return <CheckpointTableHeader roundCount={item.roundCount} />;
     }
   }
 }

@@ -22,7 +22,7 @@ export function SummaryTab(): ReactElement {
     <TabScreen
       accessory={
         <>
-          <SitePicker onChange={setPickedSiteId} siteId={site?.id} />
+          <SitePicker label="Site" onChange={setPickedSiteId} siteId={site?.id} />
           {site && <ShareReportButton pickedNight={pickedNight} siteId={site.id} />}
         </>
       }

@@ -15,7 +15,7 @@ type ItemContent =
   | { subtitle?: string; title: string; type: 'heading' }
   | { text: string; type: 'note' }
   | { type: 'spacer' }
-  | { hasRounds: boolean; type: 'tableHeader' };
+  | { roundCount: number; type: 'tableHeader' };
 
 /** One row of the virtualized list. Consecutive items with the same `cardKey` share a card. */
 export type SummaryItem = ItemContent & { cardKey?: string; key: string };
@@ -40,7 +40,7 @@ function buildTableRows({ checkpoints, rounds }: PeriodSummary): ItemContent[] {
     rounds,
     type: 'checkpoint',
   }));
-  return rows.length > 0 ? [{ hasRounds: rounds.length > 0, type: 'tableHeader' }, ...rows] : [];
+  return rows.length > 0 ? [{ roundCount: rounds.length, type: 'tableHeader' }, ...rows] : [];
 }
 
 function buildIncidentRows({ incidents }: PeriodSummary): ItemContent[] {

@@ -20,7 +20,7 @@ async function openSummary(fields = {}, rig = new TestRig('secretary')) {
   return rig;
 }
 
-function getLastParameters(rig) {
+function getLatestParams(rig) {
   return rig.server.getRequests('GET /summary').at(-1).params;
 }
 
@@ -36,7 +36,7 @@ describe('Summary tab', () => {
 
     await pressControl('Previous night');
 
-    expect(getLastParameters(rig).night).toBe('2027-01-07');
+    expect(getLatestParams(rig).night).toBe('2027-01-07');
   });
 
   it('does not step past tonight', async () => {
@@ -52,7 +52,7 @@ describe('Summary tab', () => {
     await pressControl('Previous month');
     await pressControl('Thursday 24 December 2026', 'radio');
 
-    expect(getLastParameters(rig).night).toBe('2026-12-24');
+    expect(getLatestParams(rig).night).toBe('2026-12-24');
   });
 
   it('loads the site that is picked', async () => {
@@ -60,10 +60,10 @@ describe('Summary tab', () => {
     rig.sites.push(buildSite({ id: 'site-2', name: 'Mill Court' }));
     await openSummary({}, rig);
 
-    await pressControl('Harbour Yard');
+    await pressControl('Site');
     await pressControl('Mill Court', 'radio');
 
-    expect(getLastParameters(rig).siteId).toBe('site-2');
+    expect(getLatestParams(rig).siteId).toBe('site-2');
   });
 
   it('marks a missed checkpoint', async () => {
@@ -120,10 +120,16 @@ describe('Summary tab', () => {
     expect(times).toEqual(['01:30 (UTC+1)', '01:30 (UTC+0)']);
   });
 
-  it.each([true, false])('warns that figures may change: %s', async (isProvisional) => {
-    await openSummary({ isProvisional });
+  it('warns that provisional figures may change', async () => {
+    await openSummary({ isProvisional: true });
 
-    expect(screen.queryAllByText(/^Figures may change/)).toHaveLength(isProvisional ? 1 : 0);
+    expect(screen.getByText(/^Figures may change/)).toBeOnTheScreen();
+  });
+
+  it('has no warning on final figures', async () => {
+    await openSummary({ isProvisional: false });
+
+    expect(screen.queryByText(/^Figures may change/)).toBeNull();
   });
 
   it('lists daytime scans under Daytime', async () => {
