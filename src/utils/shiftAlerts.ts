@@ -14,6 +14,8 @@ import { formatTime } from './timeFormats';
 export interface ShiftAlert {
   detail: null | string;
   icon: LucideIcon;
+  /** Someone may be in danger. */
+  isUrgent: boolean;
   label: string;
   occurredAt: string;
   record: EmergencyResponse | PatrolAlert;
@@ -51,6 +53,7 @@ export function buildResponseAlert(record: EmergencyResponse): ShiftAlert {
   return {
     ...RESPONSE_PRESETS[record.preset],
     detail: record.note,
+    isUrgent: record.preset !== 'all_clear',
     occurredAt: record.sentAt,
     record,
     topic: 'emergency_response',
@@ -62,8 +65,17 @@ export function buildPatrolAlert(record: PatrolAlert): ShiftAlert {
   return {
     ...appearance,
     detail: formatDetail(record),
+    isUrgent: record.kind === 'ping_timeout',
     occurredAt: record.raisedAt,
     record,
     topic: 'patrol_alert',
   };
+}
+
+/** Urgent alerts first, so that routine ones never push them out of view. Then the newest first. */
+export function compareShiftAlerts(a: ShiftAlert, b: ShiftAlert): number {
+  if (a.isUrgent !== b.isUrgent) {
+    return a.isUrgent ? -1 : 1;
+  }
+  return Date.parse(b.occurredAt) - Date.parse(a.occurredAt);
 }

@@ -16,13 +16,12 @@ import { acknowledgeResponse } from '@/data/responses';
 import { defineSosQuery } from '@/data/sos';
 import { useAccount } from '@/hooks/account/contexts';
 import { useApiMutation } from '@/hooks/account/useApiMutation';
-import { buildPatrolAlert, buildResponseAlert } from '@/utils/shiftAlerts';
+import { buildPatrolAlert, buildResponseAlert, compareShiftAlerts } from '@/utils/shiftAlerts';
 import { sortByUrgency } from '@/utils/sosAlerts';
 
 const DETAIL_POLL_INTERVAL_MS = 30_000;
 
 interface OpenShiftAlerts {
-  /** Newest first. */
   alerts: ShiftAlert[];
   error: Error | null;
   isFetched: boolean;
@@ -57,7 +56,7 @@ export function useOpenShiftAlerts(): OpenShiftAlerts {
     alerts: [
       ...(responses.data ?? []).map(buildResponseAlert),
       ...(patrolAlerts.data ?? []).map(buildPatrolAlert),
-    ].sort((a, b) => Date.parse(b.occurredAt) - Date.parse(a.occurredAt)),
+    ].sort(compareShiftAlerts),
     error: responses.error ?? patrolAlerts.error,
     isFetched: responses.isFetched && patrolAlerts.isFetched,
     isFetching: responses.isFetching || patrolAlerts.isFetching,

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import type { IncidentListItem } from '@/data/incidents';
 import type { DateOption, StatusOption } from './incidentFilters';
 
 import SearchXIcon from 'lucide-react-native/icons/search-x';
@@ -25,6 +26,7 @@ import {
   DATE_OPTIONS,
   STATUS_OPTIONS,
 } from './incidentFilters';
+import { useScrollToNewSos } from './useScrollToNewSos';
 
 interface Props {
   header: ReactNode;
@@ -35,6 +37,7 @@ interface Props {
 /** The dashboard's scrolling list: `header`, then the incidents under their filters. */
 export function IncidentFeed({ header, siteId }: Props): ReactElement {
   const { queryClient } = useAccount();
+  const listRef = useScrollToNewSos<IncidentListItem>();
   const sites = useSitesQuery().data ?? [];
   const timezone = (useSite(siteId) ?? sites[0])?.timezone ?? 'UTC';
   const currentNight = getCurrentNight(useCurrentTime(60_000), timezone);
@@ -105,6 +108,7 @@ export function IncidentFeed({ header, siteId }: Props): ReactElement {
       items={query.data}
       // A pull also refreshes the sections in `header`.
       query={{ ...query, refetch: () => queryClient.invalidateQueries() }}
+      ref={listRef}
       renderRow={(incident) => (
         <IncidentRow incident={incident} showsSite={!siteId && sites.length > 1} />
       )}
