@@ -3,7 +3,8 @@ import type { Schemas } from '@/data/types';
 import type { TestRig } from './TestRig';
 
 import { SITE_ID } from './records';
-import { performAction } from './renderApp';
+import { performAction, pressControl, renderApp } from './renderApp';
+import { createSignedInRig } from './TestRig';
 
 const OCCURRED_AT = '2027-01-08T21:30:00Z';
 
@@ -65,6 +66,15 @@ export function buildIncident(fields: Partial<Incident> = {}): Incident {
 export function serveIncident(rig: TestRig, incident: Incident): void {
   rig.server.setHandler('GET /incidents', () => ({ items: [incident], nextCursor: null }));
   rig.server.setHandler('GET /incidents/{incident_id}', () => incident);
+}
+
+/** Opens the incident from an admin's Dashboard. */
+export async function openIncident(fields: Partial<Incident> = {}): Promise<TestRig> {
+  const rig = await createSignedInRig('admin');
+  serveIncident(rig, buildIncident(fields));
+  await renderApp(rig);
+  await pressControl(/Broken lock on gate 2/);
+  return rig;
 }
 
 export async function pushIncidentChange(rig: TestRig): Promise<void> {

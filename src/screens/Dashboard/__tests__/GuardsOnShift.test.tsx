@@ -1,34 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { SITE_ID } from '../../../../dev/testing/records';
 import { performAction, pressControl, renderApp } from '../../../../dev/testing/renderApp';
 import { listOrders, MINUTE_MS } from '../../../../dev/testing/sync';
 import { TestRig } from '../../../../dev/testing/TestRig';
-import { buildGuardPins, buildTrackedGuards } from '../guardPositions';
+import { buildGuard } from './guards';
 
-function formatPastTime(ageMs) {
-  return new Date(Date.now() - ageMs).toISOString();
-}
-
-function buildGuard(name, ageMs = 0) {
-  return {
-    battery: 0.42,
-    guardId: name,
-    lastSeenAt: formatPastTime(ageMs),
-    lat: 51.5,
-    lng: 0.02,
-    name,
-    phone: '+44 7700 900103',
-    positionAt: formatPastTime(ageMs),
-    scannedCount: 2,
-    shiftId: name,
-    siteId: SITE_ID,
-    startedAt: formatPastTime(60 * MINUTE_MS),
-    totalCount: 3,
-  };
-}
-
-async function openDashboard(guards, rig = new TestRig('admin')) {
+async function openDashboardWithGuards(guards, rig = new TestRig('admin')) {
   rig.server.setHandler('GET /guards-on-shift', () => guards);
   await rig.signIn();
   await renderApp(rig);
@@ -38,7 +15,7 @@ async function openDashboard(guards, rig = new TestRig('admin')) {
 
 describe('GuardsOnShift', () => {
   it('shows last seen, battery and progress', async () => {
-    await openDashboard([buildGuard('Tomas Berg', 2 * MINUTE_MS)]);
+    await openDashboardWithGuards([buildGuard('Tomas Berg', 2 * MINUTE_MS)]);
 
     expect(screen.getByText('Live, seen 2 min ago')).toBeOnTheScreen();
     expect(screen.getByLabelText('Battery 42%')).toBeOnTheScreen();
@@ -46,7 +23,7 @@ describe('GuardsOnShift', () => {
   });
 
   it('turns a position stale after 5 minutes, also while the server is unreachable', async () => {
-    const rig = await openDashboard([buildGuard('Tomas Berg', 295_000)]);
+    const rig = await openDashboardWithGuards([buildGuard('Tomas Berg', 295_000)]);
     expect(screen.getByText('1 live')).toBeOnTheScreen();
 
     await performAction(() => rig.server.setFault(500), 12_000);
@@ -55,7 +32,7 @@ describe('GuardsOnShift', () => {
   });
 
   it('polls every 10 s', async () => {
-    const rig = await openDashboard([]);
+    const rig = await openDashboardWithGuards([]);
 
     await performAction(
       () => rig.server.setHandler('GET /guards-on-shift', () => [buildGuard('Tomas Berg')]),
@@ -68,7 +45,7 @@ describe('GuardsOnShift', () => {
   it('keeps the list usable in a build with no map', async () => {
     const rig = new TestRig('admin');
     rig.phone.MapCanvas = null;
-    await openDashboard([buildGuard('Tomas Berg')], rig);
+    await openDashboardWithGuards([buildGuard('Tomas Berg')], rig);
 
     await pressControl('Call Tomas Berg');
 
@@ -79,7 +56,7 @@ describe('GuardsOnShift', () => {
   it('shows a notice when the tiles do not load', async () => {
     const rig = new TestRig('admin');
     rig.phone.MapCanvas = () => null;
-    await openDashboard([buildGuard('Tomas Berg')], rig);
+    await openDashboardWithGuards([buildGuard('Tomas Berg')], rig);
 
     await performAction(() => undefined, 15_000);
 
@@ -87,40 +64,11 @@ describe('GuardsOnShift', () => {
   });
 
   it('offers the guards beyond the first three in a full list', async () => {
-    await openDashboard(listOrders(5).map((order) => buildGuard(`Guard ${order}`)));
+    await openDashboardWithGuards(listOrders(5).map((order) => buildGuard(`Guard ${order}`)));
     expect(screen.queryByText('Guard 4')).toBeNull();
 
     await pressControl('See all 5 guards');
 
     expect(screen.getByText('Guard 5')).toBeOnTheScreen();
-  });
-});
-
-describe('guard positions', () => {
-  function buildPins(guards, alertAgeMs) {
-    const positionAt = formatPastTime(alertAgeMs);
-    const alerts = [{ guardId: 'Amara', guardName: 'Amara', lat: 52, lng: 1, positionAt }];
-    return buildGuardPins(buildTrackedGuards(guards, alerts, Date.now()), alerts);
-  }
-
-  it('lists an SOS first, then stale guards', () => {
-    const guards = [buildGuard('Live'), buildGuard('Stale', 6 * MINUTE_MS), buildGuard('Amara')];
-
-    const trackedGuards = buildTrackedGuards(guards, [{ guardId: 'Amara' }], Date.now());
-
-    expect(trackedGuards.map(({ name }) => name)).toEqual(['Amara', 'Stale', 'Live']);
-  });
-
-  it.each([
-    [0, 52],
-    [2 * MINUTE_MS, 51.5],
-  ])('puts one red pin at the newer position when the alert is %i ms old', (ageMs, lat) => {
-    expect(buildPins([buildGuard('Amara', MINUTE_MS)], ageMs)).toMatchObject([
-      { color: 'danger', lat },
-    ]);
-  });
-
-  it('gives a red pin to a guard with an SOS and no shift', () => {
-    expect(buildPins([], 0)).toMatchObject([{ color: 'danger', label: 'Amara, SOS' }]);
   });
 });

@@ -9,7 +9,7 @@ import {
 import { performAction, pressControl, renderApp } from '../../../../dev/testing/renderApp';
 import { createSignedInRig } from '../../../../dev/testing/TestRig';
 
-async function openDashboard(listIncidents = (_request) => ({ items: [], nextCursor: null })) {
+async function openFeed(listIncidents = (_request) => ({ items: [], nextCursor: null })) {
   const rig = await createSignedInRig('admin');
   rig.server.setHandler('GET /incidents', listIncidents);
   await renderApp(rig);
@@ -20,15 +20,15 @@ function getLatestParams(rig) {
   return rig.server.getRequests('GET /incidents').at(-1).params;
 }
 
-describe('Incident feed', () => {
+describe('IncidentFeed', () => {
   it('opens on the incidents that are not closed', async () => {
-    const rig = await openDashboard();
+    const rig = await openFeed();
 
     expect(getLatestParams(rig)).toEqual({ cursor: null, status: ['submitted', 'under_review'] });
   });
 
   it('filters by status', async () => {
-    const rig = await openDashboard();
+    const rig = await openFeed();
 
     await pressControl('Open');
     await pressControl('Closed', 'radio');
@@ -41,7 +41,7 @@ describe('Incident feed', () => {
     ['Last 7 nights', { firstNight: '2027-01-02' }],
     ['One night', { firstNight: '2027-01-07', lastNight: '2027-01-07' }],
   ])('filters by date: %s', async (option, expectedParams) => {
-    const rig = await openDashboard();
+    const rig = await openFeed();
 
     await pressControl('Any date');
     await pressControl(option, 'radio');
@@ -50,7 +50,7 @@ describe('Incident feed', () => {
   });
 
   it('shows a new incident when it is pushed', async () => {
-    const rig = await openDashboard();
+    const rig = await openFeed();
     serveIncident(rig, buildIncident());
 
     await pushIncidentChange(rig);
@@ -59,7 +59,7 @@ describe('Incident feed', () => {
   });
 
   it('loads the next page at the end of the list', async () => {
-    await openDashboard(({ params }) =>
+    await openFeed(({ params }) =>
       params.cursor
         ? {
             items: [buildIncident({ id: 'incident-2', title: 'Pallet missing' })],
@@ -74,7 +74,7 @@ describe('Incident feed', () => {
   });
 
   it('refetches the rest of the dashboard on a pull', async () => {
-    const rig = await openDashboard();
+    const rig = await openFeed();
     const requestCount = rig.server.getRequests('GET /sites').length;
 
     await performAction(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());

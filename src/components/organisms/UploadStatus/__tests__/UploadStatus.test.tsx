@@ -40,7 +40,10 @@ describe('UploadStatus', () => {
     expect(screen.getByText('The file is incomplete or damaged.')).toBeOnTheScreen();
   });
 
-  it.each([500, REFUSAL])('uploads at once on Retry after %j', async (fault) => {
+  it.each([
+    ['a server error', 500],
+    ['a refusal', REFUSAL],
+  ])('uploads at once on Retry after %s', async (_name, fault) => {
     const rig = await renderStatus(fault);
     rig.server.setFault(undefined);
 

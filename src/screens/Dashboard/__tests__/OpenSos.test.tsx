@@ -1,36 +1,33 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  buildOpenSos,
-  buildPatrolAlert,
-  buildResponse,
-  createAdminRig,
-} from '../../../../dev/testing/alerts';
-import { buildSite, buildUser } from '../../../../dev/testing/records';
-import { performAction, pressControl, renderApp } from '../../../../dev/testing/renderApp';
-
-async function openDashboard(fields) {
-  const rig = await createAdminRig(fields);
-  rig.server.setHandler('GET /sos/{alert_id}', () => rig.sosAlerts[0]);
-  await renderApp(rig);
-  return rig;
-}
+import { buildOpenSos } from '../../../../dev/testing/alerts';
+import { performAction, pressControl } from '../../../../dev/testing/renderApp';
+import { openDashboard } from './openDashboard';
 
 function openDashboardWithSos(fields?) {
   return openDashboard({ sosAlerts: [buildOpenSos(fields)] });
 }
 
-describe("an admin's SOS", () => {
-  it('stops ringing and stays on the dashboard after Acknowledge', async () => {
-    const rig = await openDashboardWithSos();
-    rig.server.setHandler('POST /sos/{alert_id}/acknowledge', () => {
-      rig.sosAlerts = [buildOpenSos({ ackByName: 'Daniel Reyes', state: 'acknowledged' })];
-      return rig.sosAlerts[0];
-    });
+async function acknowledgeSos() {
+  const rig = await openDashboardWithSos();
+  rig.server.setHandler('POST /sos/{alert_id}/acknowledge', () => {
+    rig.sosAlerts = [buildOpenSos({ ackByName: 'Daniel Reyes', state: 'acknowledged' })];
+    return rig.sosAlerts[0];
+  });
+  await pressControl('Acknowledge');
+  return rig;
+}
 
-    await pressControl('Acknowledge');
+describe("an admin's SOS", () => {
+  it('stops ringing after Acknowledge', async () => {
+    const rig = await acknowledgeSos();
 
     expect(rig.phone.alarm.isRinging).toBe(false);
+  });
+
+  it('stays on the dashboard after Acknowledge', async () => {
+    await acknowledgeSos();
+
     expect(screen.getByText('Acknowledged by Daniel Reyes')).toBeOnTheScreen();
   });
 
@@ -107,57 +104,5 @@ describe("an admin's SOS", () => {
     await performAction(() => rig.sendPush('sos'), 2000);
 
     expect(screen.getByText(/^Could not check for SOS alerts/)).toBeOnTheScreen();
-  });
-});
-
-describe('quick responses and patrol alerts', () => {
-  it('removes an acknowledged patrol alert', async () => {
-    const rig = await openDashboard({ patrolAlerts: [buildPatrolAlert()] });
-    rig.server.setHandler('POST /patrol-alerts/{alert_id}/acknowledge', () => {
-      rig.patrolAlerts = [];
-      return buildPatrolAlert();
-    });
-
-    await pressControl('Acknowledge No signal from Amara Okafor');
-
-    expect(screen.queryByText('No signal: Amara Okafor')).not.toBeOnTheScreen();
-  });
-
-  it("opens a response's position from its notification", async () => {
-    const rig = await openDashboard({ responses: [buildResponse()] });
-
-    await performAction(() => rig.phone.notifications.pressLatestNotification());
-
-    expect(screen.getByText('51.50000, 0.02000')).toBeOnTheScreen();
-  });
-
-  it('follows the site filter, which never hides an SOS', async () => {
-    await openDashboard({
-      responses: [buildResponse()],
-      sites: [buildSite(), buildSite({ id: 'site-2', name: 'Mill Court' })],
-      sosAlerts: [buildOpenSos()],
-    });
-
-    await pressControl(/All sites/);
-    await pressControl(/Mill Court/, 'radio');
-
-    expect(screen.queryByText('Intruder seen: Amara Okafor')).not.toBeOnTheScreen();
-    expect(screen.getByText('SOS: Amara Okafor')).toBeOnTheScreen();
-  });
-});
-
-describe('alert setup', () => {
-  it('asks an admin with no phone number for one', async () => {
-    await openDashboard({ user: buildUser('admin', { phone: null }) });
-
-    await pressControl(/^Add your phone number/);
-
-    expect(screen.getByLabelText('Phone number')).toBeOnTheScreen();
-  });
-
-  it('asks for the notification permission', async () => {
-    const rig = await openDashboard();
-
-    expect(rig.phone.permissions.requestedNames).toContain('notifications');
   });
 });
