@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderRadius: radii.card,
     borderWidth: 1,
-    justifyContent: 'center',
+    // The library's minimum height leaves one line of text above the center.
+    minHeight: 0,
   },
 });

@@ -2,6 +2,7 @@ import { findText, openTab, pressButton, scanCheckpoint, startShift } from '../s
 import { expect, test } from '../support/fixtures';
 import { startReport } from '../support/reports';
 import { beginHold, raiseSos } from '../support/sos';
+import { stallSockets } from '../support/talk';
 
 /** A render updates an element's style a few times. An animation updates it on each frame. */
 const MAX_RENDER_UPDATE_COUNT = 6;
@@ -40,9 +41,7 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } });
 test.describe('With reduced motion', () => {
   test('a loading tab has no entrance, skeleton pulse or ripple', async ({ guard, openPhone }) => {
     const page = await openPhone(guard);
-    await page.evaluate(() => {
-      window.accountManager.adapters.transport.openSocket = () => ({ close() {}, send() {} });
-    });
+    await stallSockets(page);
 
     expect(await recordAnimations(page, () => openTab(page, 'Talk'))).toEqual([]);
   });

@@ -1,7 +1,14 @@
 import { findText, openTab, pressButton, setOnline } from '../support/actions';
 import { fetchMail } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { beginHold, checkRinging, confirmSafety, fetchSosAlerts, raiseSos } from '../support/sos';
+import {
+  beginHold,
+  checkRinging,
+  confirmSafety,
+  fetchSosAlerts,
+  pauseClock,
+  raiseSos,
+} from '../support/sos';
 
 const CARD_TITLE = 'SOS: Amara Okafor';
 
@@ -63,9 +70,7 @@ test.describe('Check 7: SOS offline', () => {
 
 test('a 1.5-second hold does nothing', async ({ guard, openPhone }) => {
   const page = await openPhone(guard);
-  await expect(findText(page, 'Off shift')).toBeVisible();
-  // A paused clock keeps the hold at 1.5 s on a slow machine.
-  await page.clock.pauseAt(Date.now() + 30_000);
+  await pauseClock(page);
 
   await beginHold(page, 'SOS');
   await page.clock.runFor(1500);

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { findText } from './actions';
+import { fillField, findText, pressButton } from './actions';
+import { PASSWORD } from './api';
 
 /** Presses the button and leaves the pointer down. */
 export async function beginHold(page, name) {
@@ -8,10 +9,32 @@ export async function beginHold(page, name) {
   await page.mouse.down();
 }
 
+/** From then on, timers run only in `page.clock.runFor`, so a hold's length is exact. */
+export async function pauseClock(page) {
+  await expect(findText(page, 'Off shift')).toBeVisible();
+  await page.clock.pauseAt(Date.now() + 30_000);
+}
+
+/** Acts as a rejected token refresh, once Home has loaded the admins' phone numbers. */
+export async function expireSession(page) {
+  await expect(findText(page, 'Off shift')).toBeVisible();
+  await page.evaluate(() => window.accountManager.account.session.setTokens(null));
+}
+
 export async function raiseSos(page) {
   await beginHold(page, 'SOS');
   await expect(findText(page, 'SOS active')).toBeVisible();
   await page.mouse.up();
+}
+
+/** Raises an SOS in an expired session, then submits the sign-in form as `user`. */
+export async function signInDuringSos(page, user) {
+  await expireSession(page);
+  await raiseSos(page);
+  await pressButton(page, 'Sign in again');
+  await fillField(page, 'E-mail', user.email);
+  await fillField(page, 'Password', PASSWORD);
+  await pressButton(page, 'Sign in');
 }
 
 export async function confirmSafety(page) {

@@ -6,6 +6,13 @@ export function findTalkButton(page) {
   return page.getByRole('button', { name: 'Hold to talk' });
 }
 
+/** Sockets that are opened afterwards never connect. */
+export async function stallSockets(page) {
+  await page.evaluate(() => {
+    window.accountManager.adapters.transport.openSocket = () => ({ close() {}, send() {} });
+  });
+}
+
 export async function openTalk(page) {
   await openTab(page, 'Talk');
   await expect(findText(page, /^\d+ online$/)).toBeVisible();

@@ -17,6 +17,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+/** Replaces each space with a no-break space, so that `text` wraps as one word. */
+export function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}
+
 export function getFirstName(name: string): string {
   return name.trim().split(/\s+/)[0] ?? '';
 }

@@ -49,7 +49,11 @@ export function DataDeletionScreen(): ReactElement {
     >
       <ScrollBody onRefresh={requestsQuery.refetch}>
         {!requestsQuery.data && (
-          <QueryFallback query={requestsQuery} skeleton={<RowsSkeleton rowCount={1} />} />
+          <QueryFallback
+            isErrorCompact
+            query={requestsQuery}
+            skeleton={<RowsSkeleton rowCount={1} />}
+          />
         )}
         {latestRequest?.state === 'open' && (
           <RowGroup>

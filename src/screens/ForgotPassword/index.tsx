@@ -32,9 +32,7 @@ export function ForgotPasswordScreen({
       submitLabel="E-mail me a code"
       title="Forgot password"
     >
-      <AppText color="textSecondary">
-        We will e-mail you a code with which you can choose a new password.
-      </AppText>
+      <AppText color="textSecondary">We will e-mail you a code to set a new password.</AppText>
       <FormField
         {...EMAIL_INPUT_PROPS}
         autoComplete="email"

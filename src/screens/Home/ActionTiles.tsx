@@ -13,6 +13,7 @@ import { colors, radii, spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { IconTile } from '@/components/atoms/IconTile';
 import { Touchable } from '@/components/atoms/Touchable';
+import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import { useActiveShift, useGuardSite } from '@/hooks/shift';
 
 import { QuickResponseSheet } from './QuickResponseSheet';
@@ -26,9 +27,14 @@ interface TileProps {
 }
 
 function ActionTile({ icon, isDisabled, label, onPress, tone }: TileProps): ReactElement {
+  const isShortWindow = useIsShortWindow();
   return (
-    <Touchable disabled={isDisabled} onPress={onPress} style={styles.tile}>
-      <IconTile icon={icon} tone={tone} />
+    <Touchable
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.tile, isShortWindow && styles.compactTile]}
+    >
+      <IconTile icon={icon} size={isShortWindow ? 32 : 40} tone={tone} />
       <AppText isCentered maxFontSizeMultiplier={1.2} variant="label">
         {label}
       </AppText>
@@ -79,6 +85,7 @@ export function ActionTiles({ onResponseSent }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  compactTile: { gap: spacing.tiny, paddingVertical: spacing.small },
   tile: {
     alignItems: 'center',
     backgroundColor: colors.surface,

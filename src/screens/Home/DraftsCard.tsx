@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { useNavigation } from '@react-navigation/native';
-import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import FilePenLineIcon from 'lucide-react-native/icons/file-pen-line';
 
 import { IconTile } from '@/components/atoms/IconTile';
@@ -14,28 +13,16 @@ import { formatCount } from '@/utils/textFormats';
 export function DraftsCard(): null | ReactElement {
   const navigation = useNavigation();
   const drafts = useDrafts();
-  const refusedDrafts = drafts.filter(({ refusalCode }) => refusalCode);
-  const shownDraft = refusedDrafts[0] ?? drafts[0];
-  if (!shownDraft) {
+  if (!drafts[0]) {
     return null;
   }
-  const isRefused = refusedDrafts.length > 0;
   return (
     <RowGroup>
       <ListRow
-        leading={
-          <IconTile
-            icon={isRefused ? CircleAlertIcon : FilePenLineIcon}
-            tone={isRefused ? 'dangerText' : 'warning'}
-          />
-        }
+        leading={<IconTile icon={FilePenLineIcon} tone="warning" />}
         onPress={() => navigation.navigate('Drafts')}
-        subtitle={formatDraftTitle(shownDraft)}
-        title={
-          isRefused
-            ? `${formatCount(refusedDrafts.length, 'report')} not accepted`
-            : formatCount(drafts.length, 'draft report')
-        }
+        subtitle={formatDraftTitle(drafts[0])}
+        title={formatCount(drafts.length, 'draft report')}
       />
     </RowGroup>
   );

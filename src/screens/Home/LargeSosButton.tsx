@@ -41,7 +41,7 @@ export function LargeSosButton(): ReactElement {
               SOS
             </AppText>
             <AppText color="white" variant="captionStrong">
-              Press and hold for 2 seconds
+              {isShortWindow ? 'Hold for 2 seconds' : 'Press and hold for 2\u00A0seconds'}
             </AppText>
           </View>
         </>

@@ -3,21 +3,19 @@ import type { Site } from '@/data/sites';
 import type { GuardShift } from '@/store/shift';
 import type { PatrolProgress } from '@/utils/patrolProgress';
 
-import { useNavigation } from '@react-navigation/native';
 import Building2Icon from 'lucide-react-native/icons/building-2';
 import HistoryIcon from 'lucide-react-native/icons/history';
-import PlayIcon from 'lucide-react-native/icons/play';
 import RouteIcon from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
-import { Button } from '@/components/atoms/Button';
 import { IconTile } from '@/components/atoms/IconTile';
 import { Pill } from '@/components/atoms/Pill';
 import { Surface } from '@/components/atoms/Surface';
 import { ListRow } from '@/components/molecules/ListRow';
+import { StartShiftButton } from '@/components/molecules/StartShiftButton';
 import { OptionSheet } from '@/components/organisms/OptionSheet';
 import { useAccount, useAccountState } from '@/hooks/account/contexts';
 import { useCheckpointsQuery } from '@/hooks/checkpoints';
@@ -25,13 +23,14 @@ import { usePatrolProgress } from '@/hooks/shift';
 import { useSitesQuery } from '@/hooks/sites';
 import { selectSite } from '@/store/shift';
 import { formatRoundInterval } from '@/utils/rounds';
-import { formatCount } from '@/utils/textFormats';
+import { formatCount, preventLineBreaks } from '@/utils/textFormats';
 import { formatTime, formatWeekdayTime } from '@/utils/timeFormats';
 
 function describeLastShift(shift: GuardShift, site: Site, progress: PatrolProgress): string {
   const start = formatWeekdayTime(shift.startedAt, site.timezone);
   const end = formatTime(shift.endedAt ?? shift.startedAt, site.timezone);
-  return `${start} to ${end}, ${progress.scannedCount}/${progress.stops.length} done`;
+  const completion = preventLineBreaks(`${progress.scannedCount}/${progress.stops.length} done`);
+  return `${start} to ${end}, ${completion}`;
 }
 
 function describePatrol(site: Site, { stops: [firstStop] }: PatrolProgress): string | undefined {
@@ -41,11 +40,11 @@ function describePatrol(site: Site, { stops: [firstStop] }: PatrolProgress): str
 }
 
 interface Props {
+  hasStartButton: boolean;
   site: Site;
 }
 
-export function OffShiftCard({ site }: Props): ReactElement {
-  const navigation = useNavigation();
+export function OffShiftCard({ hasStartButton, site }: Props): ReactElement {
   const { store } = useAccount();
   const sites = useSitesQuery().data ?? [];
   const lastShift = useAccountState(({ shift }) =>
@@ -56,7 +55,7 @@ export function OffShiftCard({ site }: Props): ReactElement {
   const [isPickingSite, setIsPickingSite] = useState(false);
 
   return (
-    <Surface style={styles.card}>
+    <Surface style={[styles.card, !hasStartButton && styles.cardWithoutButton]}>
       <View style={styles.header}>
         <AppText variant="heading">Off shift</AppText>
         <Pill label="Location not shared" />
@@ -87,11 +86,7 @@ export function OffShiftCard({ site }: Props): ReactElement {
           />
         )}
       </View>
-      <Button
-        icon={PlayIcon}
-        label="Start shift"
-        onPress={() => navigation.navigate('StartShift', { siteId: site.id })}
-      />
+      {hasStartButton && <StartShiftButton siteId={site.id} />}
       <OptionSheet
         isVisible={isPickingSite}
         onChange={(siteId) => store.dispatch(selectSite(siteId))}
@@ -106,6 +101,7 @@ export function OffShiftCard({ site }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.tiny },
+  cardWithoutButton: { paddingBottom: spacing.tiny },
   header: {
     alignItems: 'center',
     flexDirection: 'row',

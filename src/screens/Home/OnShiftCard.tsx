@@ -12,7 +12,10 @@ import { Surface } from '@/components/atoms/Surface';
 import { ConfirmSheet } from '@/components/organisms/ConfirmSheet';
 import { useAccount } from '@/hooks/account/contexts';
 import { useCurrentTime } from '@/hooks/account/useCurrentTime';
+import { useCheckpointsQuery } from '@/hooks/checkpoints';
+import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import { usePatrolProgress, useRoundProgress } from '@/hooks/shift';
+import { preventLineBreaks } from '@/utils/textFormats';
 import { formatDuration, formatTime } from '@/utils/timeFormats';
 
 import { RoundLine } from './RoundLine';
@@ -29,15 +32,25 @@ export function OnShiftCard({ shift, timezone }: Props): ReactElement {
   const roundProgress = useRoundProgress(shift.siteId, shift);
   const { nextStop, round } = roundProgress;
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
-  const completeText = round ? 'Round complete' : 'All checked';
-  const finishedText = stops.length > 0 ? completeText : 'No checkpoints';
+  const hasCheckpointList = useCheckpointsQuery(shift.siteId).data !== undefined;
+  const ringSize = useIsShortWindow() ? 96 : 108;
+
+  function describeNextStop(): string {
+    if (!hasCheckpointList) {
+      return 'Not loaded yet';
+    }
+    if (stops.length === 0) {
+      return 'No checkpoints';
+    }
+    return nextStop?.checkpoint.name ?? (round ? 'Round complete' : 'All checked');
+  }
 
   return (
     <Surface style={styles.card}>
       <View style={styles.header}>
         <View style={styles.dot} />
         <AppText color="success" style={styles.duration} variant="bodyStrong">
-          On shift, {formatDuration(now - Date.parse(shift.startedAt))}
+          On shift, {preventLineBreaks(formatDuration(now - Date.parse(shift.startedAt)))}
         </AppText>
         <Button
           label="End shift"
@@ -47,13 +60,18 @@ export function OnShiftCard({ shift, timezone }: Props): ReactElement {
         />
       </View>
       <View style={styles.progress}>
-        <CompletionRing caption="checked" count={scannedCount} total={stops.length} />
+        <CompletionRing
+          caption="checked"
+          count={scannedCount}
+          size={ringSize}
+          total={stops.length}
+        />
         <View style={styles.facts}>
           <AppText color="textSecondary" variant="overline">
             Next
           </AppText>
           <AppText numberOfLines={2} variant="heading">
-            {nextStop?.checkpoint.name ?? finishedText}
+            {describeNextStop()}
           </AppText>
           <AppText color="textSecondary" style={styles.secondLabel} variant="overline">
             Last scan
@@ -89,7 +107,7 @@ export function OnShiftCard({ shift, timezone }: Props): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.tiny, paddingTop: spacing.tiny },
   dot: { backgroundColor: colors.success, borderRadius: radii.round, height: 8, width: 8 },
-  duration: { flex: 1 },
+  duration: { flex: 1, paddingVertical: spacing.small },
   endButton: { marginRight: -spacing.medium },
   facts: { flex: 1, gap: 2 },
   header: { alignItems: 'center', flexDirection: 'row', gap: spacing.small },

@@ -41,7 +41,7 @@ function describeUnsent(item: QueuedResponse, queue: SyncQueue): DeliveryStatus 
   }
   return item.offline || queue.isStalled
     ? {
-        detail: 'Not sent yet. It goes when the network is back.',
+        detail: 'Goes when the network is back',
         id,
         label: 'Queued',
         preset,

@@ -6,12 +6,16 @@ import { useActiveShift, useGuardSite } from '@/hooks/shift';
 import { OffShiftCard } from './OffShiftCard';
 import { OnShiftCard } from './OnShiftCard';
 
-export function ShiftSection(): ReactElement {
+interface Props {
+  hasStartButton: boolean;
+}
+
+export function ShiftSection({ hasStartButton }: Props): ReactElement {
   const site = useGuardSite();
   const shift = useActiveShift();
 
   if (shift) {
     return <OnShiftCard shift={shift} timezone={site?.timezone} />;
   }
-  return site ? <OffShiftCard site={site} /> : <SitesFallback />;
+  return site ? <OffShiftCard hasStartButton={hasStartButton} site={site} /> : <SitesFallback />;
 }

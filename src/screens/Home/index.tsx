@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/assets/theme';
 import { InitialsAvatar } from '@/components/atoms/InitialsAvatar';
 import { ScanButton } from '@/components/molecules/ScanButton';
+import { StartShiftButton } from '@/components/molecules/StartShiftButton';
 import { ScrollBody } from '@/components/templates/ScrollBody';
 import { TabScreen } from '@/components/templates/TabScreen';
 import { useAccount } from '@/hooks/account/contexts';
@@ -22,6 +23,7 @@ import { DraftsCard } from './DraftsCard';
 import { GpsStatusPill } from './GpsStatusPill';
 import { LargeSosButton } from './LargeSosButton';
 import { QuickResponseStatus } from './QuickResponseStatus';
+import { RefusedReportsBanner } from './RefusedReportsBanner';
 import { ShiftSection } from './ShiftSection';
 import { TrackingWarnings } from './TrackingWarnings';
 
@@ -31,16 +33,31 @@ export function HomeTab(): ReactElement {
   const site = useGuardSite();
   const isOnShift = Boolean(useActiveShift());
   const greeting = formatGreeting(useCurrentTime(60_000), site?.timezone);
-  // On a short screen, banners and long names would push Scan out of view, so it is fixed.
-  const isScanInFooter = useIsShortWindow();
+  // In a short window, banners and long names push the lower sections out of view. So the main
+  // action is fixed in the footer, and on shift the tiles, with Quick response, come first.
+  const isShortWindow = useIsShortWindow();
   const bodyRef = useRef<ScrollView>(null);
+
+  function scrollToResponseStatus(): void {
+    bodyRef.current?.scrollTo({ animated: false, y: 0 });
+  }
+
+  const mainAction = isOnShift ? <ScanButton /> : site && <StartShiftButton siteId={site.id} />;
+  // The keys keep an open sheet mounted when the order changes.
+  const shiftSection = <ShiftSection hasStartButton={!isShortWindow} key="shift" />;
+  const scanButton = isOnShift && !isShortWindow && (
+    <ScanButton key="scan" style={styles.largeScanButton} />
+  );
+  const tiles = (isOnShift || site) && (
+    <ActionTiles key="tiles" onResponseSent={scrollToResponseStatus} />
+  );
 
   return (
     <TabScreen
       accessory={isOnShift ? <GpsStatusPill /> : name && <InitialsAvatar name={name} />}
       footer={
         <View style={styles.footer}>
-          {isOnShift && isScanInFooter && <ScanButton />}
+          {isShortWindow && mainAction}
           <LargeSosButton />
         </View>
       }
@@ -52,14 +69,10 @@ export function HomeTab(): ReactElement {
         onRefresh={() => Promise.all([queryClient.invalidateQueries(), shifts.refresh()])}
         ref={bodyRef}
       >
-        <TrackingWarnings />
         <QuickResponseStatus />
-        <ShiftSection />
-        {isOnShift && !isScanInFooter && <ScanButton style={styles.largeScanButton} />}
-        {/* On a small phone the response's status is above the visible area. */}
-        {(isOnShift || site) && (
-          <ActionTiles onResponseSent={() => bodyRef.current?.scrollTo({ y: 0 })} />
-        )}
+        <TrackingWarnings />
+        <RefusedReportsBanner />
+        {isOnShift && isShortWindow ? [tiles, shiftSection] : [shiftSection, scanButton, tiles]}
         <DraftsCard />
       </ScrollBody>
     </TabScreen>

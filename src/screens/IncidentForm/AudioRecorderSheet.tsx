@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { RecorderOutcome } from './useRecorder';
 
-import SquareIcon from 'lucide-react-native/icons/square';
+import CircleStopIcon from 'lucide-react-native/icons/circle-stop';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { Button } from '@/components/atoms/Button';
@@ -43,7 +43,7 @@ export function AudioRecorderSheet({ onFinished }: Props): ReactElement {
     >
       <LevelBars barWidth={4} color="accentText" height={64} levels={levels} />
       <RecordingClock elapsedMs={recorder.elapsedMs} maxDurationS={MAX_DURATIONS_S.audio} />
-      <Button icon={SquareIcon} label="Stop recording" onPress={recorder.finish} />
+      <Button icon={CircleStopIcon} label="Stop recording" onPress={recorder.finish} />
     </Sheet>
   );
 }

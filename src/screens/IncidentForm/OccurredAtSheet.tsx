@@ -79,7 +79,7 @@ export function OccurredAtSheet({ occurredAt, onChange, onClose, timezone }: Pro
       </View>
       <TextField
         errorMessage={errorMessage}
-        hint="24-hour clock, at the site. 0142 is 01:42."
+        hint="The site’s time. Type 0142 for 01:42."
         inputMode="numeric"
         label="Time"
         onChangeText={(text) => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { StartRecording } from '@/adapters/mediaCapture';
 import type { RecorderOutcome } from './useRecorder';
 
-import SquareIcon from 'lucide-react-native/icons/square';
+import CircleStopIcon from 'lucide-react-native/icons/circle-stop';
 import VideoIcon from 'lucide-react-native/icons/video';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -51,7 +51,7 @@ export function VideoRecorder({ onFinished }: Props): ReactElement {
             onPress={() => camera && record(() => camera.startRecording(MAX_DURATIONS_S.video))}
           />
         ) : (
-          <Button icon={SquareIcon} label="Stop recording" onPress={finish} />
+          <Button icon={CircleStopIcon} label="Stop recording" onPress={finish} />
         )}
       </View>
     </FullScreenModal>

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import type { Site } from '@/data/sites';
 
-import { useNavigation } from '@react-navigation/native';
-import PlayIcon from 'lucide-react-native/icons/play';
 import RouteIcon from 'lucide-react-native/icons/route';
 
-import { Button } from '@/components/atoms/Button';
 import { CompletionBar } from '@/components/atoms/CompletionBar';
 import { Pill } from '@/components/atoms/Pill';
 import { RoundDuePill } from '@/components/molecules/RoundDuePill';
 import { ScanButton } from '@/components/molecules/ScanButton';
+import { StartShiftButton } from '@/components/molecules/StartShiftButton';
 import { StateMessage } from '@/components/molecules/StateMessage';
 import { RowList } from '@/components/organisms/RowList';
 import { TabScreen } from '@/components/templates/TabScreen';
@@ -23,7 +21,6 @@ interface Props {
 }
 
 export function SitePatrol({ site }: Props): ReactElement {
-  const navigation = useNavigation();
   const shift = useActiveShift();
   const checkpointsQuery = useCheckpointsQuery(site.id);
   const { nextStop, round, scannedCount, stops } = useRoundProgress(site.id, shift);
@@ -48,17 +45,7 @@ export function SitePatrol({ site }: Props): ReactElement {
   return (
     <TabScreen
       accessory={renderStatus()}
-      footer={
-        shift ? (
-          <ScanButton />
-        ) : (
-          <Button
-            icon={PlayIcon}
-            label="Start shift"
-            onPress={() => navigation.navigate('StartShift', { siteId: site.id })}
-          />
-        )
-      }
+      footer={shift ? <ScanButton /> : <StartShiftButton siteId={site.id} />}
       overline={site.name}
       title={round ? `Round ${round.number}` : 'Patrol'}
     >

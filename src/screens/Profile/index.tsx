@@ -32,7 +32,11 @@ export function ProfileTab(): ReactElement {
         {profile ? (
           <IdentityCard user={profile} />
         ) : (
-          <QueryFallback query={profileQuery} skeleton={<RowsSkeleton rowCount={2} />} />
+          <QueryFallback
+            isErrorCompact
+            query={profileQuery}
+            skeleton={<RowsSkeleton rowCount={2} />}
+          />
         )}
         {role === 'admin' && <OnDutyCard />}
         <RowGroup>
@@ -40,7 +44,7 @@ export function ProfileTab(): ReactElement {
             <ListRow
               leading={<IconTile icon={UserPenIcon} />}
               onPress={() => navigation.navigate('ProfileForm', { profile })}
-              subtitle={profile.phone ?? 'No phone number saved'}
+              subtitle={profile.phone ?? 'No phone saved'}
               title="Name and phone"
             />
           )}

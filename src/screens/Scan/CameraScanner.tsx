@@ -61,7 +61,7 @@ export function CameraScanner({ onCameraError, shift }: Props): ReactElement {
             onPress={navigation.goBack}
           />
           <View style={styles.title}>
-            <AppText role="heading" variant="bodyStrong">
+            <AppText isCentered maxFontSizeMultiplier={1} role="heading" variant="bodyStrong">
               Scan checkpoint
             </AppText>
           </View>
@@ -85,7 +85,12 @@ export function CameraScanner({ onCameraError, shift }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', flexDirection: 'row', justifyContent: 'space-between' },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.small,
+    justifyContent: 'space-between',
+  },
   overlay: { flex: 1, gap: spacing.medium, paddingHorizontal: spacing.gutter },
   screen: { backgroundColor: colors.black, flex: 1 },
   title: {

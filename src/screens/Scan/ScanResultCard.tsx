@@ -16,6 +16,7 @@ import { Surface } from '@/components/atoms/Surface';
 import { useVoiceOverAnnouncement } from '@/hooks/accessibility/useVoiceOverAnnouncement';
 import { useRoundProgress } from '@/hooks/shift';
 import { useSite } from '@/hooks/sites';
+import { preventLineBreaks } from '@/utils/textFormats';
 import { formatTime } from '@/utils/timeFormats';
 
 export const OUTCOME_COLORS = {
@@ -47,7 +48,8 @@ function describeOutcome(
     return { detail: `You scanned ${name} at ${time}.${advice}`, title: 'Already logged' };
   }
   const scope = round ? `in round ${round.number}` : 'checked';
-  return { detail: `Logged at ${time}. ${scannedCount}/${stops.length} ${scope}.`, title: name };
+  const completion = preventLineBreaks(`${scannedCount}/${stops.length} ${scope}`);
+  return { detail: `Logged at ${time}. ${completion}.`, title: name };
 }
 
 interface Props {
@@ -111,8 +113,9 @@ export function ScanResultCard({ outcome, shift }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  action: { flex: 1 },
-  actions: { flexDirection: 'row', gap: spacing.medium },
+  // A button starts at its label's width, so that the label does not wrap.
+  action: { flexGrow: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   badge: {
     alignItems: 'center',
     borderRadius: radii.round,

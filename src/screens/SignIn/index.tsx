@@ -9,8 +9,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import * as z from 'zod';
 
 import { spacing } from '@/assets/theme';
-import { AppText } from '@/components/atoms/AppText';
-import { BrandMark } from '@/components/atoms/BrandMark';
 import { Button } from '@/components/atoms/Button';
 import {
   EMAIL_INPUT_PROPS,
@@ -24,6 +22,8 @@ import { useAccountManager } from '@/hooks/account/contexts';
 import { useSignIn } from '@/hooks/auth';
 import { describeError } from '@/utils/errorMessages';
 import { emailField } from '@/utils/formFields';
+
+import { Introduction } from './Introduction';
 
 const schema = z.object({ email: emailField, password: z.string().min(1, 'Enter your password') });
 
@@ -40,13 +40,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
   return (
     <ScreenFrame>
       <ScrollBody gap={spacing.large}>
-        <View style={styles.introduction}>
-          <BrandMark />
-          <AppText role="heading" style={styles.title} variant="display">
-            Night Patrol
-          </AppText>
-          <AppText color="textSecondary">Sign in to start your night.</AppText>
-        </View>
+        <Introduction />
         {hasExpiredSession && (
           <NoticeBanner
             icon={LogOutIcon}
@@ -97,14 +91,6 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
 }
 
 const styles = StyleSheet.create({
-  introduction: {
-    flexGrow: 1,
-    gap: spacing.tiny,
-    justifyContent: 'flex-end',
-    paddingBottom: spacing.medium,
-    paddingTop: spacing.section,
-  },
   invitation: { flexGrow: 2, justifyContent: 'flex-end' },
   submitButton: { marginTop: spacing.small },
-  title: { marginTop: spacing.large },
 });

@@ -15,7 +15,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { DeleteDraftSheet } from '@/components/organisms/DeleteDraftSheet';
 import { useSite } from '@/hooks/sites';
 import { formatDraftTitle, getEvidence } from '@/utils/reportRules';
-import { formatCount } from '@/utils/textFormats';
+import { formatCount, preventLineBreaks } from '@/utils/textFormats';
 import { formatDateTime } from '@/utils/timeFormats';
 
 interface Props {
@@ -47,7 +47,7 @@ export function DraftRow({ draft }: Props): ReactElement {
             )
           }
           onPress={() => navigation.navigate('IncidentForm', { draftId: draft.id })}
-          subtitle={details.join(' · ')}
+          subtitle={details.map((detail) => preventLineBreaks(detail)).join(' · ')}
           title={title}
           trailing={false}
         />

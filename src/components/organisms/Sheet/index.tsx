@@ -12,6 +12,8 @@ import { ModalSuppressionContext } from '@/components/templates/modalSuppression
 
 interface Props {
   children: ReactNode;
+  /** The main action, fixed below the scrolling content and above the keyboard. */
+  footer?: ReactNode;
   isVisible: boolean;
   onClose: () => void;
   subtitle?: string;
@@ -19,10 +21,18 @@ interface Props {
 }
 
 /** A bottom sheet. iOS presents one modal at a time, so do not open one as another closes. */
-export function Sheet({ children, isVisible, onClose, subtitle, title }: Props): ReactElement {
+export function Sheet({
+  children,
+  footer,
+  isVisible,
+  onClose,
+  subtitle,
+  title,
+}: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const isSuppressed = useContext(ModalSuppressionContext);
   const isMotionReduced = useReducedMotion();
+  const bottomPadding = insets.bottom + spacing.gutter;
   return (
     <Modal
       animationType={isMotionReduced ? 'none' : 'fade'}
@@ -47,7 +57,7 @@ export function Sheet({ children, isVisible, onClose, subtitle, title }: Props):
               bounces={false}
               contentContainerStyle={[
                 styles.content,
-                { paddingBottom: insets.bottom + spacing.gutter },
+                { paddingBottom: footer ? 0 : bottomPadding },
               ]}
               keyboardShouldPersistTaps="handled"
             >
@@ -59,6 +69,9 @@ export function Sheet({ children, isVisible, onClose, subtitle, title }: Props):
               </View>
               {children}
             </ScrollView>
+            {Boolean(footer) && (
+              <View style={[styles.content, { paddingBottom: bottomPadding }]}>{footer}</View>
+            )}
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

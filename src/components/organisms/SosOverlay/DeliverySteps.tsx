@@ -12,6 +12,7 @@ import { colors, radii, spacing, tintColor } from '@/assets/theme';
 import { AppText } from '@/components/atoms/AppText';
 import { useVoiceOverAnnouncement } from '@/hooks/accessibility/useVoiceOverAnnouncement';
 import { useAccount, useAccountState } from '@/hooks/account/contexts';
+import { useIsShortWindow } from '@/hooks/layout/useIsShortWindow';
 import { useSite } from '@/hooks/sites';
 import { useQueueValue } from '@/hooks/sync';
 import { describeSentSos, describeUnsentSos } from '@/utils/sosSteps';
@@ -35,17 +36,18 @@ export function DeliverySteps({ alert, sos }: Props): ReactElement {
   const isOnline = useAccountState((state) => state.sync.isOnline);
   const isStalled = useQueueValue(useAccount().queues.sos, (queue) => queue.isStalled);
   const timezone = useSite(sos.siteId)?.timezone;
+  const isShortWindow = useIsShortWindow();
   const steps = sos.sentAt
     ? describeSentSos(sos.sentAt, alert)
     : [describeUnsentSos({ isExpired, isOnline, isStalled })];
   useVoiceOverAnnouncement(steps.map(({ label }) => label).join('. '));
 
   return (
-    <View aria-live="polite" style={styles.card}>
+    <View aria-live="polite" style={[styles.card, isShortWindow && styles.compactCard]}>
       {steps.map(({ label, status, time }) => {
         const Icon = STEP_ICONS[status];
         return (
-          <View accessible key={label} style={styles.step}>
+          <View accessible key={label} style={[styles.step, isShortWindow && styles.compactStep]}>
             <Icon color={colors.white} size={22} />
             <AppText color="white" style={styles.label} variant="bodyStrong">
               {label}
@@ -76,6 +78,8 @@ const styles = StyleSheet.create({
     gap: spacing.medium,
     padding: spacing.large,
   },
+  compactCard: { gap: spacing.small, padding: spacing.medium },
+  compactStep: { gap: spacing.small },
   label: { flex: 1 },
   step: { alignItems: 'center', flexDirection: 'row', gap: spacing.medium },
 });
