@@ -8,6 +8,8 @@ const MIN_SPAN_M = 150;
 const SPAN_FACTOR = 1.9;
 /** Moves the pins down by this fraction of their span, clear of the overlays at the top. */
 const NORTH_OFFSET_FACTOR = 0.12;
+/** At 360 degrees both edges are one meridian, and Google Maps shows an empty span. */
+const MAX_LONGITUDE_DELTA = 359;
 
 export interface MapRegion {
   latitude: number;
@@ -32,7 +34,7 @@ export function computeMapRegion(points: MapPoint[]): MapRegion {
     latitude: lat.center + lat.span * NORTH_OFFSET_FACTOR,
     latitudeDelta: Math.max(lat.span * SPAN_FACTOR, minDelta),
     longitude: lng.center,
-    longitudeDelta: Math.min(Math.max(lng.span * SPAN_FACTOR, minDelta), 360),
+    longitudeDelta: Math.min(Math.max(lng.span * SPAN_FACTOR, minDelta), MAX_LONGITUDE_DELTA),
   };
 }
 

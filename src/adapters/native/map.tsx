@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { LatLng, MapStyleElement } from 'react-native-maps';
-import type { MapCanvasProps, MapPoint } from '@/adapters/map';
+import type { MapCanvasProps, MapPin, MapPoint } from '@/adapters/map';
 
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,6 +11,8 @@ import { colors } from '@/assets/theme';
 import { computeMapRegion, isInRegion } from '@/utils/mapRegion';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+/** Long enough for a pin's view to be laid out and drawn. */
+const VIEW_TRACKING_DURATION_MS = 1000;
 
 const DARK_STYLE: MapStyleElement[] = [
   { elementType: 'geometry', stylers: [{ color: MAP_COLORS.land }] },
@@ -31,6 +33,30 @@ function toLatLng({ lat, lng }: MapPoint): LatLng {
   return { latitude: lat, longitude: lng };
 }
 
+interface PinMarkerProps extends Pick<MapCanvasProps, 'PinIcon'> {
+  pin: MapPin;
+}
+
+/** While a marker tracks its view, iOS redraws that view in every frame. */
+function PinMarker({ pin, PinIcon }: PinMarkerProps): ReactElement {
+  const [isTrackingView, setIsTrackingView] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsTrackingView(false), VIEW_TRACKING_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Marker
+      anchor={CENTER_ANCHOR}
+      coordinate={toLatLng(pin)}
+      title={pin.label}
+      tracksViewChanges={isTrackingView}
+      zIndex={pin.hasHalo ? 1 : 0}
+    >
+      <PinIcon pin={pin} />
+    </Marker>
+  );
+}
+
 export function NativeMapCanvas({
   isInteractive,
   onLoaded,
@@ -39,22 +65,25 @@ export function NativeMapCanvas({
   trails,
 }: MapCanvasProps): ReactElement {
   const mapRef = useRef<MapView>(null);
-  const region = computeMapRegion([...pins, ...trails.flat()]);
+  const points = [...pins, ...trails.flat()];
+  const region = computeMapRegion(points);
   const [fittedRegion, setFittedRegion] = useState(region);
-  const [isReady, setIsReady] = useState(false);
+  // Android recreates the map, with its old camera, each time that its screen is shown again.
+  const [readyCount, setReadyCount] = useState(0);
 
   // A pin that only moves leaves the camera alone, unless it leaves a map that cannot be dragged.
-  const isPinOutOfView = !isInteractive && pins.some((pin) => !isInRegion(pin, fittedRegion));
+  const isPointOutOfView =
+    !isInteractive && points.some((point) => !isInRegion(point, fittedRegion));
   const pinSetKey = JSON.stringify([pins.map(({ id }) => id).sort(), trails.length]);
   const fitRegion = useEffectEvent(() => {
     setFittedRegion(region);
     mapRef.current?.animateToRegion(region);
   });
   useEffect(() => {
-    if (isReady) {
+    if (readyCount > 0) {
       fitRegion();
     }
-  }, [isPinOutOfView, isReady, pinSetKey]);
+  }, [isPointOutOfView, pinSetKey, readyCount]);
 
   return (
     <MapView
@@ -64,14 +93,15 @@ export function NativeMapCanvas({
       loadingEnabled
       moveOnMarkerPress={false}
       onMapLoaded={() => onLoaded()}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={() => setReadyCount((count) => count + 1)}
       pitchEnabled={false}
       provider={PROVIDER_GOOGLE}
       ref={mapRef}
       rotateEnabled={false}
       scrollEnabled={isInteractive}
-      style={StyleSheet.absoluteFill}
+      style={styles.map}
       toolbarEnabled={false}
+      userInterfaceStyle="dark"
       zoomEnabled={isInteractive}
     >
       {trails.map((trail, index) => (
@@ -83,17 +113,18 @@ export function NativeMapCanvas({
         />
       ))}
       {pins.map((pin) => (
-        <Marker
-          anchor={CENTER_ANCHOR}
-          coordinate={toLatLng(pin)}
-          // Android draws a marker's view into a bitmap, so a new look needs a new marker.
+        <PinMarker
+          // A marker is a bitmap of its view, so a changed appearance needs a new marker.
           key={[pin.id, pin.color, pin.hasHalo, pin.initials].join('/')}
-          title={pin.label}
-          zIndex={pin.hasHalo ? 1 : 0}
-        >
-          <PinIcon pin={pin} />
-        </Marker>
+          pin={pin}
+          PinIcon={PinIcon}
+        />
       ))}
     </MapView>
   );
 }
+
+const styles = StyleSheet.create({
+  // On iOS the library reads the loading color from here, and not from loadingBackgroundColor.
+  map: { backgroundColor: MAP_COLORS.land, inset: 0, position: 'absolute' },
+});

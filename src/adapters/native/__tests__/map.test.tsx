@@ -1,5 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 
+import { MAP_COLORS } from '@/adapters/map';
+
 import { NativeMapCanvas } from '../map';
 
 const mockAnimateToRegion = jest.fn();
@@ -14,7 +16,7 @@ jest.mock('react-native-maps', () => {
   return {
     __esModule: true,
     default: MapView,
-    Marker: View,
+    Marker: (props) => <View testID="marker" {...props} />,
     Polyline: View,
     PROVIDER_GOOGLE: 'google',
   };
@@ -70,6 +72,50 @@ describe('NativeMapCanvas', () => {
     screen.rerender(buildMap([PIN, { ...PIN, id: 'second', lat: 52.5 }], { isInteractive: true }));
 
     expect(mockAnimateToRegion.mock.calls).toMatchObject([[{ latitude: expect.closeTo(52, 0) }]]);
+  });
+
+  it('refits when Android recreates the map', () => {
+    renderReadyMap();
+
+    act(() => screen.getByTestId('map').props.onMapReady());
+
+    expect(mockAnimateToRegion).toHaveBeenCalledTimes(1);
+  });
+
+  it('refits when a trail grows out of view', () => {
+    renderReadyMap({ trails: [[PIN]] });
+
+    screen.rerender(buildMap([PIN], { trails: [[PIN, { lat: 51.6, lng: 0.02 }]] }));
+
+    expect(mockAnimateToRegion).toHaveBeenCalled();
+  });
+
+  it('keeps the region narrower than the globe', () => {
+    render(
+      buildMap([
+        { ...PIN, lng: -120 },
+        { ...PIN, id: 'second', lng: 120 },
+      ]),
+    );
+
+    expect(screen.getByTestId('map').props.initialRegion.longitudeDelta).toBeLessThan(360);
+  });
+
+  it('has a dark background while it loads', () => {
+    render(buildMap([PIN]));
+
+    expect(screen.getByTestId('map')).toHaveStyle({ backgroundColor: MAP_COLORS.land });
+  });
+
+  it.each([
+    [999, true],
+    [1000, false],
+  ])("after %i ms, tracks a marker's view: %s", (durationMs, isTracking) => {
+    renderReadyMap();
+
+    act(() => jest.advanceTimersByTime(durationMs));
+
+    expect(screen.getByTestId('marker').props.tracksViewChanges).toBe(isTracking);
   });
 
   it.each([
