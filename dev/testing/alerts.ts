@@ -1,4 +1,5 @@
 import type { PatrolAlert } from '@/data/alerts';
+import type { IncidentListItem } from '@/data/incidents';
 import type { EmergencyResponse } from '@/data/responses';
 import type { SosAlert } from '@/data/sos';
 import type { Schemas } from '@/data/types';
@@ -65,6 +66,7 @@ export function buildPatrolAlert(fields: Partial<PatrolAlert> = {}): PatrolAlert
 
 /** An admin's phone. The server lists the records in these fields as open. */
 export class AdminRig extends TestRig {
+  incidents: IncidentListItem[] = [];
   patrolAlerts: PatrolAlert[] = [];
   responses: EmergencyResponse[] = [];
   sosAlerts: SosAlert[] = [];
@@ -73,6 +75,7 @@ export class AdminRig extends TestRig {
     super('admin');
     const { server } = this;
     server.setHandler('GET /sos', () => ({ items: this.sosAlerts, nextCursor: null }));
+    server.setHandler('GET /incidents', () => ({ items: this.incidents, nextCursor: null }));
     server.setHandler('GET /responses', () => ({ items: this.responses, nextCursor: null }));
     server.setHandler('GET /patrol-alerts', () => ({ items: this.patrolAlerts, nextCursor: null }));
   }

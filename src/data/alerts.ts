@@ -1,4 +1,5 @@
 import type { AxiosInstance } from 'axios';
+import type { IncidentListItem } from './incidents';
 import type { Page } from './pagination';
 import type { QueryDefinition } from './queries';
 import type { EmergencyResponse } from './responses';
@@ -55,6 +56,16 @@ export function defineOpenResponsesQuery(
 
 export function defineOpenPatrolAlertsQuery(client: AxiosInstance): QueryDefinition<PatrolAlert[]> {
   return defineOpenQuery(client, 'patrol_alert', '/patrol-alerts');
+}
+
+/** The high-severity incidents whose review has not started. */
+export function defineUrgentIncidentsQuery(
+  client: AxiosInstance,
+): QueryDefinition<IncidentListItem[]> {
+  return defineOpenQuery(client, 'incident', '/incidents', {
+    severity: 'high',
+    status: 'submitted',
+  });
 }
 
 export async function acknowledgeSosAlert(client: AxiosInstance, alertId: string): Promise<void> {

@@ -64,6 +64,13 @@ async def test_status_filter_takes_several_values(client, admin, insert_report, 
     assert await fetch_titles(status=["under_review", "closed"]) == ["Reviewed"]
 
 
+async def test_severity_filter(insert_report, fetch_titles):
+    await insert_report(title="Litter", severity="low")
+    await insert_report(title="Fire", severity="high")
+
+    assert await fetch_titles(severity="high") == ["Fire"]
+
+
 async def test_night_filter_runs_from_eight_to_eight_in_site_time(context, factory, fetch_titles):
     site = await factory.create_site(timezone="Asia/Tokyo")
     guard = await factory.create_user(Role.GUARD, site)

@@ -1,6 +1,8 @@
+import type { IncidentListItem } from '@/data/incidents';
 import type { QueryDefinition } from '@/data/queries';
 import type { AccountCore, AccountService } from '@/services/account/AccountCore';
-import type { PushMessage } from '@/sockets/pushGateway';
+import type { ShiftAlert } from '@/utils/shiftAlerts';
+import type { RecordNotification } from './OpenRecordNotifier';
 
 import { QueryObserver } from '@tanstack/react-query';
 
@@ -8,33 +10,49 @@ import {
   defineOpenPatrolAlertsQuery,
   defineOpenResponsesQuery,
   defineOpenSosQuery,
+  defineUrgentIncidentsQuery,
 } from '@/data/alerts';
 import { subscribeToState } from '@/store';
 import { setOnDuty } from '@/store/alerts';
 import { buildPatrolAlert, buildResponseAlert } from '@/utils/shiftAlerts';
 import { isSosUnacknowledged } from '@/utils/sosAlerts';
 
-import { ShiftAlertNotifier } from './ShiftAlertNotifier';
+import { OpenRecordNotifier } from './OpenRecordNotifier';
 import { SosRinger } from './SosRinger';
 
 const ON_DUTY_KEY = 'onDuty';
-/** One id for every incident, because Android drops notifications past its limit, even an SOS. */
-const INCIDENT_NOTIFICATION_ID = 'highSeverityIncident';
 const SIGNED_OUT_NOTIFICATION_ID = 'adminSignedOut';
 /** The fallback for a network that blocks WebSockets. */
 const POLL_INTERVAL_MS = 30_000;
 const SILENCE_DURATION_MS = 60_000;
 
+function describeAlert({ detail, label, record }: ShiftAlert): RecordNotification {
+  return {
+    body: detail ? `${record.siteName}: ${detail}` : record.siteName,
+    id: record.id,
+    title: `${label}: ${record.guardName}`,
+  };
+}
+
+function describeIncident({ id, siteName, title }: IncidentListItem): RecordNotification {
+  return { body: `${siteName}: ${title}`, id, title: 'High-severity incident' };
+}
+
 /** Tells an admin of SOS alerts, quick responses, patrol alerts and high-severity incidents. */
 export class AdminAlertService implements AccountService {
-  private readonly patrolAlertNotifier: ShiftAlertNotifier;
-  private readonly responseNotifier: ShiftAlertNotifier;
+  private readonly notifiers: Record<
+    'incidents' | 'patrolAlerts' | 'responses',
+    OpenRecordNotifier
+  >;
   private readonly ringer: SosRinger;
   private stopWatchFunctions: (() => void)[] = [];
 
   constructor(private readonly core: AccountCore) {
-    this.patrolAlertNotifier = new ShiftAlertNotifier(core, 'patrol_alert');
-    this.responseNotifier = new ShiftAlertNotifier(core, 'emergency_response');
+    this.notifiers = {
+      incidents: new OpenRecordNotifier(core, 'incident'),
+      patrolAlerts: new OpenRecordNotifier(core, 'patrol_alert'),
+      responses: new OpenRecordNotifier(core, 'emergency_response'),
+    };
     this.ringer = new SosRinger(core);
   }
 
@@ -42,7 +60,7 @@ export class AdminAlertService implements AccountService {
     const { role, storage, store } = this.core;
     if (role === 'admin') {
       store.dispatch(setOnDuty((await storage.readValue<boolean>(ON_DUTY_KEY)) ?? true));
-      await Promise.all([this.patrolAlertNotifier.restore(), this.responseNotifier.restore()]);
+      await Promise.all(Object.values(this.notifiers).map((notifier) => notifier.restore()));
     }
   }
 
@@ -62,9 +80,7 @@ export class AdminAlertService implements AccountService {
       ),
       () => this.stopWatching(),
       // The next user of this phone must not read this account's alerts.
-      () => this.patrolAlertNotifier.withdrawNotifications(),
-      () => this.responseNotifier.withdrawNotifications(),
-      () => void adapters.notifications.cancelNotification(INCIDENT_NOTIFICATION_ID),
+      () => Object.values(this.notifiers).forEach((notifier) => notifier.withdrawNotifications()),
       () => void adapters.notifications.cancelNotification(SIGNED_OUT_NOTIFICATION_ID),
     ];
   }
@@ -90,18 +106,21 @@ export class AdminAlertService implements AccountService {
   }
 
   private startWatching(): void {
-    const { adapters, apiClient, push, store } = this.core;
+    const { adapters, apiClient, store } = this.core;
+    const { notifiers } = this;
     this.stopWatchFunctions = [
       this.watchQuery(defineOpenSosQuery(apiClient), (alerts) =>
         this.ringer.setAlerts(alerts.filter(isSosUnacknowledged)),
       ),
       this.watchQuery(defineOpenResponsesQuery(apiClient), (responses) =>
-        this.responseNotifier.setAlerts(responses.map(buildResponseAlert)),
+        notifiers.responses.setOpenRecords(responses.map(buildResponseAlert).map(describeAlert)),
       ),
       this.watchQuery(defineOpenPatrolAlertsQuery(apiClient), (alerts) =>
-        this.patrolAlertNotifier.setAlerts(alerts.map(buildPatrolAlert)),
+        notifiers.patrolAlerts.setOpenRecords(alerts.map(buildPatrolAlert).map(describeAlert)),
       ),
-      push.onMessage((message) => this.notifyOfIncident(message)),
+      this.watchQuery(defineUrgentIncidentsQuery(apiClient), (incidents) =>
+        notifiers.incidents.setOpenRecords(incidents.map(describeIncident)),
+      ),
     ];
     this.claimForegroundService(store.getState().alerts.isOnDuty);
     void adapters.notifications.cancelNotification(SIGNED_OUT_NOTIFICATION_ID);
@@ -141,18 +160,6 @@ export class AdminAlertService implements AccountService {
         onData(data);
       }
     });
-  }
-
-  private notifyOfIncident({ isAlert, recordId, topic }: PushMessage): void {
-    if (topic === 'incident' && isAlert) {
-      void this.core.adapters.notifications.showNotification({
-        body: 'A guard has filed a report that needs your review.',
-        id: INCIDENT_NOTIFICATION_ID,
-        kind: 'alert',
-        link: { recordId, topic },
-        title: 'High-severity incident',
-      });
-    }
   }
 
   private claimForegroundService(isClaimed: boolean): void {

@@ -9,7 +9,7 @@ from night_patrol.core.guard_records import get_write_status
 from night_patrol.core.pagination import Page, RequestedPage, fetch_page
 from night_patrol.core.schemas import Night
 from night_patrol.incidents import service
-from night_patrol.incidents.models import Incident, IncidentStatus
+from night_patrol.incidents.models import Incident, IncidentSeverity, IncidentStatus
 from night_patrol.incidents.responses import build_incident_list_items, build_incident_response
 from night_patrol.incidents.schemas import (
     IncidentCreate,
@@ -37,6 +37,7 @@ async def list_incidents(
     page: RequestedPage,
     site_id: Annotated[UUID | None, Query(alias="siteId")] = None,
     statuses: Annotated[list[IncidentStatus] | None, Query(alias="status")] = None,
+    severity: IncidentSeverity | None = None,
     first_night: Annotated[Night | None, Query(alias="firstNight")] = None,
     last_night: Annotated[Night | None, Query(alias="lastNight")] = None,
 ) -> Page[IncidentListItem]:
@@ -48,6 +49,8 @@ async def list_incidents(
         query = query.where(Incident.site_id == site_id)
     if statuses:
         query = query.where(Incident.status.in_(statuses))
+    if severity:
+        query = query.where(Incident.severity == severity)
     if first_night or last_night:
         query = query.where(await service.build_night_condition(session, first_night, last_night))
     incidents, next_cursor = await fetch_page(

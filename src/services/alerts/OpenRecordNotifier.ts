@@ -1,17 +1,20 @@
+import type { LocalNotification, NotificationLink } from '@/adapters/notifications';
 import type { AccountCore } from '@/services/account/AccountCore';
-import type { ShiftAlert } from '@/utils/shiftAlerts';
 
-/** Android keeps about 25 notifications an app and drops later ones, which could be an SOS. */
+/** For each topic. Android keeps about 25 of an app's and drops later ones, which could be an SOS. */
 const MAX_NOTIFICATION_COUNT = 5;
 
-/** Notifies once of each open alert of one topic, across restarts, and withdraws closed ones. */
-export class ShiftAlertNotifier {
+/** `id` is the record's. */
+export type RecordNotification = Pick<LocalNotification, 'body' | 'id' | 'title'>;
+
+/** Notifies once of each open record of one topic, across restarts, and withdraws closed ones. */
+export class OpenRecordNotifier {
   private knownIds: string[] = [];
   private readonly storageKey: string;
 
   constructor(
     private readonly core: AccountCore,
-    topic: ShiftAlert['topic'],
+    private readonly topic: NotificationLink['topic'],
   ) {
     this.storageKey = `notifiedAlerts/${topic}`;
   }
@@ -20,15 +23,15 @@ export class ShiftAlertNotifier {
     this.knownIds = (await this.core.storage.readValue<string[]>(this.storageKey)) ?? [];
   }
 
-  /** `alerts` are the open ones, newest first. */
-  setAlerts(alerts: ShiftAlert[]): void {
+  /** `records` are the open ones, newest first. */
+  setOpenRecords(records: RecordNotification[]): void {
     const { adapters, storage } = this.core;
     const knownIds = new Set(this.knownIds);
-    const openIds = new Set(alerts.map(({ record }) => record.id));
-    const newAlerts = alerts.filter(({ record }) => !knownIds.has(record.id));
+    const openIds = new Set(records.map(({ id }) => id));
+    const newRecords = records.filter(({ id }) => !knownIds.has(id));
     // In order of arrival, latest first: one made offline arrives with an early time.
     const nextIds = [
-      ...newAlerts.map(({ record }) => record.id),
+      ...newRecords.map(({ id }) => id),
       ...this.knownIds.filter((id) => openIds.has(id)),
     ];
     const visibleIds = nextIds.slice(0, MAX_NOTIFICATION_COUNT);
@@ -38,14 +41,9 @@ export class ShiftAlertNotifier {
         void adapters.notifications.cancelNotification(id);
       }
     }
-    for (const { detail, label, record, topic } of newAlerts.slice(0, MAX_NOTIFICATION_COUNT)) {
-      void adapters.notifications.showNotification({
-        body: detail ? `${record.siteName}: ${detail}` : record.siteName,
-        id: record.id,
-        kind: 'alert',
-        link: { recordId: record.id, topic },
-        title: `${label}: ${record.guardName}`,
-      });
+    for (const record of newRecords.slice(0, MAX_NOTIFICATION_COUNT)) {
+      const link = { recordId: record.id, topic: this.topic };
+      void adapters.notifications.showNotification({ ...record, kind: 'alert', link });
     }
     this.knownIds = nextIds;
     void storage.writeValue(this.storageKey, nextIds);
