@@ -51,7 +51,7 @@ async def test_url_expires_after_twenty_minutes(client, media_url, clock):
     assert (await client.get(media_url)).status_code == 401
 
 
-async def test_token_opens_no_other_file(client, media_url, declare_file):
+async def test_token_is_refused_for_another_file(client, media_url, declare_file):
     other_video = await declare_file("video")
     await other_video.upload_content(H264_VIDEO)
 

@@ -2,11 +2,11 @@ import pytest
 from sqlalchemy import text
 
 from night_patrol.core.database import Base
-from night_patrol.pings.models import LocationPing
 from night_patrol.users.models import Role
 from tests.attachments.samples import PHOTO
 from tests.incidents.requests import build_declaration, insert_incident
 from tests.sos.requests import build_sos_body
+from tests.support.patrol_records import create_ping
 
 NAME = "Zenobia Quillfeather"
 EMAIL = "zenobia@example.com"
@@ -31,16 +31,7 @@ async def incident(client, context, guard, site):
 @pytest.fixture
 async def activity(client, factory, clock, admin, guard, shift, incident):
     """A ping, an SOS with its mail, a reset mail, a failed sign-in and a rejected request."""
-    await factory.insert_record(
-        LocationPing(
-            guard_id=guard.id,
-            shift_id=shift.id,
-            at=clock.now,
-            received_at=clock.now,
-            lat=LATITUDE,
-            lng=0,
-        )
-    )
+    await create_ping(factory, shift, clock.now, LATITUDE)
     alert = (await client.post("/sos", json=build_sos_body(clock, lat=LATITUDE), auth=guard)).json()
     await client.post(f"/sos/{alert['id']}/acknowledge", auth=admin)
     await client.post("/auth/password-resets", json={"email": EMAIL})

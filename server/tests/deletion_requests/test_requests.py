@@ -7,9 +7,8 @@ from tests.sos.requests import insert_alert
 
 @pytest.fixture
 async def request_url(client, guard):
-    return (
-        f"/deletion-requests/{(await client.post('/deletion-requests', auth=guard)).json()['id']}"
-    )
+    request = (await client.post("/deletion-requests", auth=guard)).json()
+    return f"/deletion-requests/{request['id']}"
 
 
 async def run_deadline_job(context):
@@ -57,6 +56,14 @@ async def test_requester_reads_the_rejection_reason(client, admin, guard, reques
     assert request["rejectionReason"] == "An open inquiry"
 
 
+async def test_rejected_request_cannot_be_approved(client, admin, request_url):
+    await client.post(f"{request_url}/reject", json={"reason": "An open inquiry"}, auth=admin)
+
+    response = await client.post(f"{request_url}/approve", auth=admin)
+
+    assert response.json()["errorCode"] == "request_handled"
+
+
 async def test_blank_rejection_reason_is_refused(client, admin, request_url):
     response = await client.post(f"{request_url}/reject", json={"reason": " "}, auth=admin)
 
@@ -83,7 +90,7 @@ async def test_last_admin_cannot_request_deletion(client, admin):
     assert (await client.post("/deletion-requests", auth=admin)).json()["errorCode"] == "last_admin"
 
 
-async def test_deadline_spares_an_admin_who_became_the_last(
+async def test_deadline_job_skips_an_admin_who_became_the_last(
     client, context, factory, admin, site, clock
 ):
     colleague = await factory.create_user(Role.ADMIN, site)
@@ -105,7 +112,7 @@ async def test_lookup_names_only_deleted_accounts(client, admin, guard, request_
     assert response.json() == {"userIds": [str(guard.id)]}
 
 
-async def test_approval_waits_while_an_sos_is_unacknowledged(
+async def test_approval_is_refused_while_an_sos_is_unacknowledged(
     client, factory, admin, guard, site, request_url
 ):
     await insert_alert(factory, guard, site)

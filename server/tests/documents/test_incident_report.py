@@ -69,7 +69,9 @@ async def test_pending_file_is_listed_as_not_received(fetch_pdf, create_report):
     assert "Photo Not received yet" in pdf.text
 
 
-async def test_lost_photo_is_reported(fetch_pdf, create_report_with_file, settings):
+async def test_photo_missing_from_the_disk_is_reported(
+    fetch_pdf, create_report_with_file, settings
+):
     path = await create_report_with_file("photo", PHOTO)
     shutil.rmtree(settings.media_directory)
 

@@ -35,7 +35,7 @@ async def test_inactive_checkpoint_has_no_label(fetch_pdf, labels_path, factory,
     assert pdf.decode_qr_codes() == [format_qr_payload(checkpoint)]
 
 
-async def test_site_without_checkpoints_says_so(fetch_pdf, labels_path):
+async def test_site_without_checkpoints_gets_a_notice(fetch_pdf, labels_path):
     assert "This site has no active checkpoint." in (await fetch_pdf(labels_path)).text
 
 

@@ -28,6 +28,13 @@ def fetch_report(fetch_pdf, site, clock):
     return fetch_night_report
 
 
+@pytest.fixture
+async def summary(client, admin, factory, site, shift, checkpoint):
+    await create_scan(factory, shift, checkpoint, "2027-01-08T23:15")
+    response = await client.get(f"/summary?siteId={site.id}&night=2027-01-08", auth=admin)
+    return SummaryResponse.model_validate(response.json())
+
+
 async def test_figures_match_the_summary(
     fetch_report, client, admin, factory, site, shift, checkpoint
 ):
@@ -47,7 +54,7 @@ async def test_unscanned_checkpoint_is_missed(fetch_report, checkpoint):
     assert "Main gate Missed" in (await fetch_report()).text
 
 
-async def test_empty_night_says_so(fetch_report):
+async def test_empty_night_has_zero_figures_and_a_notice(fetch_report):
     text = (await fetch_report()).text
 
     assert "0/0 Checked" in text
@@ -117,13 +124,6 @@ async def test_daytime_activity_is_listed_apart(fetch_report, factory, shift, ch
 
     assert "0/1 Checked" in night_text
     assert "Amara Okafor: 12:00" in daytime_text
-
-
-@pytest.fixture
-async def summary(client, admin, factory, site, shift, checkpoint):
-    await create_scan(factory, shift, checkpoint, "2027-01-08T23:15")
-    response = await client.get(f"/summary?siteId={site.id}&night=2027-01-08", auth=admin)
-    return SummaryResponse.model_validate(response.json())
 
 
 def test_scan_times_stay_in_order_after_a_right_to_left_name(summary, clock):

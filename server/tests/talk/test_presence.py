@@ -116,7 +116,9 @@ async def test_waiting_sockets_hold_no_pooled_connection(worker, speaker):
     await wait_until(lambda: worker.app.state.context.engine.pool.checkedout() == 0)
 
 
-async def test_blocked_commands_leave_the_pool_to_http(join_channel, worker, guard, context):
+async def test_blocked_commands_do_not_exhaust_the_connection_pool(
+    join_channel, worker, guard, context
+):
     pool = worker.app.state.context.engine.pool
     clients = [await join_channel(worker, guard) for _ in range(16)]
 

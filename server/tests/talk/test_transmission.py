@@ -13,6 +13,7 @@ from tests.support.waiting import wait_until
 
 FRAME = os.urandom(3200)
 MAX_FRAME_BYTES = 16 * 1024
+MESSAGE_TOO_BIG_CLOSE_CODE = 1009
 
 
 async def test_audio_reaches_another_worker_during_the_transmission(speaker, listener):
@@ -64,7 +65,7 @@ async def test_late_joiner_is_told_the_speaker(speaker, join_channel, worker, ad
     assert late_joiner.speaker["name"] == "Amara Okafor"
 
 
-async def test_another_sites_channel_hears_nothing(
+async def test_another_sites_channel_receives_no_audio(
     speaker, listener, join_channel, second_worker, factory
 ):
     other_site = await factory.create_site()
@@ -78,7 +79,7 @@ async def test_another_sites_channel_hears_nothing(
     assert outsider_client.audio == b""
 
 
-async def test_simultaneous_presses_give_one_speaker(speaker, listener):
+async def test_simultaneous_starts_give_one_speaker(speaker, listener):
     statuses = await asyncio.gather(speaker.start_transmission(), listener.start_transmission())
 
     assert sorted(statuses) == ["active", "busy"]
@@ -169,7 +170,7 @@ async def test_invalid_frame_closes_the_socket(speaker, frame):
 async def test_frame_over_the_size_limit_closes_the_socket(speaker):
     await speaker.socket.send(bytes(MAX_FRAME_BYTES + 2))
 
-    assert await wait_for_close_code(speaker.socket) == 1009
+    assert await wait_for_close_code(speaker.socket) == MESSAGE_TOO_BIG_CLOSE_CODE
 
 
 async def test_listener_that_stops_reading_is_dropped_and_delays_nobody(

@@ -97,7 +97,7 @@ async def test_users_invited_by_a_deactivated_admin_stay_manageable(client, fact
     assert (await client.get(f"/users/{user.id}", auth=admin)).status_code == 200
 
 
-async def test_detail_warns_of_pending_media(client, context, admin, guard, site):
+async def test_user_detail_reports_pending_media(client, context, admin, guard, site):
     await insert_incident(context, guard, site, attachments=[build_declaration("photo")])
 
     assert (await client.get(f"/users/{guard.id}", auth=admin)).json()["hasPendingMedia"]

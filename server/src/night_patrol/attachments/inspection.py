@@ -12,6 +12,8 @@ from night_patrol.attachments.limits import FileRefusedError, require_duration_w
 from night_patrol.attachments.models import AttachmentKind
 
 IMAGE_FORMATS = {AttachmentKind.PHOTO: ["JPEG", "PNG"], AttachmentKind.IMAGE_SIGNATURE: ["PNG"]}
+# Pillow reports bad data with all of these.
+IMAGE_DATA_ERRORS = (IndexError, OSError, SyntaxError, ValueError)
 # What both Android and iOS play.
 CODECS = {AttachmentKind.AUDIO: ["aac"], AttachmentKind.VIDEO: ["h264", "hevc"]}
 # Some cameras append data that is not a box, so only these have to be complete.
@@ -59,8 +61,7 @@ def inspect_image(path: Path, formats: list[str]) -> MediaProperties:
             raise UnsupportedMediaError(f"file content is not {' or '.join(formats)}") from error
         except Image.DecompressionBombError as error:
             raise UnsupportedMediaError("image has too many pixels") from error
-        # Pillow reports bad data with all of these.
-        except (IndexError, OSError, SyntaxError, ValueError) as error:
+        except IMAGE_DATA_ERRORS as error:
             raise TruncatedFileError("the image data cannot be read to its end") from error
 
 

@@ -4,6 +4,7 @@ from pathlib import Path
 from PIL import Image, ImageOps
 from reportlab import platypus
 
+from night_patrol.attachments.inspection import IMAGE_DATA_ERRORS
 from night_patrol.documents import typography
 
 # About 350 dpi at the size that a photo is printed.
@@ -24,8 +25,7 @@ def load_printable_image(path: Path) -> Image.Image:
 def build_image(path: Path, max_width: float, max_height: float) -> platypus.Flowable:
     try:
         image = load_printable_image(path)
-    # Pillow reports bad data with all of these.
-    except (OSError, SyntaxError, ValueError):
+    except IMAGE_DATA_ERRORS:
         return typography.build_paragraph("This file could not be read.", typography.DANGER_CELL)
     jpeg = BytesIO()
     image.save(jpeg, "JPEG", quality=JPEG_QUALITY)

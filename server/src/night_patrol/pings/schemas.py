@@ -30,7 +30,7 @@ class InvalidPing:
 
 
 def parse_ping(value: object) -> PingCreate | InvalidPing:
-    """Returns the error in place of raising it, so that the rest of the batch is still stored."""
+    """Return the error instead of raising it, so that the rest of the batch is still stored."""
     try:
         return PingCreate.model_validate(value)
     except ValidationError as error:

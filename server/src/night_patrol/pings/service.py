@@ -72,20 +72,29 @@ async def store_pings(
     if result.role != Role.GUARD:
         raise ApiError(403, "forbidden", f"role is {result.role}; this request needs guard")
 
-    rejected = [
-        RejectedPing(index=index, error_code="invalid_request", message=ping.message)
-        for index, ping in enumerate(pings)
-        if isinstance(ping, InvalidPing)
-    ]
-    for index in result.not_found_indexes:
-        message = f"shift {valid_pings[index].shift_id} was not found"
-        rejected.append(RejectedPing(index=index, error_code="not_found", message=message))
-    for index in result.outside_shift_indexes:
-        ping = valid_pings[index]
-        message = f"at {ping.at.isoformat()} is outside shift {ping.shift_id}"
-        rejected.append(RejectedPing(index=index, error_code="outside_shift", message=message))
-    rejected.sort(key=lambda rejection: rejection.index)
+    rejected = list_rejections(pings, result.not_found_indexes, result.outside_shift_indexes)
     return PingBatchResponse(stored_count=result.stored_count, rejected=rejected)
+
+
+def list_rejections(
+    pings: list[PingCreate | InvalidPing],
+    not_found_indexes: list[int],
+    outside_shift_indexes: list[int],
+) -> list[RejectedPing]:
+    rejected = []
+    for index, ping in enumerate(pings):
+        if isinstance(ping, InvalidPing):
+            message = ping.message
+            rejected.append(
+                RejectedPing(index=index, error_code="invalid_request", message=message)
+            )
+        elif index in not_found_indexes:
+            message = f"shift {ping.shift_id} was not found"
+            rejected.append(RejectedPing(index=index, error_code="not_found", message=message))
+        elif index in outside_shift_indexes:
+            message = f"at {ping.at.isoformat()} is outside shift {ping.shift_id}"
+            rejected.append(RejectedPing(index=index, error_code="outside_shift", message=message))
+    return rejected
 
 
 def build_column_arrays(pings_by_index: dict[int, PingCreate]) -> dict[str, object]:

@@ -10,7 +10,7 @@ import structlog
 
 from night_patrol.core.context import AppContext, Transaction
 from night_patrol.core.errors import DATABASE_ERRORS
-from night_patrol.core.notifications import NotificationPublisher
+from night_patrol.core.notifications import NotificationPublisher, Subscriber
 from night_patrol.event_stream.client_socket import READY_FRAME, ClientSocket, CloseCode
 from night_patrol.talk import service
 from night_patrol.talk.models import TalkChannel, TalkConnection
@@ -105,10 +105,13 @@ class TalkHub:
             self._invalidate_presence([channel.id])
 
         room = Room()
-        subscribe, enter_context = self.context.listener.subscribe, room.subscriptions.enter_context
-        enter_context(subscribe(channel.audio_topic, room.forward_audio))
-        enter_context(subscribe(channel.speaker_topic, room.forward_speaker))
-        enter_context(subscribe(channel.presence_topic, handle_presence_change))
+        subscribers_by_topic: dict[str, Subscriber] = {
+            channel.audio_topic: room.forward_audio,
+            channel.speaker_topic: room.forward_speaker,
+            channel.presence_topic: handle_presence_change,
+        }
+        for topic, subscriber in subscribers_by_topic.items():
+            room.subscriptions.enter_context(self.context.listener.subscribe(topic, subscriber))
         return room
 
     async def _remove_connection(self, participant: Participant) -> None:

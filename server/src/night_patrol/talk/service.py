@@ -133,9 +133,12 @@ async def publish_speaker(session: AsyncSession, channel: TalkChannel) -> None:
         .join(User)
         .where(TalkConnection.channel_id == channel.id, TalkConnection.is_speaking)
     )
-    row = result.first()
-    frame = TalkSpeakerFrame(speaker=TalkSpeaker(id=row[1], name=row[2]) if row else None)
-    payload = f"{row[0] if row else ''} {frame.model_dump_json()}"
+    if row := result.first():
+        connection_id, user_id, name = row
+        frame = TalkSpeakerFrame(speaker=TalkSpeaker(id=user_id, name=name))
+        payload = f"{connection_id} {frame.model_dump_json()}"
+    else:
+        payload = f" {TalkSpeakerFrame(speaker=None).model_dump_json()}"
     await publish_notification(session, [channel.speaker_topic], payload)
 
 

@@ -7,7 +7,7 @@ from night_patrol.auth.dependencies import CurrentAdmin, CurrentUser
 from night_patrol.core.context import RequestTransaction
 from night_patrol.core.pagination import Page, RequestedPage
 from night_patrol.core.schemas import constrain_line
-from night_patrol.users import directory, service
+from night_patrol.users import directory, invitations, service
 from night_patrol.users.models import MAX_EMAIL_LENGTH, Role, User
 from night_patrol.users.schemas import (
     InvitationResponse,
@@ -57,7 +57,7 @@ async def list_users(
 async def invite_user(
     body: UserInvite, admin: CurrentAdmin, transaction: RequestTransaction
 ) -> InvitationResponse:
-    return await service.invite_user(transaction, admin, body)
+    return await invitations.invite_user(transaction, admin, body)
 
 
 @router.get("/users/{user_id}")
@@ -82,7 +82,7 @@ async def resend_invitation(
     user_id: UUID, admin: CurrentAdmin, transaction: RequestTransaction
 ) -> InvitationResponse:
     user = await lock_managed_user(transaction.session, admin, user_id)
-    return await service.send_invitation(transaction, admin, user)
+    return await invitations.send_invitation(transaction, admin, user)
 
 
 @router.delete("/users/{user_id}/invitation", status_code=204)
@@ -90,4 +90,4 @@ async def revoke_invitation(
     user_id: UUID, admin: CurrentAdmin, transaction: RequestTransaction
 ) -> None:
     user = await lock_managed_user(transaction.session, admin, user_id)
-    await service.revoke_invitation(transaction, admin, user)
+    await invitations.revoke_invitation(transaction, admin, user)
