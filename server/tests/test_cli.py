@@ -3,9 +3,17 @@ import asyncio
 from typer.testing import CliRunner
 
 from night_patrol.cli import cli
+from tests.auth.requests import post_login
 from tests.support.factory import PASSWORD
 
-CREATE_ADMIN = ["create-admin", "--email", "A@example.com", "--name", "Nora", "--password-stdin"]
+CREATE_ADMIN_ARGUMENTS = [
+    "create-admin",
+    "--email",
+    "A@example.com",
+    "--name",
+    "Nora",
+    "--password-stdin",
+]
 
 
 async def run_cli(arguments, database_url, standard_input=""):
@@ -14,14 +22,13 @@ async def run_cli(arguments, database_url, standard_input=""):
 
 
 async def test_created_admin_signs_in(client, database_url):
-    await run_cli(CREATE_ADMIN, database_url, f"{PASSWORD}\n")
+    await run_cli(CREATE_ADMIN_ARGUMENTS, database_url, f"{PASSWORD}\n")
 
-    body = {"email": "a@example.com", "password": PASSWORD}
-    assert (await client.post("/auth/login", json=body)).status_code == 200
+    assert (await post_login(client, "a@example.com")).status_code == 200
 
 
 async def test_short_password_is_named(database_url):
-    result = await run_cli(CREATE_ADMIN, database_url, "short\n")
+    result = await run_cli(CREATE_ADMIN_ARGUMENTS, database_url, "short\n")
 
     assert "PASSWORD: String should have at least 10 characters" in result.output
 

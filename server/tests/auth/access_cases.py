@@ -1,9 +1,10 @@
+from tests.auth.requests import NEW_PASSWORD
 from tests.support.access import ALL_ROLES, PUBLIC, AccessCase
 from tests.support.factory import PASSWORD
 
 
 async def build_password_change(_scope):
-    return {"json": {"currentPassword": PASSWORD, "newPassword": "a brand new password"}}
+    return {"json": {"currentPassword": PASSWORD, "newPassword": NEW_PASSWORD}}
 
 
 ACCESS_CASES = [

@@ -10,3 +10,7 @@ async def post_login(client, email, password=PASSWORD):
 async def post_code(client, email, code):
     body = {"email": email, "verificationCode": code, "password": NEW_PASSWORD}
     return await client.post("/auth/password-resets/confirm", json=body)
+
+
+async def post_reset_request(client, email):
+    return await client.post("/auth/password-resets", json={"email": email})

@@ -3,7 +3,7 @@ import asyncio
 from night_patrol.auth import throttling
 from night_patrol.auth.passwords import MAX_CONCURRENT_HASHES
 from night_patrol.auth.throttling import MAX_ATTEMPTS_PER_ADDRESS
-from tests.auth.requests import post_code, post_login
+from tests.auth.requests import post_code, post_login, post_reset_request
 
 
 async def exhaust_attempts(client, email):
@@ -54,7 +54,7 @@ async def test_successful_sign_ins_are_not_throttled(client, guard):
 
 
 async def test_reset_requests_are_throttled(client, guard):
-    for _ in range(MAX_ATTEMPTS_PER_ADDRESS + 1):
-        response = await client.post("/auth/password-resets", json={"email": guard.email})
+    for _ in range(MAX_ATTEMPTS_PER_ADDRESS):
+        await post_reset_request(client, guard.email)
 
-    assert response.status_code == 429
+    assert (await post_reset_request(client, guard.email)).status_code == 429

@@ -24,13 +24,13 @@ async def test_guard_gets_only_the_hash(client, guard, site, checkpoint):
     assert (item["qrPayload"], item["qrPayloadSha256"]) == (None, expected_hash)
 
 
-async def test_secretary_gets_neither(client, secretary, site, checkpoint):
+async def test_secretary_gets_neither_payload_nor_hash(client, secretary, site, checkpoint):
     [item] = await list_checkpoints(client, site, secretary)
 
     assert (item["qrPayload"], item["qrPayloadSha256"]) == (None, None)
 
 
-async def test_new_order_moves_the_others(client, factory, admin, site):
+async def test_new_order_moves_the_other_checkpoints(client, factory, admin, site):
     checkpoints = [await factory.create_checkpoint(site, name=name) for name in "ABC"]
 
     await client.patch(f"/checkpoints/{checkpoints[2].id}", json={"order": 1}, auth=admin)
@@ -45,7 +45,7 @@ async def test_deleted_checkpoint_leaves_the_list(client, admin, site, checkpoin
     assert await list_checkpoints(client, site, admin) == []
 
 
-async def test_checkpoint_501_is_refused_with_the_limit(client, admin, site, context):
+async def test_checkpoint_past_the_limit_is_refused_with_the_limit(client, admin, site, context):
     columns = {"site_id": site.id, "name": "A", "secret": "", "active": True}
     async with context.begin_transaction() as transaction:
         transaction.session.add_all(

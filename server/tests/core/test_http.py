@@ -1,5 +1,11 @@
-async def test_health_answers_204(client):
-    assert (await client.get("/health")).status_code == 204
+import pytest
+
+
+@pytest.mark.parametrize("path", ["/health", "/missing"])
+async def test_reply_carries_the_server_time(client, clock, path):
+    response = await client.get(path)
+
+    assert int(response.headers["X-Server-Time"]) == clock.now.timestamp() * 1000
 
 
 async def test_unknown_path_has_the_error_shape(client):

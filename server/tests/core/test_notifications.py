@@ -7,6 +7,7 @@ from night_patrol.core.notifications import (
     NotificationPublisher,
     publish_notification,
 )
+from tests.support.tasks import run_in_background
 from tests.support.waiting import wait_until
 
 
@@ -14,22 +15,18 @@ from tests.support.waiting import wait_until
 async def received_payloads(database_url):
     """What arrives on the topic `test`."""
     listener = NotificationListener(database_url)
-    task = asyncio.create_task(listener.listen_forever())
-    await listener.connected.wait()
     payloads = []
-    with listener.subscribe("test", payloads.append):
-        yield payloads
-    task.cancel()
-    await asyncio.wait([task])
+    async with run_in_background(listener.listen_forever()):
+        await listener.connected.wait()
+        with listener.subscribe("test", payloads.append):
+            yield payloads
 
 
 @pytest.fixture
 async def publisher(database_url):
     publisher = NotificationPublisher(database_url)
-    task = asyncio.create_task(publisher.publish_forever())
-    yield publisher
-    task.cancel()
-    await asyncio.wait([task])
+    async with run_in_background(publisher.publish_forever()):
+        yield publisher
 
 
 async def test_subscriber_gets_only_its_topic(context, received_payloads):
@@ -45,6 +42,7 @@ async def test_publisher_keeps_the_order(publisher, received_payloads):
 
     for payload in expected_payloads:
         publisher.enqueue_notification("test", payload)
+        # Lets the publisher run, so that the payloads span several batches.
         await asyncio.sleep(0)
 
     await wait_until(lambda: received_payloads == expected_payloads)

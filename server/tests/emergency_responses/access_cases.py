@@ -1,6 +1,7 @@
 from night_patrol.users.models import Role
-from tests.emergency_responses.requests import build_response_body, insert_response
+from tests.emergency_responses.requests import build_response_body
 from tests.support.access import AccessCase
+from tests.support.patrol_records import create_emergency_response
 
 
 async def build_creation(scope):
@@ -8,7 +9,7 @@ async def build_creation(scope):
 
 
 async def build_acknowledgement(scope):
-    response = await insert_response(scope.factory, scope.shift)
+    response = await create_emergency_response(scope.factory, scope.shift, scope.clock.now)
     return {"path_params": {"response_id": response.id}}
 
 

@@ -1,7 +1,5 @@
 from uuid import uuid4
 
-from night_patrol.emergency_responses.models import EmergencyResponse, ResponsePreset
-
 
 def build_response_body(shift, **fields):
     defaults = {
@@ -13,16 +11,3 @@ def build_response_body(shift, **fields):
         "sentAt": shift.started_at.isoformat(),
     }
     return defaults | fields
-
-
-async def insert_response(factory, shift):
-    return await factory.insert_record(
-        EmergencyResponse(
-            guard_id=shift.guard_id,
-            shift_id=shift.id,
-            site_id=shift.site_id,
-            preset=ResponsePreset.FIRE,
-            sent_at=factory.now,
-            received_at=factory.now,
-        )
-    )

@@ -7,7 +7,9 @@ from night_patrol.emergency_responses.models import EmergencyResponse
 from night_patrol.shifts.models import ShiftStatus
 from night_patrol.sos.models import SosAlert, SosState
 from night_patrol.users.models import Role
-from tests.emergency_responses.requests import build_response_body, insert_response
+from tests.emergency_responses.requests import build_response_body
+from tests.sos.requests import insert_alert
+from tests.support.patrol_records import create_emergency_response
 
 
 @pytest.fixture
@@ -27,6 +29,11 @@ def post_after_shift_end(client, factory, guard, site, clock):
         return await client.post("/responses", json=body, auth=guard)
 
     return send_late_response
+
+
+@pytest.fixture
+async def stored_response(factory, shift):
+    return await create_emergency_response(factory, shift, factory.now)
 
 
 async def fetch_responses(client, user, **params):
@@ -88,10 +95,8 @@ async def test_response_after_the_guards_own_end_is_rejected(post_after_shift_en
     assert reply.json()["errorCode"] == "outside_shift"
 
 
-async def test_all_clear_leaves_an_sos_active(post_response, factory, guard, site, clock):
-    await factory.insert_record(
-        SosAlert(guard_id=guard.id, site_id=site.id, started_at=clock.now, received_at=clock.now)
-    )
+async def test_all_clear_leaves_an_sos_active(post_response, factory, guard, site):
+    await insert_alert(factory, guard, site)
 
     await post_response(preset="all_clear")
 
@@ -99,50 +104,40 @@ async def test_all_clear_leaves_an_sos_active(post_response, factory, guard, sit
     assert alert.state == SosState.ACTIVE
 
 
-async def test_acknowledged_response_is_no_longer_open(client, factory, shift, admin):
-    response = await insert_response(factory, shift)
-
-    await client.post(f"/responses/{response.id}/acknowledge", auth=admin)
+async def test_acknowledged_response_is_no_longer_open(client, admin, stored_response):
+    await client.post(f"/responses/{stored_response.id}/acknowledge", auth=admin)
 
     assert await fetch_responses(client, admin, isOpen=True) == []
 
 
 async def test_acknowledgement_is_pushed_to_the_guard(
-    client, factory, shift, admin, guard, push_gateway
+    client, admin, guard, stored_response, push_gateway
 ):
-    response = await insert_response(factory, shift)
+    await client.post(f"/responses/{stored_response.id}/acknowledge", auth=admin)
 
-    await client.post(f"/responses/{response.id}/acknowledge", auth=admin)
-
-    assert [message.record_id for message in push_gateway.get_messages(guard.id)] == [response.id]
+    [message] = push_gateway.get_messages(guard.id)
+    assert message.record_id == stored_response.id
 
 
 async def test_guard_sees_the_first_admin_who_acknowledged(
-    client, factory, site, shift, admin, guard
+    client, factory, site, shift, admin, guard, stored_response
 ):
-    response = await insert_response(factory, shift)
-
     for user in (admin, await factory.create_user(Role.ADMIN, site)):
-        await client.post(f"/responses/{response.id}/acknowledge", auth=user)
+        await client.post(f"/responses/{stored_response.id}/acknowledge", auth=user)
 
     [item] = await fetch_responses(client, guard, shiftId=str(shift.id))
     assert item["ackByName"] == "Daniel Reyes"
 
 
-async def test_shift_filter_omits_other_shifts(client, factory, shift, guard):
-    await insert_response(factory, shift)
-
+async def test_shift_filter_omits_other_shifts(client, guard, stored_response):
     assert await fetch_responses(client, guard, shiftId=str(uuid4())) == []
 
 
-async def test_guard_does_not_see_a_colleagues_response(client, factory, site, shift):
-    await insert_response(factory, shift)
-
+async def test_guard_does_not_see_a_colleagues_response(client, factory, site, stored_response):
     assert await fetch_responses(client, await factory.create_user(Role.GUARD, site)) == []
 
 
-async def test_admin_of_another_site_sees_no_response(client, factory, shift):
-    await insert_response(factory, shift)
+async def test_admin_of_another_site_sees_no_response(client, factory, stored_response):
     outsider = await factory.create_user(Role.ADMIN, await factory.create_site())
 
     assert await fetch_responses(client, outsider) == []

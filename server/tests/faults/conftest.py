@@ -28,8 +28,9 @@ def log_path(tmp_path):
 def start_process(app, settings, log_path, port, exit_stack):
     """Starts `night-patrol serve`. A restart listens on the same port."""
 
-    async def start_server_process(worker_count=1):
-        server_context = run_server_process(settings, log_path, worker_count, port)
+    async def start_server_process(**changed_settings):
+        process_settings = settings.model_copy(update=changed_settings)
+        server_context = run_server_process(process_settings, log_path, port=port)
         return await exit_stack.enter_async_context(server_context)
 
     return start_server_process

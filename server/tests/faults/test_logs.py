@@ -36,5 +36,7 @@ async def test_log_holds_no_password_token_code_or_position(
 
 async def test_every_log_line_is_json(start_process, log_path):
     await start_process()
+    lines = log_path.read_text().splitlines()
 
-    assert all("event" in json.loads(line) for line in log_path.read_text().splitlines())
+    assert lines
+    assert all("event" in json.loads(line) for line in lines)

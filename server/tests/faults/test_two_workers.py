@@ -11,12 +11,12 @@ async def test_each_mail_is_sent_once(start_worker, client, factory, mailbox, ad
     await start_worker()
     emails = [f"guard{index:02}@example.com" for index in range(30)]
 
-    async def check_outbox_empty():
+    async def is_outbox_empty():
         return not await factory.fetch_records(OutboxMail, OutboxMail.state == MailState.QUEUED)
 
     for email in emails:
         await client.post("/users", json=build_invitation_body(site, email=email), auth=admin)
-    await wait_until(check_outbox_empty)
+    await wait_until(is_outbox_empty)
 
     assert sorted(message["To"] for message in mailbox.messages) == emails
 

@@ -1,5 +1,3 @@
-from functools import partial
-
 import pytest
 
 from night_patrol.users.models import Role
@@ -7,17 +5,12 @@ from tests.incidents.requests import insert_incident
 
 
 @pytest.fixture
-def insert_report(context, guard, site):
-    return partial(insert_incident, context, guard, site)
-
-
-@pytest.fixture
 def fetch_titles(client, admin):
-    async def send_request(user=admin, **params):
+    async def fetch_incident_titles(user=admin, **params):
         response = await client.get("/incidents", params=params, auth=user)
         return [item["title"] for item in response.json()["items"]]
 
-    return send_request
+    return fetch_incident_titles
 
 
 async def test_pages_hold_every_incident_once_newest_first(client, admin, insert_report, clock):
@@ -44,7 +37,9 @@ async def test_list_omits_other_sites(insert_report, fetch_titles, factory, role
     assert await fetch_titles(await factory.create_user(role, await factory.create_site())) == []
 
 
-async def test_site_filter(context, factory, site, insert_report, fetch_titles):
+async def test_site_filter_omits_the_admins_other_sites(
+    context, factory, site, insert_report, fetch_titles
+):
     other_site = await factory.create_site()
     other_guard = await factory.create_user(Role.GUARD, other_site)
     admin = await factory.create_user(Role.ADMIN, site, other_site)
@@ -90,22 +85,3 @@ async def test_item_has_the_guards_current_name(client, admin, guard, insert_rep
     [item] = (await client.get("/incidents", auth=admin)).json()["items"]
 
     assert item["guardName"] == "Amara Berg"
-
-
-async def test_secretary_sees_the_position_of_a_report_made_on_shift(
-    client, secretary, shift, insert_report
-):
-    incident = await insert_report(shiftId=str(shift.id))
-
-    assert (await client.get(f"/incidents/{incident.id}", auth=secretary)).json()["lat"] == 51.5
-
-
-async def test_secretary_sees_no_position_of_a_report_made_after_its_shift(
-    client, secretary, shift, insert_report, clock
-):
-    clock.advance_time(hours=15)
-    incident = await insert_report(shiftId=str(shift.id), occurredAt=clock.format_time())
-
-    body = (await client.get(f"/incidents/{incident.id}", auth=secretary)).json()
-
-    assert (body["lat"], body["lng"]) == (None, None)

@@ -4,12 +4,11 @@ import pytest
 
 from night_patrol.incidents.models import IncidentStatusChange
 from night_patrol.users.models import Role
-from tests.incidents.requests import insert_incident
 
 
 @pytest.fixture
-async def post_status(client, context, admin, guard, site):
-    incident = await insert_incident(context, guard, site)
+async def post_status(client, admin, insert_report):
+    incident = await insert_report()
 
     async def send_status(status, note=None, user=admin):
         body = {"status": status, "note": note}

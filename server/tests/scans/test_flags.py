@@ -10,11 +10,11 @@ METERS_PER_DEGREE = 111_195
 async def fetch_flags(client, factory, guard, site, shift):
     checkpoint = await factory.create_checkpoint(site, lat=LAT, lng=LNG)
 
-    async def post_scan(**fields):
+    async def send_scan(**fields):
         body = build_scan_body(shift, checkpoint, **{"lat": LAT, "lng": LNG} | fields)
         return (await client.post("/scans", json=body, auth=guard)).json()["flags"]
 
-    return post_scan
+    return send_scan
 
 
 async def test_mocked_position_is_flagged(fetch_flags):
@@ -42,10 +42,8 @@ async def test_scan_without_a_position_is_not_flagged(fetch_flags):
     assert await fetch_flags(lat=None, lng=None) == []
 
 
-async def test_checkpoint_without_a_position_flags_no_distance(client, guard, shift, checkpoint):
-    body = build_scan_body(shift, checkpoint, lat=10, lng=10)
-
-    assert (await client.post("/scans", json=body, auth=guard)).json()["flags"] == []
+async def test_checkpoint_without_a_position_flags_no_distance(post_scan):
+    assert (await post_scan(lat=10, lng=10)).json()["flags"] == []
 
 
 async def test_future_time_is_flagged(fetch_flags, clock):

@@ -1,4 +1,6 @@
 import asyncio
+from functools import partial
+from uuid import uuid4
 
 import pytest
 
@@ -9,12 +11,10 @@ from tests.scans.requests import build_scan_body
 
 
 @pytest.fixture
-def post_scan(client, guard, shift, checkpoint):
-    async def send_scan(**fields):
-        body = build_scan_body(shift, checkpoint, **fields)
-        return await client.post("/scans", json=body, auth=guard)
-
-    return send_scan
+async def post_colleague_scan(client, factory, site, checkpoint):
+    colleague = await factory.create_user(Role.GUARD, site)
+    body = build_scan_body(await factory.create_shift(colleague, site), checkpoint)
+    return partial(client.post, "/scans", json=body, auth=colleague)
 
 
 async def test_valid_scan_is_stored_with_its_position(post_scan, factory, checkpoint):
@@ -30,8 +30,8 @@ async def test_scan_without_a_position_is_stored(post_scan):
     assert response.status_code == 201
 
 
-async def test_twenty_concurrent_replays_store_one_row(post_scan, factory):
-    scan_id = "6f1d0c7e-0a51-4f0b-9d55-0f6f6f0c1a11"
+async def test_concurrent_replays_store_one_scan(post_scan, factory):
+    scan_id = str(uuid4())
 
     responses = await asyncio.gather(*(post_scan(id=scan_id) for _ in range(20)))
 
@@ -39,7 +39,7 @@ async def test_twenty_concurrent_replays_store_one_row(post_scan, factory):
     assert await factory.count_records(PatrolScan) == 1
 
 
-async def test_twenty_concurrent_scans_store_one_row(post_scan, factory):
+async def test_two_minute_rule_holds_for_concurrent_scans(post_scan, factory):
     responses = await asyncio.gather(*(post_scan() for _ in range(20)))
 
     assert sorted(response.status_code for response in responses) == [201] + [409] * 19
@@ -62,24 +62,16 @@ async def test_scan_after_two_minutes_is_stored(post_scan, clock):
     assert response.status_code == 201
 
 
-async def test_two_minute_rule_is_per_guard(post_scan, client, factory, site, checkpoint):
-    colleague = await factory.create_user(Role.GUARD, site)
-    body = build_scan_body(await factory.create_shift(colleague, site), checkpoint)
+async def test_two_minute_rule_is_per_guard(post_scan, post_colleague_scan):
     await post_scan()
 
-    response = await client.post("/scans", json=body, auth=colleague)
-
-    assert response.status_code == 201
+    assert (await post_colleague_scan()).status_code == 201
 
 
-async def test_id_of_another_guards_scan_is_a_conflict(
-    post_scan, client, factory, site, checkpoint
-):
-    colleague = await factory.create_user(Role.GUARD, site)
-    body = build_scan_body(await factory.create_shift(colleague, site), checkpoint)
-    await client.post("/scans", json=body, auth=colleague)
+async def test_id_of_another_guards_scan_is_a_conflict(post_scan, post_colleague_scan):
+    colleague_scan = (await post_colleague_scan()).json()
 
-    response = await post_scan(id=body["id"])
+    response = await post_scan(id=colleague_scan["id"])
 
     assert response.json()["errorCode"] == "id_conflict"
 
@@ -104,61 +96,6 @@ async def test_code_of_another_site_is_rejected(post_scan, factory):
     response = await post_scan(qrPayload=format_qr_payload(foreign_checkpoint))
 
     assert response.json()["errorCode"] == "unknown_checkpoint"
-
-
-CHECKPOINT_CHANGES = pytest.mark.parametrize(
-    ("method", "path_suffix", "body"),
-    [("PATCH", "", {"active": False}), ("DELETE", "", None), ("POST", "/replace-code", None)],
-    ids=["deactivation", "deletion", "code replacement"],
-)
-
-
-@CHECKPOINT_CHANGES
-async def test_scan_made_before_a_checkpoint_change_is_stored(
-    post_scan, client, admin, checkpoint, clock, method, path_suffix, body
-):
-    clock.advance_time(minutes=10)
-    await client.request(
-        method, f"/checkpoints/{checkpoint.id}{path_suffix}", json=body, auth=admin
-    )
-
-    response = await post_scan(scannedAt=clock.format_time(minutes=-1))
-
-    assert response.status_code == 201
-
-
-@CHECKPOINT_CHANGES
-async def test_scan_made_after_a_checkpoint_change_is_rejected(
-    post_scan, client, admin, checkpoint, clock, method, path_suffix, body
-):
-    await client.request(
-        method, f"/checkpoints/{checkpoint.id}{path_suffix}", json=body, auth=admin
-    )
-
-    response = await post_scan(scannedAt=clock.format_time(minutes=1))
-
-    assert response.json()["errorCode"] == "unknown_checkpoint"
-
-
-async def test_scan_made_during_a_shift_is_stored_after_its_end(
-    post_scan, client, guard, shift, clock
-):
-    clock.advance_time(hours=1)
-    await client.post(f"/shifts/{shift.id}/end", json={"endedAt": clock.format_time()}, auth=guard)
-
-    response = await post_scan(scannedAt=clock.format_time(minutes=-5))
-
-    assert response.status_code == 201
-
-
-async def test_scan_made_after_the_guards_own_end_is_rejected(
-    post_scan, client, guard, shift, clock
-):
-    await client.post(f"/shifts/{shift.id}/end", json={"endedAt": clock.format_time()}, auth=guard)
-
-    response = await post_scan(scannedAt=clock.format_time(minutes=5))
-
-    assert response.json()["errorCode"] == "outside_shift"
 
 
 @pytest.mark.parametrize(

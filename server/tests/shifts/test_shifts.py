@@ -2,7 +2,7 @@ from datetime import datetime
 
 from night_patrol.shifts.models import Shift
 from night_patrol.users.models import Role
-from tests.shifts.requests import build_shift_body
+from tests.shifts.requests import build_shift_body, post_shift_end, post_shift_start
 
 
 async def test_replayed_start_returns_the_stored_shift(client, guard, site, clock):
@@ -17,27 +17,22 @@ async def test_replayed_start_returns_the_stored_shift(client, guard, site, cloc
 async def test_new_start_ends_the_earlier_shift(client, factory, guard, site, shift, clock):
     clock.advance_time(hours=1)
 
-    await client.post("/shifts", json=build_shift_body(site, clock.format_time()), auth=guard)
+    await post_shift_start(client, guard, site, clock.format_time())
 
     [earlier_shift] = await factory.fetch_records(Shift, Shift.id == shift.id)
     assert (earlier_shift.status, earlier_shift.ended_at) == ("auto_ended", clock.now)
 
 
 async def test_late_start_ends_where_the_newer_shift_begins(client, guard, site, shift, clock):
-    body = build_shift_body(site, clock.format_time(hours=-2))
-
-    response = await client.post("/shifts", json=body, auth=guard)
+    response = await post_shift_start(client, guard, site, clock.format_time(hours=-2))
 
     assert datetime.fromisoformat(response.json()["endedAt"]) == shift.started_at
 
 
 async def test_replayed_end_keeps_the_first_time(client, guard, shift, clock):
-    url = f"/shifts/{shift.id}/end"
-    first_response = await client.post(
-        url, json={"endedAt": clock.format_time(hours=1)}, auth=guard
-    )
+    first_response = await post_shift_end(client, guard, shift, clock.format_time(hours=1))
 
-    replay = await client.post(url, json={"endedAt": clock.format_time(hours=2)}, auth=guard)
+    replay = await post_shift_end(client, guard, shift, clock.format_time(hours=2))
 
     assert replay.json() == first_response.json()
 
@@ -48,20 +43,3 @@ async def test_guard_lists_only_their_own_shifts(client, factory, guard, site, s
     response = await client.get("/shifts", auth=guard)
 
     assert [item["id"] for item in response.json()["items"]] == [str(shift.id)]
-
-
-async def test_cursor_continues_after_the_first_page(client, guard, site, shift, clock):
-    await client.post(
-        "/shifts", json=build_shift_body(site, clock.format_time(hours=1)), auth=guard
-    )
-    cursor = (await client.get("/shifts?limit=1", auth=guard)).json()["nextCursor"]
-
-    page = (await client.get("/shifts", params={"limit": 1, "cursor": cursor}, auth=guard)).json()
-
-    assert ([item["id"] for item in page["items"]], page["nextCursor"]) == ([str(shift.id)], None)
-
-
-async def test_malformed_cursor_is_named(client, guard):
-    response = await client.get("/shifts?cursor=abc", auth=guard)
-
-    assert "cursor" in response.json()["message"]

@@ -1,7 +1,6 @@
 from night_patrol.users.models import Role
+from tests.sites.requests import SITE_BODY
 from tests.support.access import ALL_ROLES, AccessCase
-
-SITE_BODY = {"name": "Mill Court", "timezone": "Europe/London"}
 
 
 async def build_site_creation(_scope):

@@ -1,10 +1,9 @@
 """A phone that was offline when its site was deleted still reaches an admin."""
 
-from uuid import uuid4
-
 import pytest
 
 from night_patrol.users.models import Role
+from tests.emergency_responses.requests import build_response_body
 from tests.incidents.requests import build_incident_body
 
 
@@ -12,18 +11,13 @@ from tests.incidents.requests import build_incident_body
 def archive_site(client, admin, site, clock):
     async def delete_site():
         clock.advance_time(minutes=10)
-        await client.delete(f"/sites/{site.id}", auth=admin)
+        (await client.delete(f"/sites/{site.id}", auth=admin)).raise_for_status()
 
     return delete_site
 
 
 async def post_response(client, guard, shift, clock):
-    body = {
-        "id": str(uuid4()),
-        "shiftId": str(shift.id),
-        "preset": "fire",
-        "sentAt": clock.format_time(),
-    }
+    body = build_response_body(shift, sentAt=clock.format_time())
     return (await client.post("/responses", json=body, auth=guard)).json()
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from night_patrol.users.models import Role
-from tests.sites.access_cases import SITE_BODY
+from tests.sites.requests import SITE_BODY
 
 
 async def test_creator_becomes_the_admin(client, admin):
@@ -26,7 +26,7 @@ async def test_guard_gets_the_admins_phone_number(client, factory, guard, site):
     assert [contact["phone"] for contact in response.json()["adminContacts"]] == ["555 0100"]
 
 
-async def test_deleted_site_leaves_every_list(client, admin, guard, site):
+async def test_deleted_site_leaves_its_guards_list(client, admin, guard, site):
     await client.delete(f"/sites/{site.id}", auth=admin)
 
     assert (await client.get("/sites", auth=guard)).json() == []

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.shifts.requests import post_shift_end
+
 
 @pytest.fixture
 def post_position(client, clock, guard):
@@ -60,7 +62,7 @@ async def test_secretary_sees_no_position_taken_after_the_shift(
     raise_sos, post_position, fetch_alert, client, clock, guard, secretary, shift
 ):
     alert = await raise_sos(shiftId=str(shift.id))
-    await client.post(f"/shifts/{shift.id}/end", json={"endedAt": clock.format_time()}, auth=guard)
+    await post_shift_end(client, guard, shift, clock.format_time())
     clock.advance_time(minutes=5)
 
     await post_position(alert, 51.6)

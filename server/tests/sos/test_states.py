@@ -1,7 +1,6 @@
 import asyncio
 from datetime import datetime
 
-from night_patrol.sos.closure import close_acknowledged_alerts
 from night_patrol.users.deactivation import deactivate_user
 from night_patrol.users.models import Role, User
 from tests.sos.requests import insert_alert
@@ -70,13 +69,12 @@ async def test_sos_raised_and_resolved_offline_keeps_both_times(raise_sos, clien
 
 
 async def test_deactivation_closes_only_acknowledged_alerts(
-    raise_sos, fetch_alert, client, context, admin, guard
+    raise_sos, fetch_alert, client, admin, guard
 ):
     acknowledged_alert, active_alert = await raise_sos(), await raise_sos()
     await post_action(client, acknowledged_alert, "acknowledge", admin)
 
-    async with context.begin_transaction() as transaction:
-        await close_acknowledged_alerts(transaction, guard.id)
+    await client.patch(f"/users/{guard.id}", json={"active": False}, auth=admin)
 
     assert (await fetch_alert(acknowledged_alert))["state"] == "resolved"
     assert (await fetch_alert(active_alert))["state"] == "active"

@@ -7,6 +7,8 @@ async def wait_until(condition, timeout_seconds=20):
     async with asyncio.timeout(timeout_seconds):
         while True:
             result = condition()
-            if result := await result if inspect.isawaitable(result) else result:
+            if inspect.isawaitable(result):
+                result = await result
+            if result:
                 return result
             await asyncio.sleep(0.01)

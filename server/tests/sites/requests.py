@@ -1,0 +1,1 @@
+SITE_BODY = {"name": "Mill Court", "timezone": "Europe/London"}
