@@ -1,4 +1,4 @@
-"""Shifts on the past nights and one active shift, with a lap of the checkpoints every two hours."""
+"""Shifts on the past nights and one active shift, with a round every two hours."""
 
 import random
 from dataclasses import dataclass
@@ -14,8 +14,9 @@ from night_patrol.summary.nights import compute_night_window, get_current_night
 from night_patrol.users.models import User
 
 NIGHT_COUNT = 4
-LAP_COUNT = 5
-LAP_INTERVAL = timedelta(hours=2)
+ROUND_COUNT = 5
+ROUND_INTERVAL = timedelta(hours=2)
+MISSED_SCAN_PROBABILITY = 0.04
 ACTIVE_SHIFT_AGE = timedelta(minutes=25)
 GUARD_BY_SITE = {"Harbour Yard": "amara", "Mill Court": "jas"}
 
@@ -65,7 +66,9 @@ async def seed_active_shift(transaction: Transaction, firm: DemoFirm) -> DemoShi
 
 def build_shift(site: Site, guard: User, night: date, generator: random.Random) -> Shift:
     started_at = compute_night_window(night, site.timezone).start + timedelta(hours=2)
-    ended_at = started_at + LAP_COUNT * LAP_INTERVAL + timedelta(minutes=generator.randint(1, 6))
+    ended_at = (
+        started_at + ROUND_COUNT * ROUND_INTERVAL + timedelta(minutes=generator.randint(1, 6))
+    )
     return Shift(
         guard_id=guard.id,
         site_id=site.id,
@@ -82,11 +85,11 @@ def build_scans(
     shift: Shift, checkpoints: list[Checkpoint], generator: random.Random
 ) -> list[PatrolScan]:
     scans = []
-    for lap_index in range(LAP_COUNT):
-        scanned_at = shift.started_at + lap_index * LAP_INTERVAL
+    for round_index in range(ROUND_COUNT):
+        scanned_at = shift.started_at + round_index * ROUND_INTERVAL
         for checkpoint in checkpoints:
             scanned_at += timedelta(minutes=generator.randint(4, 9))
-            if generator.random() < 0.04:
+            if generator.random() < MISSED_SCAN_PROBABILITY:
                 continue
             scans.append(
                 PatrolScan(

@@ -1,4 +1,4 @@
-"""A trail for each demo shift, and one guard who is on shift now."""
+"""A trail for each demo shift."""
 
 import random
 from collections.abc import Iterator
@@ -8,8 +8,7 @@ from typing import Any
 
 from sqlalchemy import insert
 
-from dev.demo_data.nights import DemoShift, seed_active_shift
-from dev.demo_data.sites import DemoFirm
+from dev.demo_data.nights import DemoShift
 from night_patrol.core.context import Transaction
 from night_patrol.pings.models import LocationPing
 
@@ -20,13 +19,11 @@ BATTERY_LIFETIME = timedelta(hours=16)
 GPS_NOISE_DEGREES = 0.00001
 
 
-async def seed_pings(
-    transaction: Transaction, firm: DemoFirm, demo_shifts: list[DemoShift]
-) -> None:
+async def seed_pings(transaction: Transaction, demo_shifts: list[DemoShift]) -> None:
     generator = random.Random(2)
     rows = [
         row
-        for demo_shift in [*demo_shifts, await seed_active_shift(transaction, firm)]
+        for demo_shift in demo_shifts
         for row in generate_pings(demo_shift, transaction.now, generator)
     ]
     await transaction.session.execute(insert(LocationPing), rows)
@@ -36,10 +33,10 @@ def generate_pings(
     demo_shift: DemoShift, now: datetime, generator: random.Random
 ) -> Iterator[dict[str, Any]]:
     shift = demo_shift.shift
-    stops = [(scan.scanned_at, scan.lat or 0, scan.lng or 0) for scan in demo_shift.scans]
+    waypoints = [(scan.scanned_at, scan.lat or 0, scan.lng or 0) for scan in demo_shift.scans]
     at = shift.started_at
     while at <= (shift.ended_at or now):
-        lat, lng = interpolate_position(stops, at)
+        lat, lng = interpolate_position(waypoints, at)
         yield {
             "guard_id": shift.guard_id,
             "shift_id": shift.id,
@@ -54,13 +51,13 @@ def generate_pings(
 
 
 def interpolate_position(
-    stops: list[tuple[datetime, float, float]], at: datetime
+    waypoints: list[tuple[datetime, float, float]], at: datetime
 ) -> tuple[float, float]:
-    for (left_at, from_lat, from_lng), (arrived_at, to_lat, to_lng) in pairwise(stops):
+    for (left_at, from_lat, from_lng), (arrived_at, to_lat, to_lng) in pairwise(waypoints):
         if at < arrived_at:
             walk_duration = min(arrived_at - left_at, MAX_WALK_DURATION)
             fraction = max(0, 1 - (arrived_at - at) / walk_duration)
-            return from_lat + (to_lat - from_lat) * fraction, from_lng + (
-                to_lng - from_lng
-            ) * fraction
-    return stops[-1][1:]
+            lat = from_lat + (to_lat - from_lat) * fraction
+            lng = from_lng + (to_lng - from_lng) * fraction
+            return lat, lng
+    return waypoints[-1][1:]

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from dev.demo_data.emergency_responses import seed_emergency_responses
 from dev.demo_data.incidents import seed_incidents
-from dev.demo_data.nights import seed_past_nights
+from dev.demo_data.nights import seed_active_shift, seed_past_nights
 from dev.demo_data.pings import seed_pings
 from dev.demo_data.sites import seed_firm
 from dev.demo_data.sos import seed_sos
@@ -21,8 +21,9 @@ async def seed_demo_data(context: AppContext) -> None:
         if await transaction.session.scalar(select(select(User).exists())):
             return
         firm = await seed_firm(replace(transaction, now=transaction.now - FIRM_AGE))
-        demo_shifts = await seed_past_nights(transaction, firm)
-        await seed_pings(transaction, firm, demo_shifts)
-        await seed_sos(transaction, firm, demo_shifts)
-        await seed_emergency_responses(transaction, firm, demo_shifts)
-        await seed_incidents(transaction, firm, demo_shifts)
+        past_shifts = await seed_past_nights(transaction, firm)
+        active_shift = await seed_active_shift(transaction, firm)
+        await seed_pings(transaction, [*past_shifts, active_shift])
+        await seed_sos(transaction, firm, past_shifts)
+        await seed_emergency_responses(transaction, firm, past_shifts)
+        await seed_incidents(transaction, firm, past_shifts)

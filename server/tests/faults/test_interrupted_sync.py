@@ -68,11 +68,8 @@ async def test_acknowledged_scans_survive_a_kill(start_process, syncing_guards, 
     await server.kill_workers()
     syncing_guards.completion.cancel()
 
-    assert (
-        syncing_guards.acknowledged_ids
-        <= await fetch_scan_ids(factory)
-        < syncing_guards.expected_ids
-    )
+    stored_ids = await fetch_scan_ids(factory)
+    assert syncing_guards.acknowledged_ids <= stored_ids < syncing_guards.expected_ids
 
 
 async def test_remaining_scans_arrive_after_a_restart(start_process, syncing_guards, factory):

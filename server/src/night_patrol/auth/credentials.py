@@ -1,5 +1,7 @@
 """Proving and changing a password. No connection is held while argon2 runs."""
 
+from datetime import timedelta
+
 from sqlalchemy import select
 
 from night_patrol.auth.caller import load_caller
@@ -88,7 +90,7 @@ async def request_password_reset(transaction: Transaction, email: str, client_ip
             "Your Night Patrol password code",
             name=user.name,
             code=await issue_code(transaction, user.id, CodePurpose.PASSWORD_RESET),
-            lifetime_minutes=CODE_LIFETIMES[CodePurpose.PASSWORD_RESET].seconds // 60,
+            lifetime_minutes=CODE_LIFETIMES[CodePurpose.PASSWORD_RESET] // timedelta(minutes=1),
         )
         await enqueue_mail(transaction, [user], content, related_user_id=user.id)
 

@@ -16,7 +16,9 @@ async def list_checkpoints(
 ) -> list[CheckpointResponse]:
     caller.require_site(site_id)
     checkpoints = await service.list_checkpoints(transaction.session, site_id)
-    return [service.build_checkpoint_response(item, caller.role) for item in checkpoints]
+    return [
+        service.build_checkpoint_response(checkpoint, caller.role) for checkpoint in checkpoints
+    ]
 
 
 @router.post("/sites/{site_id}/checkpoints", status_code=201)

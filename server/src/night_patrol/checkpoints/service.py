@@ -77,7 +77,7 @@ async def create_checkpoint(
         checkpoint.order = siblings[-1].order + 1 if siblings else 1
     transaction.session.add(checkpoint)
     await transaction.session.flush()
-    await record_activation(transaction, checkpoint)
+    await update_active_period(transaction, checkpoint)
     await push_site_change(transaction, site_id)
     return checkpoint
 
@@ -88,7 +88,7 @@ async def update_checkpoint(
     was_active, previous_order = checkpoint.active, checkpoint.order
     request.apply_changes(checkpoint)
     if checkpoint.active != was_active:
-        await record_activation(transaction, checkpoint)
+        await update_active_period(transaction, checkpoint)
     if checkpoint.order != previous_order:
         await move_siblings(transaction.session, checkpoint, previous_order)
     await push_site_change(transaction, checkpoint.site_id)
@@ -122,7 +122,7 @@ async def replace_code(transaction: Transaction, checkpoint: Checkpoint) -> None
     await push_site_change(transaction, checkpoint.site_id)
 
 
-async def record_activation(transaction: Transaction, checkpoint: Checkpoint) -> None:
+async def update_active_period(transaction: Transaction, checkpoint: Checkpoint) -> None:
     """Open or close an active period to match `checkpoint.active`."""
     if checkpoint.active:
         transaction.session.add(

@@ -40,7 +40,7 @@ class RequestLogMiddleware:
             await self.app(scope, receive, send)
             return
         start_time = time.perf_counter()
-        # Stands when the route raises: Starlette sends that reply from outside this middleware.
+        # Logged when the route raises: Starlette sends that reply from outside this middleware.
         status = 500
 
         async def send_and_record_status(message: Message) -> None:

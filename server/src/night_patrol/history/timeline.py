@@ -19,14 +19,14 @@ TIMELINE = union_all(
             model.id,
             time_column.label("at"),
             model.guard_id,
-            site_id_column.label("site_id"),
+            model.site_id,
             shift_id_column.label("shift_id"),
         )
-        for kind, model, time_column, site_id_column, shift_id_column in (
-            ("shift_start", Shift, Shift.started_at, Shift.site_id, Shift.id),
-            ("scan", PatrolScan, PatrolScan.scanned_at, PatrolScan.site_id, PatrolScan.shift_id),
-            ("incident", Incident, Incident.occurred_at, Incident.site_id, Incident.shift_id),
-            ("sos", SosAlert, SosAlert.started_at, SosAlert.site_id, SosAlert.shift_id),
+        for kind, model, time_column, shift_id_column in (
+            ("shift_start", Shift, Shift.started_at, Shift.id),
+            ("scan", PatrolScan, PatrolScan.scanned_at, PatrolScan.shift_id),
+            ("incident", Incident, Incident.occurred_at, Incident.shift_id),
+            ("sos", SosAlert, SosAlert.started_at, SosAlert.shift_id),
         )
     )
 ).subquery("timeline")

@@ -22,7 +22,7 @@ POLL_INTERVAL_SECONDS = 1
 # A loop is busy until its slowest attempt times out, and the next SOS must not wait for that.
 URGENT_LOOP_COUNT = 3
 
-# Gets the mails that were sent or failed for good, inside the transaction that records it.
+# Gets the mails that were sent or failed their last attempt, in the transaction that records it.
 FinishHandler = Callable[[Transaction, Sequence[OutboxMail]], Awaitable[None]]
 
 

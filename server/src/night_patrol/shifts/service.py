@@ -26,8 +26,11 @@ def select_visible_shifts(caller: Caller) -> Select[Shift]:
     return select(Shift).where(Shift.site_id.in_(caller.site_ids))
 
 
-async def get_shift(session: AsyncSession, caller: Caller, shift_id: UUID) -> Shift:
-    shift = await session.scalar(select_visible_shifts(caller).where(Shift.id == shift_id))
+async def get_shift(
+    session: AsyncSession, caller: Caller, shift_id: UUID, *, for_update: bool = False
+) -> Shift:
+    query = select_visible_shifts(caller).where(Shift.id == shift_id)
+    shift = await session.scalar(query.with_for_update(key_share=True) if for_update else query)
     if not shift:
         raise NotFoundError("shift", shift_id)
     return shift
@@ -85,11 +88,7 @@ async def end_shift(
     transaction: Transaction, guard: Caller, shift_id: UUID, ended_at: datetime
 ) -> Shift:
     """The guard's first end stands, and replaces one that the server imposed."""
-    shift = await transaction.session.scalar(
-        select_visible_shifts(guard).where(Shift.id == shift_id).with_for_update(key_share=True)
-    )
-    if not shift:
-        raise NotFoundError("shift", shift_id)
+    shift = await get_shift(transaction.session, guard, shift_id, for_update=True)
     if not shift.end_received_at:
         shift.end_received_at = transaction.now
         is_expired = ended_at >= shift.started_at + MAX_SHIFT_DURATION

@@ -74,7 +74,9 @@ async def build_alert_responses(
             ack_by_name=details.ack_by_name,
             email_sent_at=details.email_sent_at,
             email_state=derive_email_state(alert, details.email_sent_at, details.has_queued_mail),
-            nearest_checkpoint_name=find_nearest_name(alert, checkpoints_by_site[alert.site_id]),
+            nearest_checkpoint_name=find_nearest_checkpoint_name(
+                alert, checkpoints_by_site[alert.site_id]
+            ),
         )
         if role == Role.SECRETARY:
             response.guard_phone = None
@@ -122,7 +124,7 @@ async def load_checkpoint_positions(
     return checkpoints_by_site
 
 
-def find_nearest_name(alert: SosAlert, checkpoints: list[NamedPosition]) -> str | None:
+def find_nearest_checkpoint_name(alert: SosAlert, checkpoints: list[NamedPosition]) -> str | None:
     if alert.lat is None or alert.lng is None or not checkpoints:
         return None
     distance_meters, nearest_name = min(

@@ -85,7 +85,7 @@ async def acknowledge_alert(transaction: Transaction, admin: Caller, alert_id: U
     """The first acknowledgement stands."""
     session = transaction.session
     alert = await get_alert(session, admin, alert_id)
-    # Unserialized, this and the guard's deactivation would each leave the closing to the other.
+    # Without the lock, a concurrent deactivation of the guard would leave the alert open.
     await lock_user(session, alert.guard_id)
     await session.refresh(alert, with_for_update={"key_share": True})
     if alert.state == SosState.ACTIVE:
