@@ -7,16 +7,19 @@ import {
   openIncident,
   uploadAttachment,
 } from '../support/incidents';
+import { NIGHT_HOUR, setSiteHour } from '../support/summary';
 
 const TITLE = 'Broken lock on gate 2';
 
 test.describe('Check 10: secretary is read-only', () => {
   test('the incident is visible, with no status controls', async ({
+    admin,
     guard,
     openPhone,
     secretary,
     site,
   }) => {
+    await setSiteHour(admin, site, NIGHT_HOUR);
     const incident = await createIncidentWithMedia(guard, site);
     const page = await openPhone(secretary);
 

@@ -1,5 +1,6 @@
 import { decodeQrCode, fillField, findText, openSite, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
+import { replyWithError } from '../support/routes';
 
 async function createSiteWithCheckpoints(page) {
   await pressButton(page, 'Create site');
@@ -88,6 +89,18 @@ test.describe('Managing a site', () => {
     await pressButton(adminPage, 'Remove from site');
 
     await expect(findText(guardPage, 'No site assigned')).toBeVisible();
+  });
+
+  test("Retry loads tonight's completion after a failure", async ({ admin, openPhone, site }) => {
+    const page = await openPhone(admin);
+    await page.route(/completion/, replyWithError(500, 'internal_error'));
+    await openSite(page, site.name);
+    await expect(findText(page, 'Retry')).toBeVisible();
+    await page.unroute(/completion/);
+
+    await pressButton(page, /^Retry loading/);
+
+    await expect(findText(page, '0/3')).toBeVisible();
   });
 
   test('leaving a form with typed text asks first', async ({ admin, openPhone }) => {

@@ -1,17 +1,17 @@
-import {
-  findText,
-  openTab,
-  pressButton,
-  scanCheckpoint,
-  setOnline,
-  startShift,
-} from '../support/actions';
+import { findText, pressButton, scanCheckpoint, startShift } from '../support/actions';
 import { fetchScans } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { createIncident, openIncident } from '../support/incidents';
-import { getPastTime, pickNight, startPastShift } from '../support/summary';
+import {
+  DAYTIME_HOUR,
+  getPastTime,
+  NIGHT_HOUR,
+  pickNight,
+  setSiteHour,
+  startPastShift,
+} from '../support/summary';
 
-test("a secretary reads a past night's scans and opens its incident", async ({
+test("a secretary reads why a past night's scan is flagged", async ({
   guard,
   openPhone,
   secretary,
@@ -19,7 +19,6 @@ test("a secretary reads a past night's scans and opens its incident", async ({
 }) => {
   const shift = await startPastShift(guard, site, getPastTime(20));
   await shift.scanCheckpoint(site.checkpoints[0], getPastTime(21, 15), { mocked: true });
-  await createIncident(guard, site, { occurredAt: getPastTime(22), shiftId: shift.id });
   await shift.endShift(getPastTime(23));
   const page = await openPhone(secretary);
 
@@ -27,55 +26,39 @@ test("a secretary reads a past night's scans and opens its incident", async ({
   await pressButton(page, 'Main gate, 1 scan, last at 21:15, flagged');
 
   await expect(findText(page, 'Simulated location')).toBeVisible();
-  await pressButton(page, 'Done');
-  await openIncident(page, 'Broken lock on gate 2');
 });
 
-test('the summary opens on a scan that was just made, at any hour', async ({
-  guard,
-  openPhone,
-  secretary,
-  site,
-}) => {
-  const guardPage = await openPhone(guard);
-  await startShift(guardPage);
-  await scanCheckpoint(guardPage, site.checkpoints[0].qrPayload);
-  await expect.poll(() => fetchScans(guard)).toHaveLength(1);
-
+test("a secretary opens a past night's incident", async ({ guard, openPhone, secretary, site }) => {
+  const incident = await createIncident(guard, site, { occurredAt: getPastTime(22) });
   const page = await openPhone(secretary);
 
-  await expect(page.getByRole('button', { name: /^Main gate, 1 scan/ })).toBeVisible();
-  await expect(findText(page, /^Figures may change/)).toBeVisible();
+  await pickNight(page, getPastTime(20));
+  await openIncident(page, incident.title);
+
+  await expect(findText(page, incident.description)).toBeVisible();
 });
 
-test('an offline scan is in the history once, before and after it is sent', async ({
-  guard,
-  openPhone,
-  site,
-}) => {
-  const page = await openPhone(guard);
-  await startShift(page);
-  await setOnline(page, false);
-  await scanCheckpoint(page, site.checkpoints[1].qrPayload);
+for (const { expectedCompletion, hour, period } of [
+  { expectedCompletion: '1/3', hour: NIGHT_HOUR, period: 'at night' },
+  { expectedCompletion: '0/3', hour: DAYTIME_HOUR, period: 'in the daytime' },
+]) {
+  test(`the summary opens on a scan just made ${period}`, async ({
+    admin,
+    guard,
+    openPhone,
+    secretary,
+    site,
+  }) => {
+    await setSiteHour(admin, site, hour);
+    const guardPage = await openPhone(guard);
+    await startShift(guardPage);
+    await scanCheckpoint(guardPage, site.checkpoints[0].qrPayload);
+    await expect.poll(() => fetchScans(guard)).toHaveLength(1);
 
-  await openTab(page, 'History');
+    const page = await openPhone(secretary);
 
-  await expect(findText(page, 'To send').first()).toBeVisible();
-  await setOnline(page, true);
-  await expect(findText(page, 'To send')).toHaveCount(0);
-  await expect(page.getByRole('heading', { name: 'My history' })).toBeVisible();
-  await expect(findText(page, /^Scanned \d\d:\d\d/)).toHaveCount(1);
-});
-
-test('a draft reopens from the history', async ({ guard, openPhone, site }) => {
-  const page = await openPhone(guard);
-  await page.evaluate(async (siteId) => {
-    const { reports } = window.accountManager.account;
-    await reports.updateDraft(reports.buildDraft(siteId, ''), { title: 'Open window' });
-  }, site.id);
-  await openTab(page, 'History');
-
-  await pressButton(page, /^Open window/);
-
-  await expect(page.getByRole('textbox', { name: /^Title/ })).toHaveValue('Open window');
-});
+    await expect(page.getByRole('button', { name: /^Main gate, 1 scan/ })).toBeVisible();
+    await expect(findText(page, expectedCompletion)).toBeVisible();
+    await expect(findText(page, /^Figures may change/)).toBeVisible();
+  });
+}

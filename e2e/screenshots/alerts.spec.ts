@@ -1,27 +1,18 @@
 import {
-  fillField,
+  denyPermission,
   findText,
   openTab,
   pressButton,
   setOnline,
   signInWithTokens,
-  startShift,
 } from '../support/actions';
 import { postResponse, postSos } from '../support/alerts';
 import { createSite, createUser, postShift } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { editReply } from '../support/routes';
 import { buildLongText, captureScreen } from '../support/screenshots';
 
 const GUARD_PHONE = { phone: '+44 7700 900102' };
-
-/** Edits the real server's list, for states that take minutes to arise. */
-function editListReply(page, pattern, editItems) {
-  return page.route(pattern, async (route) => {
-    const response = await route.fetch();
-    const { items } = await response.json();
-    await route.fulfill({ json: { items: editItems(items), nextCursor: null }, response });
-  });
-}
 
 test.slow();
 
@@ -66,8 +57,10 @@ test('quick responses and patrol alerts', async ({ admin, guard, openPhone, site
   const ping = { at: sentAt, id: response.id, lat, lng, shiftId: shift.id };
   await guard.callApi('POST', '/pings', { pings: [ping] });
   const page = await openPhone();
-  await editListReply(page, '**/api/patrol-alerts?*', () =>
-    ['ping_timeout', 'low_battery'].map((kind) => ({ ...patrolAlert, id: kind, kind })),
+  const items = ['ping_timeout', 'low_battery'].map((kind) => ({ ...patrolAlert, id: kind, kind }));
+  await page.route(
+    '**/api/patrol-alerts?*',
+    editReply((json) => ({ ...json, items })),
   );
   await signInWithTokens(page, admin);
   await captureScreen(page, 'admin-attention');
@@ -85,33 +78,28 @@ test('a failed e-mail, no position and the longest text', async ({ admin, openPh
   const name = buildLongText('Maximiliane Wolfeschlegelstein', 80);
   const guard = await createUser(admin, 'guard', name, [site.id]);
   const page = await openPhone(admin);
-  await editListReply(page, '**/api/sos?*', (items) =>
-    items.map((item) => ({ ...item, emailSentAt: null, emailState: 'failed' })),
+  const failedMail = { emailSentAt: null, emailState: 'failed' };
+  await page.route(
+    '**/api/sos?*',
+    editReply((json) => ({
+      ...json,
+      items: json.items.map((item) => ({ ...item, ...failedMail })),
+    })),
   );
   const note = buildLongText('A driver has collapsed beside the weighbridge', 140);
   await postResponse(guard, await postShift(guard, site), 'medical', note);
   await postSos(guard, { lat: null, lng: null });
   await expect(findText(page, /^E-mail failed/)).toBeVisible();
   await captureScreen(page, 'admin-sos-long-text');
+  await captureScreen(page, 'admin-attention-long-text', /^Needs attention/);
   await pressButton(page, /^SOS: /);
   await captureScreen(page, 'admin-sos-detail-long-text');
 });
 
-test("a guard's quick response", async ({ admin, guard, openPhone }) => {
-  const page = await openPhone(guard);
-  await startShift(page);
-  await pressButton(page, 'Quick response');
-  await page.getByRole('radio', { name: 'Intruder seen' }).click();
-  await fillField(page, 'Note (optional)', 'Two people at the east fence');
-  await captureScreen(page, 'quick-response-sheet');
-  await setOnline(page, false);
-  await pressButton(page, 'Send “Intruder seen”');
-  await captureScreen(page, 'quick-response-queued');
-  await setOnline(page, true);
-  await expect(findText(page, 'Waiting for an admin')).toBeVisible();
-  await captureScreen(page, 'quick-response-sent');
-  const { items } = await admin.callApi('GET', '/responses');
-  await admin.callApi('POST', `/responses/${items[0].id}/acknowledge`);
-  await expect(findText(page, /^Acknowledged by/)).toBeVisible();
-  await captureScreen(page, 'quick-response-acknowledged');
+test('denied notifications', async ({ admin, openPhone, site: _site }) => {
+  const page = await openPhone();
+  await denyPermission(page, 'notifications');
+  await signInWithTokens(page, admin);
+  await expect(findText(page, /^Allow notifications/)).toBeVisible();
+  await captureScreen(page, 'dashboard-notifications-denied');
 });

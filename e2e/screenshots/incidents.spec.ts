@@ -1,11 +1,4 @@
-import {
-  fillField,
-  findText,
-  openTab,
-  pressButton,
-  scrollToText,
-  setOnline,
-} from '../support/actions';
+import { fillField, findText, openTab, pressButton, setOnline } from '../support/actions';
 import { signInDemoUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import {
@@ -16,18 +9,18 @@ import {
   uploadAttachment,
 } from '../support/incidents';
 import { buildLongText, captureScreen } from '../support/screenshots';
+import { NIGHT_HOUR, setSiteHour } from '../support/summary';
 
 test("the dashboard's incidents", async ({ openPhone }) => {
   const page = await openPhone(await signInDemoUser('daniel'));
   await expect(findText(page, 'Person on the roof')).toBeVisible();
-  await scrollToText(page, 'Incidents');
-  await captureScreen(page, 'incident-feed');
+  await captureScreen(page, 'incident-feed', 'Incidents');
   await pressButton(page, 'Any date');
   await captureScreen(page, 'incident-feed-dates');
   await page.getByRole('radio', { name: 'One night' }).click();
   await pressButton(page, 'Open');
   await page.getByRole('radio', { name: 'Closed' }).click();
-  await captureScreen(page, 'incident-feed-empty');
+  await captureScreen(page, 'incident-feed-empty', 'Incidents');
 });
 
 test('an incident with media', async ({ openPhone }) => {
@@ -40,8 +33,7 @@ test('an incident with media', async ({ openPhone }) => {
   await pressButton(page, 'View photo');
   await captureScreen(page, 'incident-photo');
   await pressButton(page, 'Close');
-  await scrollToText(page, 'Not yet');
-  await captureScreen(page, 'incident-detail-timeline');
+  await captureScreen(page, 'incident-detail-timeline', 'Status');
   await pressButton(page, 'Close with a note');
   await pressButton(page, 'Close incident');
   await captureScreen(page, 'incident-closing-note');
@@ -62,8 +54,7 @@ test('the longest incident, with missing media', async ({ admin, guard, openPhon
   await uploadAttachment(guard, attachments[3]);
   const page = await openPhone(admin);
   await expect(findText(page, 'Media failed')).toBeVisible();
-  await scrollToText(page, 'Incidents');
-  await captureScreen(page, 'incident-feed-longest');
+  await captureScreen(page, 'incident-feed-longest', 'Incidents');
   await openIncident(page, 'Fence down');
   await captureScreen(page, 'incident-detail-longest');
   await pressButton(page, 'Start review');
@@ -71,8 +62,8 @@ test('the longest incident, with missing media', async ({ admin, guard, openPhon
   await fillField(page, 'Closing note', 'The fence is repaired, and the police have the photos.');
   await pressButton(page, 'Close incident');
   await expect(page.getByRole('dialog')).toBeHidden();
-  await scrollToText(page, 'Location');
-  await captureScreen(page, 'incident-detail-closed');
+  await captureScreen(page, 'incident-detail-missing-media', /^Media pending:/);
+  await captureScreen(page, 'incident-detail-closed', 'Status');
 });
 
 test("the guard's own incident", async ({ guard, openPhone, site }) => {
@@ -83,7 +74,14 @@ test("the guard's own incident", async ({ guard, openPhone, site }) => {
   await captureScreen(page, 'incident-detail-guard');
 });
 
-test('an off-shift incident for the secretary', async ({ guard, openPhone, secretary, site }) => {
+test('an off-shift incident for the secretary', async ({
+  admin,
+  guard,
+  openPhone,
+  secretary,
+  site,
+}) => {
+  await setSiteHour(admin, site, NIGHT_HOUR);
   await createIncident(guard, site, {}, ['photo']);
   const page = await openPhone(secretary);
   await openIncident(page, 'Broken lock on gate 2');

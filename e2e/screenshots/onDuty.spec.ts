@@ -1,4 +1,4 @@
-import { denyPermission, findText, openTab } from '../support/actions';
+import { denyPermission, openTab } from '../support/actions';
 import { test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
@@ -6,6 +6,5 @@ test('denied full-screen alerts', async ({ admin, openPhone }) => {
   const page = await openPhone(admin);
   await denyPermission(page, 'fullScreenAlerts');
   await openTab(page, 'Profile');
-  await findText(page, 'Full-screen alerts').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'on-duty-denied');
+  await captureScreen(page, 'on-duty-denied', 'On duty');
 });

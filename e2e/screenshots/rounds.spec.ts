@@ -1,8 +1,8 @@
 import { findText, openSite, pressButton, setOnline, signInWithTokens } from '../support/actions';
 import { postShift, signInDemoUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
+import { editReply } from '../support/routes';
 import { captureScreen } from '../support/screenshots';
-import { scrollList } from '../support/summary';
 
 const HALF_HOUR_MS = 30 * 60_000;
 const ROUND_COUNT = 28;
@@ -38,24 +38,18 @@ test.slow();
 test('the rounds of a demo night', async ({ openPhone }) => {
   const page = await openPhone(await signInDemoUser('mei'));
   await openLastNight(page);
-  await captureScreen(page, 'rounds-summary');
-  await scrollList(page, 380);
-  await captureScreen(page, 'rounds-summary-table');
+  await captureScreen(page, 'rounds-summary-table', 'Checkpoint');
   await pressButton(page, /^Reception/);
   await captureScreen(page, 'rounds-summary-sheet');
 });
 
 test('28 rounds for each of two guards', async ({ openPhone }) => {
   const page = await openPhone();
-  await page.route('**/summary?*', async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ json: addHalfHourRounds(await response.json()), response });
-  });
+  await page.route('**/summary?*', editReply(addHalfHourRounds));
   await signInWithTokens(page, await signInDemoUser('mei'));
   await openLastNight(page);
   await captureScreen(page, 'rounds-many');
-  await scrollList(page, 380);
-  await captureScreen(page, 'rounds-many-table');
+  await captureScreen(page, 'rounds-many-table', 'Checkpoint');
   await pressButton(page, /^Reception/);
   await captureScreen(page, 'rounds-many-sheet');
 });
@@ -93,8 +87,9 @@ test('an overdue round', async ({ admin, guard, openPhone, site }) => {
     startedAt: shift.startedAt,
   };
   const page = await openPhone();
-  await page.route('**/api/patrol-alerts?*', async (route) =>
-    route.fulfill({ json: { items: [alert], nextCursor: null }, response: await route.fetch() }),
+  await page.route(
+    '**/api/patrol-alerts?*',
+    editReply((json) => ({ ...json, items: [alert] })),
   );
   await signInWithTokens(page, admin);
   await captureScreen(page, 'rounds-dashboard');

@@ -1,29 +1,22 @@
-import {
-  findText,
-  openSite,
-  openTab,
-  pressButton,
-  signInWithTokens,
-  startShift,
-} from '../support/actions';
+import { findText, openSite, openTab, pressButton, signInWithTokens } from '../support/actions';
 import { postResponse } from '../support/alerts';
 import { postShift } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { openUser, openUsers } from '../support/people';
-import { replyWith } from '../support/routes';
+import { replyWith, replyWithError } from '../support/routes';
 import { captureScreen } from '../support/screenshots';
 
 const API_FAULTS = {
-  error: replyWith(500, { errorCode: 'internal_error', message: '' }),
+  error: replyWithError(500, 'internal_error'),
   loading: () => undefined,
 };
 
 for (const [state, handleRoute] of Object.entries(API_FAULTS)) {
-  async function captureState(page, name) {
+  async function captureState(page, name, topText?) {
     if (state === 'error') {
       await expect(page.getByRole('button', { exact: true, name: 'Retry' })).toBeVisible();
     }
-    await captureScreen(page, `${name}-${state}`);
+    await captureScreen(page, `${name}-${state}`, topText);
   }
 
   test(`a guard's tabs, ${state}`, async ({ guard, openPhone }) => {
@@ -42,34 +35,33 @@ for (const [state, handleRoute] of Object.entries(API_FAULTS)) {
     await page.route('**/api/**', handleRoute);
     await signInWithTokens(page, admin);
     await captureState(page, 'dashboard');
+    await openTab(page, 'Manage');
+    await captureState(page, 'manage-sites');
     await openUsers(page);
     await captureState(page, 'users');
   });
+
+  test(`an admin's lists and a user, ${state}`, async ({
+    admin,
+    guard: _guard,
+    openPhone,
+    site,
+  }) => {
+    const page = await openPhone();
+    await page.route(/\/api\/(incidents|users\/|sites\/.+\/checkpoints)/, handleRoute);
+    await signInWithTokens(page, admin);
+    await captureState(page, 'incident-feed', 'Incidents');
+    await openSite(page, site.name);
+    await captureState(page, 'site-checkpoints');
+    await pressButton(page, 'Back');
+    await openUser(page, 'Amara Okafor');
+    await captureState(page, 'user');
+  });
 }
-
-test('a refused quick response', async ({ guard, openPhone }) => {
-  const page = await openPhone(guard);
-  await startShift(page);
-  await page.route('**/api/responses', replyWith(422, { errorCode: 'outside_shift', message: '' }));
-  await page.setViewportSize({ height: 568, width: 320 });
-
-  // A mouse click would focus the tile, and the browser would scroll back to it as the sheet closes.
-  const tile = page.getByRole('button', { name: 'Quick response' });
-  await tile.scrollIntoViewIfNeeded();
-  await tile.dispatchEvent('click');
-  await page.getByRole('radio', { name: 'Medical help needed' }).click();
-  await pressButton(page, /^Send/);
-
-  await expect(findText(page, 'Failed')).toBeInViewport();
-  await captureScreen(page, 'quick-response-failed');
-});
 
 test('an unknown user', async ({ admin, guard, openPhone }) => {
   const page = await openPhone(admin);
-  await page.route(
-    `**/api/users/${guard.id}`,
-    replyWith(404, { errorCode: 'not_found', message: '' }),
-  );
+  await page.route(`**/api/users/${guard.id}`, replyWithError(404, 'not_found'));
 
   await openUser(page, 'Amara Okafor');
 
@@ -94,22 +86,18 @@ test("a site's figure that does not load", async ({ admin, openPhone, site }) =>
   await openSite(page, site.name);
   await expect(findText(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'site-figure-error');
-  await page.unroute(/completion/);
-  await pressButton(page, /^Retry loading/);
-  await expect(findText(page, '0/3')).toBeVisible();
 });
 
 test('a quick response for a deleted site', async ({ admin, guard, openPhone, site }) => {
   const shift = await postShift(guard, site);
   await admin.callApi('DELETE', `/sites/${site.id}`);
-  await postResponse(guard, shift, 'fire');
+  const response = await postResponse(guard, shift, 'fire');
   const page = await openPhone(admin);
   await expect(findText(page, 'No sites yet')).toBeVisible();
   await expect(findText(page, 'Fire/smoke: Amara Okafor')).toBeVisible();
   await captureScreen(page, 'dashboard-no-sites-alert');
   // Every admin sees it, so it would show in the other screenshots.
-  const { items } = await admin.callApi('GET', '/responses?isOpen=true');
-  await admin.callApi('POST', `/responses/${items[0].id}/acknowledge`);
+  await admin.callApi('POST', `/responses/${response.id}/acknowledge`);
 });
 
 test('a checkpoint and a site deleted while open', async ({ admin, openPhone, site }) => {

@@ -1,9 +1,16 @@
-import { openTab, pressButton, scanCheckpoint, setOnline, startShift } from '../support/actions';
-import { createSite, createUser, signInDemoUser } from '../support/api';
+import {
+  findText,
+  openTab,
+  pressButton,
+  scanCheckpoint,
+  setOnline,
+  startShift,
+} from '../support/actions';
+import { createUser, fetchScans, signInDemoUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { createIncident } from '../support/incidents';
-import { buildLongText, captureScreen } from '../support/screenshots';
-import { getPastTime, pickNight, scrollList, startPastShift } from '../support/summary';
+import { createLongTextShift } from '../support/longTextShift';
+import { captureScreen } from '../support/screenshots';
+import { DAYTIME_HOUR, getPastTime, NIGHT_HOUR, pickNight, setSiteHour } from '../support/summary';
 
 test('the summary of a demo night', async ({ openPhone }) => {
   const page = await openPhone(await signInDemoUser('mei'));
@@ -13,11 +20,42 @@ test('the summary of a demo night', async ({ openPhone }) => {
   await captureScreen(page, 'summary-tonight');
   await pressButton(page, 'Previous night');
   await captureScreen(page, 'summary');
-  await scrollList(page, 3000);
-  await captureScreen(page, 'summary-events');
+  await captureScreen(page, 'summary-events', 'SOS and quick responses');
 });
 
-test('the summary while loading, offline and failed', async ({ openPhone, secretary }) => {
+test('the summary of a night with no activity, online and offline', async ({
+  admin,
+  openPhone,
+  secretary,
+  site,
+}) => {
+  await setSiteHour(admin, site, NIGHT_HOUR);
+  const page = await openPhone(secretary);
+  await captureScreen(page, 'summary-empty', 'Checkpoint');
+  await setOnline(page, false);
+  await openTab(page, 'Profile');
+  await openTab(page, 'Summary');
+  await captureScreen(page, 'summary-offline', /^Showing what was saved/);
+});
+
+test('the summary in the daytime', async ({ admin, guard, openPhone, secretary, site }) => {
+  await setSiteHour(admin, site, DAYTIME_HOUR);
+  const guardPage = await openPhone(guard);
+  await startShift(guardPage);
+  await scanCheckpoint(guardPage, site.checkpoints[0].qrPayload);
+  await expect.poll(() => fetchScans(guard)).toHaveLength(1);
+  const page = await openPhone(secretary);
+  await captureScreen(page, 'summary-upcoming');
+  await captureScreen(page, 'summary-upcoming-table', 'Tonight');
+});
+
+test('a secretary with no site', async ({ admin, openPhone }) => {
+  const page = await openPhone(await createUser(admin, 'secretary', 'Mei Chen', []));
+  await expect(findText(page, 'No site assigned')).toBeVisible();
+  await captureScreen(page, 'summary-no-site');
+});
+
+test('the summary while loading and failed', async ({ openPhone, secretary }) => {
   const page = await openPhone(secretary);
   await expect(page.getByRole('img', { name: /checked$/ })).toBeVisible();
   await page.route('**/summary?*', () => undefined);
@@ -29,27 +67,8 @@ test('the summary while loading, offline and failed', async ({ openPhone, secret
   await captureScreen(page, 'summary-error');
 });
 
-test('the summary and the history with the longest text', async ({ admin, openPhone, site }) => {
-  const longSite = await createSite(
-    admin,
-    buildLongText('Consolidated Riverside Distribution', 80),
-    [buildLongText('North perimeter fence', 60), 'Reception'],
-  );
-  const guardName = buildLongText('Maximiliane Wolfeschlegelstein', 80);
-  const guard = await createUser(admin, 'guard', guardName, [longSite.id, site.id]);
-  const shift = await startPastShift(guard, longSite, getPastTime(16));
-  const [fence, reception] = longSite.checkpoints;
-  await shift.scanCheckpoint(reception, getPastTime(16, 30));
-  await shift.scanCheckpoint(fence, getPastTime(20, 5), { offline: true });
-  await shift.scanCheckpoint(fence, getPastTime(22, 5), { lat: 51.507, mocked: true });
-  await shift.sendResolvedSos(getPastTime(22, 10));
-  await shift.sendQuickResponse(getPastTime(22, 20), buildLongText('Two people at the fence', 140));
-  await createIncident(guard, longSite, {
-    occurredAt: getPastTime(22, 30),
-    shiftId: shift.id,
-    title: buildLongText('Broken lock on the gate', 80),
-  });
-
+test('the summary with the longest text', async ({ admin, openPhone, site }) => {
+  await createLongTextShift(admin, site);
   const page = await openPhone(admin);
   await openTab(page, 'Summary');
   await pickNight(page, getPastTime(20));
@@ -57,41 +76,7 @@ test('the summary and the history with the longest text', async ({ admin, openPh
   await pressButton(page, /^North perimeter/);
   await captureScreen(page, 'summary-scans');
   await pressButton(page, 'Done');
-  await scrollList(page, 750);
-  await captureScreen(page, 'summary-long-events');
-  await scrollList(page, 3000);
-  await captureScreen(page, 'summary-daytime');
-
-  await shift.endShift(getPastTime(23));
-  const guardPage = await openPhone(guard);
-  await openTab(guardPage, 'History');
-  await captureScreen(guardPage, 'history-long-text');
-});
-
-test('the history', async ({ guard, openPhone, site }) => {
-  const page = await openPhone(guard);
-  await openTab(page, 'History');
-  await captureScreen(page, 'history-empty');
-
-  const shift = await startPastShift(guard, site, getPastTime(20));
-  await shift.scanCheckpoint(site.checkpoints[0], getPastTime(20, 5));
-  await createIncident(guard, site, { occurredAt: getPastTime(21), shiftId: shift.id });
-  await shift.endShift(getPastTime(23, 2));
-  await openTab(page, 'Home');
-  await startShift(page);
-  await scanCheckpoint(page, site.checkpoints[0].qrPayload);
-  await openTab(page, 'History');
-  await captureScreen(page, 'history');
-
-  await setOnline(page, false);
-  await openTab(page, 'Home');
-  await scanCheckpoint(page, site.checkpoints[1].qrPayload);
-  await page.evaluate(async (siteId) => {
-    const { reports } = window.accountManager.account;
-    await reports.updateDraft(reports.buildDraft(siteId, ''), { title: 'Open window' });
-    const fields = { category: 'theft', description: '', severity: 'low', title: 'Pallet missing' };
-    await reports.submitReport(reports.buildDraft(siteId, ''), fields);
-  }, site.id);
-  await openTab(page, 'History');
-  await captureScreen(page, 'history-offline');
+  await captureScreen(page, 'summary-long-events', 'SOS and quick responses');
+  await captureScreen(page, 'summary-long-shift', 'Shifts');
+  await captureScreen(page, 'summary-daytime', 'Daytime');
 });

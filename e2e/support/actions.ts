@@ -21,10 +21,21 @@ export async function fillField(page, label, text) {
   await page.getByRole('textbox', { exact: true, name: label }).fill(text);
 }
 
+/** A virtualized list mounts a row only near the viewport, so this scrolls down until it exists. */
 export async function scrollToText(page, text) {
-  await findText(page, text)
-    .last()
-    .evaluate((element) => element.scrollIntoView());
+  const target = findText(page, text).last();
+  await expect(async () => {
+    await page.mouse.move(8, 300);
+    await page.mouse.wheel(0, 300);
+    await expect(target).toBeAttached({ timeout: 500 });
+  }).toPass({ intervals: [0], timeout: 15_000 });
+  await target.evaluate((element) => element.scrollIntoView());
+}
+
+export async function signInWithPassword(page, email, password) {
+  await fillField(page, 'E-mail', email);
+  await fillField(page, 'Password', password);
+  await pressButton(page, 'Sign in');
 }
 
 /** Skips the sign-in form. */

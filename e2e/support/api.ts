@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import demoLogins from '../../dev/accounts.json';
 
 export const PASSWORD = demoLogins.password;
+export const SITE_TIMEZONE = 'Europe/London';
 
 export async function callApi(method, path, body?, accessToken?) {
   const response = await fetch(process.env.E2E_API_URL + path, {
@@ -20,7 +21,7 @@ export async function callApi(method, path, body?, accessToken?) {
   return response.status === 204 ? undefined : response.json();
 }
 
-export class ApiUser {
+class ApiUser {
   constructor(
     readonly email,
     readonly tokens,
@@ -43,14 +44,12 @@ export async function signInDemoUser(localPart) {
   return new ApiUser(email, await callApi('POST', '/auth/login', { email, password: PASSWORD }));
 }
 
+export function inviteUser(admin, role, name, siteIds) {
+  return admin.callApi('POST', '/users', { email: generateEmail(role), name, role, siteIds });
+}
+
 export async function createUser(admin, role, name, siteIds) {
-  const email = generateEmail(role);
-  const { verificationCode } = await admin.callApi('POST', '/users', {
-    email,
-    name,
-    role,
-    siteIds,
-  });
+  const { email, verificationCode } = await inviteUser(admin, role, name, siteIds);
   const body = { email, password: PASSWORD, verificationCode };
   return new ApiUser(email, await callApi('POST', '/auth/password-resets/confirm', body));
 }
@@ -60,7 +59,7 @@ export async function createSite(
   name = 'Harbour Yard',
   checkpointNames = ['Main gate', 'Car park', 'Roof access'],
 ) {
-  const site = await admin.callApi('POST', '/sites', { name, timezone: 'Europe/London' });
+  const site = await admin.callApi('POST', '/sites', { name, timezone: SITE_TIMEZONE });
   const checkpoints = [];
   for (const checkpointName of checkpointNames) {
     checkpoints.push(
@@ -87,4 +86,8 @@ export async function fetchScans(guard) {
 /** What the SMTP server has received for `email`, newest first. */
 export async function fetchMail(email) {
   return (await callApi('GET', '/dev/mailbox')).filter((mail) => mail.to === email);
+}
+
+export function extractVerificationCode(mail) {
+  return mail.text.match(/^\w{8}\s*$/m)[0];
 }

@@ -11,6 +11,8 @@ const FOREIGN_CONSOLE_MESSAGES = [
   /"shadow\*" style props are deprecated/,
   /`useNativeDriver` is not supported/,
   /Reduced motion setting is enabled/,
+  // Redux Toolkit times its development checks, and a busy machine exceeds the threshold.
+  /StateInvariantMiddleware took \d+ms/,
 ];
 
 /** Each test gets its own admin, and a site and people of that admin when it asks for them. */

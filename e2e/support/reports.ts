@@ -56,3 +56,14 @@ export async function fetchInkMap(attachment) {
   const { data, height, width } = PNG.sync.read(Buffer.from(await response.arrayBuffer()));
   return ([x, y]) => data[4 * (Math.round(y * height) * width + Math.round(x * width))] < 128;
 }
+
+/** Skips the form. */
+export async function saveDraft(page, site, title) {
+  await page.evaluate(
+    async ([siteId, title]) => {
+      const { reports } = window.accountManager.account;
+      await reports.updateDraft(reports.buildDraft(siteId, ''), { title });
+    },
+    [site.id, title],
+  );
+}
