@@ -58,20 +58,18 @@ class TalkHub:
     async def join_channel(
         self, site_id: UUID, user_id: UUID, socket: ClientSocket
     ) -> AsyncIterator[Participant]:
-        async with self.begin_transaction() as transaction:
-            channel = await service.get_or_create_channel(transaction.session, site_id)
-        participant = Participant(channel, socket)
+        # This frame lasts as long as the socket, so a transaction opened here would stay in memory.
+        participant = Participant(await self._get_or_create_channel(site_id), socket)
         connection_id = participant.connection_id
         try:
             with self._enter_room(participant):
                 socket.send_frame(READY_FRAME)
-                async with self.begin_transaction() as transaction:
-                    await service.add_connection(transaction, channel, connection_id, user_id)
+                await self._add_connection(participant, user_id)
                 self._stored_sockets[connection_id] = socket
                 yield participant
         finally:
             self._stored_sockets.pop(connection_id, None)
-            # A failed write to the closed socket cancels this task, possibly a second time.
+            # A failed write to the closed socket can cancel this task during the removal.
             await asyncio.shield(self._remove_connection(participant))
 
     async def maintain_connections(self) -> None:
@@ -113,6 +111,15 @@ class TalkHub:
         for topic, subscriber in subscribers_by_topic.items():
             room.subscriptions.enter_context(self.context.listener.subscribe(topic, subscriber))
         return room
+
+    async def _get_or_create_channel(self, site_id: UUID) -> TalkChannel:
+        async with self.begin_transaction() as transaction:
+            return await service.get_or_create_channel(transaction.session, site_id)
+
+    async def _add_connection(self, participant: Participant, user_id: UUID) -> None:
+        channel, connection_id = participant.channel, participant.connection_id
+        async with self.begin_transaction() as transaction:
+            await service.add_connection(transaction, channel, connection_id, user_id)
 
     async def _remove_connection(self, participant: Participant) -> None:
         is_participant = TalkConnection.id == participant.connection_id
