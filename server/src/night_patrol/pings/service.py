@@ -72,14 +72,16 @@ async def store_pings(
     if result.role != Role.GUARD:
         raise ApiError(403, "forbidden", f"role is {result.role}; this request needs guard")
 
-    rejected = list_rejections(pings, result.not_found_indexes, result.outside_shift_indexes)
+    rejected = list_rejections(
+        pings, set(result.not_found_indexes), set(result.outside_shift_indexes)
+    )
     return PingBatchResponse(stored_count=result.stored_count, rejected=rejected)
 
 
 def list_rejections(
     pings: list[PingCreate | InvalidPing],
-    not_found_indexes: list[int],
-    outside_shift_indexes: list[int],
+    not_found_indexes: set[int],
+    outside_shift_indexes: set[int],
 ) -> list[RejectedPing]:
     rejected = []
     for index, ping in enumerate(pings):
