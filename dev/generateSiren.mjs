@@ -1,4 +1,4 @@
-// Writes the SOS siren: node dev/generateSiren.mjs
+/** `npm run generate:siren`: writes the SOS alarm's sound file. */
 import { writeFileSync } from 'node:fs';
 
 const OUTPUT_URL = new URL('../src/assets/sounds/sos_alarm.wav', import.meta.url);

@@ -42,7 +42,7 @@ export interface ReceivedRequest<Body = unknown> {
 export type Fault =
   'hang' | 'loginPage' | 'lostReply' | { errorCode: string; status: number } | number;
 
-function matchRoute(route: string, { method, path }: ReceivedRequest): boolean {
+function matchesRoute(route: string, { method, path }: ReceivedRequest): boolean {
   return new RegExp(`^${route.replace(/\{\w+\}/g, '[^/]+')}$`).test(`${method} ${path}`);
 }
 
@@ -76,14 +76,14 @@ export class FakeApiServer {
 
   /** Applies `fault` to every request, or only to `route`, until it is called with undefined. */
   setFault(fault: Fault | undefined, route?: Route): void {
-    this.getFault = (request) => (!route || matchRoute(route, request) ? fault : undefined);
+    this.getFault = (request) => (!route || matchesRoute(route, request) ? fault : undefined);
   }
 
   /** The distinct bodies that `route` has handled, in order of arrival: a replay counts once. */
   getRecords<Name extends Route>(route: Name): RequestBody<Name>[] {
     const records = new Map<string, unknown>();
     for (const { body, path } of this.handledRequests.filter((request) =>
-      matchRoute(route, request),
+      matchesRoute(route, request),
     )) {
       const key = path + ((body as { id?: string } | undefined)?.id ?? JSON.stringify(body));
       records.set(key, records.get(key) ?? body);
@@ -98,7 +98,7 @@ export class FakeApiServer {
   }
 
   getRequests(route: Route): ReceivedRequest[] {
-    return this.requests.filter((request) => matchRoute(route, request));
+    return this.requests.filter((request) => matchesRoute(route, request));
   }
 
   readonly sendRequest = async (config: InternalAxiosRequestConfig): Promise<AxiosResponse> => {
@@ -132,7 +132,7 @@ export class FakeApiServer {
   };
 
   private handleRequest(request: ReceivedRequest): { data: unknown; status: number } {
-    const handler = [...this.handlers].find(([route]) => matchRoute(route, request))?.[1];
+    const handler = [...this.handlers].find(([route]) => matchesRoute(route, request))?.[1];
     if (!handler && request.method === 'GET') {
       return { data: { errorCode: 'not_found', message: request.path }, status: 404 };
     }

@@ -12,7 +12,7 @@ type ServerFrame =
  */
 export class EchoSocket {
   readonly echoSpeaker = { id: 'secretary-2', name: 'Mei Chen' };
-  /** False answers nothing, as over a link that died without closing. */
+  /** While false, nothing is answered, as on a half-open connection. */
   isResponding = true;
   members: Schemas['TalkMember'][] = [{ ...this.echoSpeaker, isOnline: true, role: 'secretary' }];
   /** Null while no socket is open. */

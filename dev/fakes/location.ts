@@ -1,11 +1,13 @@
 import type { LocationAdapter, PositionFix } from '@/adapters/location';
 
+import { METERS_PER_DEGREE } from '@/utils/distances';
+
 const FIX_INTERVAL_MS = 10_000;
 
 export class FakeLocation implements LocationAdapter {
   /** How far the fixes' timestamps are ahead of the phone's clock. */
   clockOffsetMs = 0;
-  /** False is a basement: the watch runs and reports nothing. */
+  /** While false, the watch runs and reports no fix. */
   hasSignal = true;
   isEnabled = true;
   watchStartCount = 0;
@@ -36,8 +38,8 @@ export class FakeLocation implements LocationAdapter {
     this.emitFix();
   }
 
-  moveNorth(meters: number): void {
-    this.setPosition({ lat: this.position.lat + meters / 111_195 });
+  moveNorth(distanceM: number): void {
+    this.setPosition({ lat: this.position.lat + distanceM / METERS_PER_DEGREE });
   }
 
   emitFix(): void {

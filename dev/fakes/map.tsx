@@ -26,7 +26,7 @@ function Backdrop({ height, width }: { height: number; width: number }): ReactEl
     { length: Math.ceil(height / TILE_HEIGHT) },
     (_, row) => row * TILE_HEIGHT,
   );
-  const shore = width * 0.75;
+  const shoreX = width * 0.75;
   return (
     <Svg height="100%" width="100%">
       <Rect fill={MAP_COLORS.land} height={height} width={width} />
@@ -49,7 +49,7 @@ function Backdrop({ height, width }: { height: number; width: number }): ReactEl
         </G>
       ))}
       <Path
-        d={`M${shore} 0C${shore} ${height * 0.4} ${shore + 40} ${height * 0.6} ${shore + 40} ${height}H${width}V0Z`}
+        d={`M${shoreX} 0C${shoreX} ${height * 0.4} ${shoreX + 40} ${height * 0.6} ${shoreX + 40} ${height}H${width}V0Z`}
         fill={MAP_COLORS.water}
       />
     </Svg>

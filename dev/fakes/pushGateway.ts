@@ -3,7 +3,6 @@ import type { PushGateway, PushMessage } from '@/sockets/pushGateway';
 import { Emitter } from '@/utils/Emitter';
 
 export class FakePushGateway implements PushGateway {
-  isConnected = false;
   readonly sends: { payload: PushMessage; userIds: string[] }[] = [];
   private readonly connections = new Emitter();
   private readonly messages = new Emitter<[PushMessage]>();
@@ -11,13 +10,9 @@ export class FakePushGateway implements PushGateway {
   readonly onConnect = this.connections.subscribe;
   readonly onMessage = this.messages.subscribe;
 
-  connect(): void {
-    this.isConnected = true;
-  }
+  connect(): void {}
 
-  disconnect(): void {
-    this.isConnected = false;
-  }
+  disconnect(): void {}
 
   register(): Promise<void> {
     return Promise.resolve();

@@ -1,10 +1,10 @@
 import type { LoadedSegment, TalkAudioAdapter } from '@/adapters/talkAudio';
 
 import { BYTES_PER_MS } from '@/adapters/talkAudio';
+import { WAV_HEADER_BYTES } from '@/services/talk/pcm';
 
 import { captureMicrophone, decodeSegment } from './browserAudio';
 
-const WAV_HEADER_BYTES = 44;
 const MAX_RECORDED_SEGMENTS = 200;
 
 function createSilentSegment(pcm: Uint8Array): LoadedSegment {

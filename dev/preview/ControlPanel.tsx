@@ -19,15 +19,13 @@ const PERMISSION_NAMES = [
   'microphone',
 ] as const;
 
-function Toggle({
-  isOn = true,
-  label,
-  onChange,
-}: {
+interface ToggleProps {
   isOn?: boolean;
   label: string;
   onChange: (isOn: boolean) => void;
-}): ReactElement {
+}
+
+function Toggle({ isOn = true, label, onChange }: ToggleProps): ReactElement {
   return (
     <label>
       <input
@@ -40,13 +38,12 @@ function Toggle({
   );
 }
 
-export function ControlPanel({
-  manager,
-  phone,
-}: {
+interface Props {
   manager: AccountManager;
   phone: FakePhone;
-}): ReactElement {
+}
+
+export function ControlPanel({ manager, phone }: Props): ReactElement {
   const [codes, setCodes] = useState<DemoCode[]>([]);
   const [mail, setMail] = useState<DemoMail[]>();
 

@@ -16,7 +16,7 @@ export interface DemoMail {
   to: string;
 }
 
-/** The labels on the walls: every code that a demo admin can see. */
+/** Every checkpoint code that a demo admin can read. */
 export async function fetchDemoCodes(): Promise<DemoCode[]> {
   const codes: DemoCode[] = [];
   for (const { email } of demoLogins.accounts.filter(({ role }) => role === 'admin')) {

@@ -1,6 +1,6 @@
 import type { TransportAdapter } from '@/adapters/transport';
 import type { Profile } from '@/data/profile';
-import type { Role } from '@/data/types';
+import type { Role, Schemas } from '@/data/types';
 import type { Account } from '@/services/account/Account';
 
 import { AccountManager } from '@/services/account/AccountManager';
@@ -41,6 +41,15 @@ export class TestRig {
 
   get account(): Account {
     return this.manager.account as Account;
+  }
+
+  get notificationTitles(): string[] {
+    return this.phone.notifications.visibleNotifications.map(({ title }) => title);
+  }
+
+  async sendPush(topic: Schemas['PushTopic'], isAlert = true): Promise<void> {
+    this.push.send([this.user.id], { isAlert, recordId: 'record-1', topic, type: 'push' });
+    await advanceTime();
   }
 
   /** Starts the app from what the phone has stored. A second call is a kill and a relaunch. */

@@ -2,11 +2,10 @@ import type { PatrolAlert } from '@/data/alerts';
 import type { IncidentListItem } from '@/data/incidents';
 import type { EmergencyResponse } from '@/data/responses';
 import type { SosAlert } from '@/data/sos';
-import type { Schemas } from '@/data/types';
 
 import { SITE_ID } from './records';
 import { buildSosAlert } from './sos';
-import { advanceTime, TestRig } from './TestRig';
+import { TestRig } from './TestRig';
 
 const START_TIME = '2027-01-08T22:00:00Z';
 
@@ -78,15 +77,6 @@ export class AdminRig extends TestRig {
     server.setHandler('GET /incidents', () => ({ items: this.incidents, nextCursor: null }));
     server.setHandler('GET /responses', () => ({ items: this.responses, nextCursor: null }));
     server.setHandler('GET /patrol-alerts', () => ({ items: this.patrolAlerts, nextCursor: null }));
-  }
-
-  get notificationTitles(): string[] {
-    return this.phone.notifications.visibleNotifications.map(({ title }) => title);
-  }
-
-  async sendPush(topic: Schemas['PushTopic'], isAlert = true): Promise<void> {
-    this.push.send([this.user.id], { isAlert, recordId: 'record-1', topic, type: 'push' });
-    await advanceTime();
   }
 
   async pushSosAlerts(...alerts: SosAlert[]): Promise<void> {

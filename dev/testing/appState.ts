@@ -8,10 +8,10 @@ const listeners = new Set<(state: AppStateStatus) => void>();
 export function resetAppState(): void {
   listeners.clear();
   AppState.currentState = 'active';
-  jest.mocked(AppState.addEventListener).mockImplementation((_type, listener) => {
+  AppState.addEventListener = (_type, listener) => {
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
-  });
+  };
 }
 
 export function setAppState(state: AppStateStatus): void {

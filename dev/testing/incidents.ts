@@ -78,12 +78,5 @@ export async function openIncident(fields: Partial<Incident> = {}): Promise<Test
 }
 
 export async function pushIncidentChange(rig: TestRig): Promise<void> {
-  await performAction(() =>
-    rig.push.send([rig.user.id], {
-      isAlert: false,
-      recordId: 'incident-1',
-      topic: 'incident',
-      type: 'push',
-    }),
-  );
+  await performAction(() => rig.sendPush('incident', false));
 }

@@ -6,7 +6,7 @@ import { App } from '@/App';
 
 import { advanceTime } from './TestRig';
 
-/** Runs `action`, then lets the screen and the services catch up. */
+/** Runs `action`, then the timers and renders of `durationMs`. */
 export async function performAction(action: () => unknown, durationMs = 50): Promise<void> {
   await act(async () => {
     await action();

@@ -2,7 +2,6 @@ import type { SosAlert } from '@/data/sos';
 import type { TestRig } from './TestRig';
 
 import { SITE_ID } from './records';
-import { advanceTime } from './TestRig';
 
 /** The SOS routes of the in-memory API, over one alert that a test can change. */
 export class SosRoutes {
@@ -24,14 +23,7 @@ export class SosRoutes {
   /** Changes the alert on the server and pushes the change. */
   async pushChange(fields: Partial<SosAlert>): Promise<void> {
     this.alert = buildSosAlert({ ...this.alert, ...fields });
-    const message = {
-      isAlert: false,
-      recordId: this.alert.id,
-      topic: 'sos',
-      type: 'push',
-    } as const;
-    this.rig.push.send([this.rig.user.id], message);
-    await advanceTime();
+    await this.rig.sendPush('sos', false);
   }
 }
 

@@ -1,10 +1,10 @@
 import { buildCheckpoint, buildQrPayload } from './records';
-import { advanceTime, TestRig } from './TestRig';
+import { advanceTime, createSignedInRig, TestRig } from './TestRig';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 
-/** 1 to `count`. */
+/** The checkpoint orders 1 to `count`. */
 export function listOrders(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index + 1);
 }
@@ -37,4 +37,13 @@ export async function reconnectPhone(rig: TestRig): Promise<void> {
 export async function skipTime(durationMs: number): Promise<void> {
   jest.setSystemTime(Date.now() + durationMs - 10_000);
   await advanceTime(10_000);
+}
+
+/** A guard on a shift whose start the server has refused. Later requests succeed. */
+export async function createRigWithRefusedStart(): Promise<TestRig> {
+  const rig = await createSignedInRig();
+  rig.server.setFault({ errorCode: 'not_found', status: 404 }, 'POST /shifts');
+  await rig.startShift();
+  rig.server.setFault(undefined);
+  return rig;
 }

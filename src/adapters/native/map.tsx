@@ -71,7 +71,7 @@ export function NativeMapCanvas({
   // Android recreates the map, with its old camera, each time that its screen is shown again.
   const [readyCount, setReadyCount] = useState(0);
 
-  // A pin that only moves leaves the camera alone, unless it leaves a map that cannot be dragged.
+  // A pin that only moves does not move the camera, unless it leaves a map that cannot be dragged.
   const isPointOutOfView =
     !isInteractive && points.some((point) => !isInRegion(point, fittedRegion));
   const pinSetKey = JSON.stringify([pins.map(({ id }) => id).sort(), trails.length]);

@@ -1,6 +1,6 @@
 import { BYTES_PER_SAMPLE, SAMPLE_RATE_HZ } from '@/adapters/talkAudio';
 
-const WAV_HEADER_BYTES = 44;
+export const WAV_HEADER_BYTES = 44;
 const FULL_SCALE = 32_768;
 const METER_RANGE_DB = 50;
 

@@ -1,8 +1,7 @@
-import { ScriptedSocketServer } from '../../../dev/testing/socketTransport';
+import { ABNORMAL_CLOSE_CODE } from '../../../dev/fakes/transport';
+import { ScriptedSocketServer } from '../../../dev/testing/ScriptedSocketServer';
 import { advanceTime } from '../../../dev/testing/TestRig';
 import { ReconnectingSocket } from '../ReconnectingSocket';
-
-const ABNORMAL_CLOSE_CODE = 1006;
 
 function connectSocket(accessToken = 'first') {
   const { openSocket, sockets } = new ScriptedSocketServer();

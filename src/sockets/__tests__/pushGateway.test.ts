@@ -1,8 +1,9 @@
 import { AccountManager } from '@/services/account/AccountManager';
 
+import { ABNORMAL_CLOSE_CODE } from '../../../dev/fakes/transport';
 import { AdminRig, buildOpenSos } from '../../../dev/testing/alerts';
 import { buildTokens } from '../../../dev/testing/records';
-import { ScriptedSocketServer } from '../../../dev/testing/socketTransport';
+import { ScriptedSocketServer } from '../../../dev/testing/ScriptedSocketServer';
 import { advanceTime } from '../../../dev/testing/TestRig';
 import { createEventSocketPushGateway } from '../pushGateway';
 
@@ -22,7 +23,7 @@ async function connectGateway() {
 }
 
 async function reconnectSocket(getSocket) {
-  getSocket().handlers.onClose(1006);
+  getSocket().handlers.onClose(ABNORMAL_CLOSE_CODE);
   await advanceTime(1000);
   getSocket().acceptConnection();
   await advanceTime();

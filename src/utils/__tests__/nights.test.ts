@@ -15,7 +15,7 @@ describe('nights', () => {
     expect(getCurrentNight(Date.parse(time), 'Asia/Kolkata')).toBe(expectedNight);
   });
 
-  it('steps back over the new year', () => {
+  it('subtracts a night across a year boundary', () => {
     expect(addNights('2027-01-01', -1)).toBe('2026-12-31');
   });
 
@@ -23,7 +23,7 @@ describe('nights', () => {
     ['2027-01-08', 'Fri 8 to Sat 9 Jan'],
     ['2027-01-31', 'Sun 31 Jan to Mon 1 Feb'],
     ['2026-12-24', 'Thu 24 to Fri 25 Dec 2026'],
-  ])('names the night of %s', (night, expectedText) => {
+  ])('formats the night of %s', (night, expectedText) => {
     expect(formatNight(night, '2027-02-10')).toBe(expectedText);
   });
 

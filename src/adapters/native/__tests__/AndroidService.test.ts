@@ -12,9 +12,9 @@ beforeEach(() => {
   rig = createNotifeeRig('android');
 });
 
-async function stopService(waitMs = 1000) {
+async function stopService(durationMs = 1000) {
   void rig.adapter.setOngoingNotification(null);
-  await jest.advanceTimersByTimeAsync(waitMs);
+  await jest.advanceTimersByTimeAsync(durationMs);
 }
 
 function getServiceTypes() {

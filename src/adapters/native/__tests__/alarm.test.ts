@@ -38,7 +38,7 @@ beforeEach(() => {
   alarm = createNativeAlarm();
 });
 
-async function startAndLoad() {
+async function startLoadedAlarm() {
   alarm.startAlarm();
   await jest.advanceTimersByTimeAsync(10);
 }
@@ -50,20 +50,20 @@ describe('native alarm', () => {
   ])('uses the category that silent mode does not mute on %s', async (platform, category) => {
     jest.replaceProperty(Platform, 'OS', platform);
 
-    await startAndLoad();
+    await startLoadedAlarm();
 
     expect(Sound.setCategory).toHaveBeenCalledWith(...category);
   });
 
   it('loops once the siren has loaded', async () => {
-    await startAndLoad();
+    await startLoadedAlarm();
 
     expect(player.setNumberOfLoops).toHaveBeenCalledWith(-1);
     expect(player.play).toHaveBeenCalledTimes(1);
   });
 
   it('raises the alarm stream to full volume', async () => {
-    await startAndLoad();
+    await startLoadedAlarm();
 
     expect(VolumeManager.setVolume).toHaveBeenCalledWith(1, { type: 'alarm' });
   });
@@ -71,15 +71,15 @@ describe('native alarm', () => {
   it('plays when the volume cannot be changed', async () => {
     VolumeManager.getVolume.mockRejectedValue(new Error('Refused'));
 
-    await startAndLoad();
+    await startLoadedAlarm();
 
     expect(player.play).toHaveBeenCalled();
   });
 
   it('restores the original volume after a quick restart', async () => {
-    await startAndLoad();
+    await startLoadedAlarm();
     alarm.stopAlarm();
-    await startAndLoad();
+    await startLoadedAlarm();
 
     alarm.stopAlarm();
     await jest.advanceTimersByTimeAsync(0);
@@ -88,9 +88,9 @@ describe('native alarm', () => {
   });
 
   it('creates one player for repeated starts', async () => {
-    await startAndLoad();
+    await startLoadedAlarm();
 
-    await startAndLoad();
+    await startLoadedAlarm();
 
     expect(Sound).toHaveBeenCalledTimes(1);
   });
@@ -109,7 +109,7 @@ describe('native alarm', () => {
       setTimeout(() => onLoad({ code: -1 }), 10);
       return player;
     });
-    await startAndLoad();
+    await startLoadedAlarm();
 
     await jest.advanceTimersByTimeAsync(1000);
 
@@ -124,14 +124,14 @@ describe('native alarm', () => {
       return { volume: 0.4 };
     });
 
-    await startAndLoad();
+    await startLoadedAlarm();
 
     expect(Sound.setCategory).toHaveBeenLastCalledWith('Playback', false);
   });
 
   it('restores the iOS category while the siren plays', async () => {
     jest.replaceProperty(Platform, 'OS', 'ios');
-    await startAndLoad();
+    await startLoadedAlarm();
     Sound.setCategory('PlayAndRecord');
 
     await jest.advanceTimersByTimeAsync(1000);
@@ -140,7 +140,7 @@ describe('native alarm', () => {
   });
 
   it('plays again when the system has paused it', async () => {
-    await startAndLoad();
+    await startLoadedAlarm();
 
     await jest.advanceTimersByTimeAsync(2000);
 

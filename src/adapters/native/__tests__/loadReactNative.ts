@@ -7,18 +7,16 @@ import type { AppStateStatus } from 'react-native';
 export function loadReactNative(os: 'android' | 'ios', nativeModules: Record<string, object> = {}) {
   jest.resetModules();
   const reactNative = require('react-native');
-  const { AppState, DeviceEventEmitter, NativeModules, Platform } = reactNative;
+  const { NativeModules, Platform } = reactNative;
   Platform.OS = os;
   for (const [name, methods] of Object.entries(nativeModules)) {
     NativeModules[name] = { addListener: jest.fn(), removeListeners: jest.fn(), ...methods };
   }
-  AppState.currentState = 'active';
-  AppState.addEventListener = (_type, listener) =>
-    DeviceEventEmitter.addListener('appStateChange', listener);
+  const appState = require('../../../../dev/testing/appState');
+  appState.resetAppState();
 
   async function setAppState(state: AppStateStatus) {
-    AppState.currentState = state;
-    DeviceEventEmitter.emit('appStateChange', state);
+    appState.setAppState(state);
     await jest.advanceTimersByTimeAsync(0);
   }
 

@@ -58,7 +58,7 @@ describe('NativeMapCanvas', () => {
     expect(onLoaded).toHaveBeenCalledTimes(1);
   });
 
-  it('leaves the camera alone when a pin moves within view', () => {
+  it('does not move the camera when a pin moves within view', () => {
     renderReadyMap();
 
     screen.rerender(buildMap([{ ...PIN, lat: 51.5002 }]));
@@ -121,11 +121,14 @@ describe('NativeMapCanvas', () => {
   it.each([
     [false, true],
     [true, false],
-  ])('with isInteractive %s, follows a pin that leaves the view: %s', (isInteractive, follows) => {
-    renderReadyMap({ isInteractive });
+  ])(
+    'with isInteractive %s, follows a pin that leaves the view: %s',
+    (isInteractive, shouldRefit) => {
+      renderReadyMap({ isInteractive });
 
-    screen.rerender(buildMap([{ ...PIN, lat: 51.6 }], { isInteractive }));
+      screen.rerender(buildMap([{ ...PIN, lat: 51.6 }], { isInteractive }));
 
-    expect(mockAnimateToRegion.mock.calls.length > 0).toBe(follows);
-  });
+      expect(mockAnimateToRegion.mock.calls.length > 0).toBe(shouldRefit);
+    },
+  );
 });

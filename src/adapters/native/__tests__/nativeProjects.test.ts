@@ -10,7 +10,7 @@ function readText(relativePath: string) {
   return readFileSync(path.join(ROOT_DIRECTORY, relativePath), 'utf8');
 }
 
-function findAll(text: string, pattern: RegExp) {
+function findCaptures(text: string, pattern: RegExp) {
   return [...text.matchAll(pattern)].map((match) => match[1]);
 }
 
@@ -23,7 +23,7 @@ describe('the Android project', () => {
   const gradle = readText('android/app/build.gradle');
 
   it.each([
-    ...new Set(findAll(permissionsSource, /ANDROID\.(\w+)/g)),
+    ...new Set(findCaptures(permissionsSource, /ANDROID\.(\w+)/g)),
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_LOCATION',
     'FOREGROUND_SERVICE_SPECIAL_USE',
@@ -36,7 +36,7 @@ describe('the Android project', () => {
   });
 
   it("replaces the type of notifee's service with the two that the adapter claims", () => {
-    const [service] = findAll(manifest, /<service([^>]+)>/g);
+    const [service] = findCaptures(manifest, /<service([^>]+)>/g);
 
     expect(service).toContain('android:name="app.notifee.core.ForegroundService"');
     expect(service).toContain('android:foregroundServiceType="location|specialUse"');
@@ -60,7 +60,7 @@ describe('the Android project', () => {
       .map((file) => readText(`${resourceDirectory}/${file}`));
 
     // AppCompat supplies the resources named abc_*.
-    const references = findAll(
+    const references = findCaptures(
       manifest + xmlTexts.join(''),
       /@((?:drawable|mipmap|xml)\/(?!abc_)\w+)/g,
     );
@@ -83,7 +83,7 @@ describe('the Android project', () => {
   });
 
   it('signs a release only with the release key', () => {
-    expect(findAll(gradle, /signingConfigs\.(\w+)/g)).toEqual(['release']);
+    expect(findCaptures(gradle, /signingConfigs\.(\w+)/g)).toEqual(['release']);
   });
 
   it("launches on the theme's background color", () => {
@@ -101,19 +101,19 @@ describe('the iOS project', () => {
   const infoPlist = readText('ios/NightPatrolGuard/Info.plist');
   const project = readText('ios/NightPatrolGuard.xcodeproj/project.pbxproj');
   const podfile = readText('ios/Podfile');
-  const permissionHandlers = findAll(podfile, /^ {2}'(\w+)',$/gm);
+  const permissionHandlers = findCaptures(podfile, /^ {2}'(\w+)',$/gm);
 
   function getPlistArray(key: string) {
-    const [items] = findAll(
+    const [items] = findCaptures(
       infoPlist,
       new RegExp(`<key>${key}</key>\\s*<array>(.*?)</array>`, 'gs'),
     );
-    return findAll(items, /<string>(.+)<\/string>/g);
+    return findCaptures(items, /<string>(.+)<\/string>/g);
   }
 
   it('compiles a handler for every permission that the adapter asks for', () => {
     const names = [
-      ...findAll(permissionsSource, /IOS\.(\w+)/g),
+      ...findCaptures(permissionsSource, /IOS\.(\w+)/g),
       'LOCATION_ACCURACY',
       'NOTIFICATIONS',
     ];
@@ -130,7 +130,7 @@ describe('the iOS project', () => {
     'NSMicrophoneUsageDescription',
     'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
-    ...findAll(permissionsSource, /purposeKey: '(\w+)'/g),
+    ...findCaptures(permissionsSource, /purposeKey: '(\w+)'/g),
   ])('has a usage string for %s', (key) => {
     expect(infoPlist).toMatch(new RegExp(`<key>${key}</key>\\s*<string>[^<]+</string>`));
   });
@@ -151,7 +151,7 @@ describe('the iOS project', () => {
   );
 
   it('refers only to files that exist', () => {
-    const paths = findAll(project, /path = "?((?:\.\.|NightPatrolGuard)\/[^";]+)/g);
+    const paths = findCaptures(project, /path = "?((?:\.\.|NightPatrolGuard)\/[^";]+)/g);
 
     expect(paths).toContain('../src/assets/sounds/sos_alarm.wav');
     expect(paths.filter((file) => !existsSync(path.join(ROOT_DIRECTORY, 'ios', file)))).toEqual([]);
@@ -172,7 +172,7 @@ describe('the iOS project', () => {
   });
 
   it('has the version of package.json', () => {
-    expect(findAll(project, /MARKETING_VERSION = (.+);/g)).toEqual([version, version]);
+    expect(findCaptures(project, /MARKETING_VERSION = (.+);/g)).toEqual([version, version]);
   });
 });
 

@@ -102,7 +102,7 @@ describe('on iOS', () => {
     expect(native.displayNotification).not.toHaveBeenCalled();
   });
 
-  it('holds a cancel back until the display before it has finished', async () => {
+  it('delays a cancel until the previous display has finished', async () => {
     const { adapter, native } = createNotifeeRig('ios');
     native.displayNotification.mockReturnValue(new Promise(() => undefined));
 

@@ -10,7 +10,7 @@ function createRig() {
   return { keychain, ...require('../storage') };
 }
 
-it('keeps the secret readable while the phone is locked, and on this phone only', async () => {
+it('stores the secret as readable after the first unlock, on this phone only', async () => {
   const { keychain, nativeSecretStorage } = createRig();
 
   await nativeSecretStorage.writeSecret('token');

@@ -41,16 +41,22 @@ beforeEach(() => {
 });
 
 describe('capture', () => {
-  it('asks for 100 ms chunks of 16 kHz mono PCM, once', () => {
+  it('requests 100 ms chunks of 16 kHz mono PCM', () => {
+    createNativeTalkAudio().startCapture(jest.fn());
+
+    expect(LiveAudioStream.init.mock.calls).toMatchObject([
+      [{ bitsPerSample: 16, bufferSize: 3200, channels: 1, sampleRate: 16_000 }],
+    ]);
+  });
+
+  it('initializes the recorder once', () => {
     const audio = createNativeTalkAudio();
 
     audio.startCapture(jest.fn())();
     jest.advanceTimersByTime(300);
     audio.startCapture(jest.fn());
 
-    expect(LiveAudioStream.init.mock.calls).toMatchObject([
-      [{ bitsPerSample: 16, bufferSize: 3200, channels: 1, sampleRate: 16_000 }],
-    ]);
+    expect(LiveAudioStream.init).toHaveBeenCalledTimes(1);
   });
 
   it('decodes each chunk', () => {

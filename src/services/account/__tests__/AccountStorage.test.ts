@@ -8,7 +8,7 @@ import { createOnShiftRig } from '../../../../dev/testing/TestRig';
 
 const MAX_VALUE_LENGTH = 10_000;
 
-function refuseLargeValues(storage) {
+function rejectLargeValues(storage) {
   const setItem = storage.setItem.bind(storage);
   jest
     .spyOn(storage, 'setItem')
@@ -21,7 +21,7 @@ describe('AccountStorage', () => {
   it('stores a scan after a larger value did not fit', async () => {
     const rig = await createOnShiftRig();
     rig.phone.device.setOnline(false);
-    refuseLargeValues(rig.phone.storage);
+    rejectLargeValues(rig.phone.storage);
     await rig.account.storage.writeValue('large', 'x'.repeat(MAX_VALUE_LENGTH));
 
     await scanCheckpoints(rig, [1]);

@@ -1,4 +1,4 @@
-import { createSlowLink } from '../../../../dev/testing/slowReplies';
+import { createSlowLink } from '../../../../dev/testing/slowLink';
 import { HOUR_MS } from '../../../../dev/testing/sync';
 import { advanceTime, TestRig } from '../../../../dev/testing/TestRig';
 

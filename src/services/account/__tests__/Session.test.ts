@@ -1,14 +1,5 @@
+import { expireAccessToken } from '../../../../dev/testing/session';
 import { createSignedInRig } from '../../../../dev/testing/TestRig';
-
-function expireAccessToken(rig, refreshFault) {
-  const expiredToken = rig.account.session.getAccessToken();
-  rig.server.getFault = ({ accessToken, path }) => {
-    if (path === '/auth/refresh') {
-      return refreshFault;
-    }
-    return accessToken === expiredToken ? 401 : undefined;
-  };
-}
 
 describe('Session', () => {
   it('repeats a request with a refreshed token after a 401', async () => {
@@ -29,7 +20,7 @@ describe('Session', () => {
     expect(rig.server.getRequests('POST /auth/refresh')).toHaveLength(1);
   });
 
-  it('signs out when the refresh is rejected', async () => {
+  it('expires the session when the refresh is rejected', async () => {
     const rig = await createSignedInRig();
     expireAccessToken(rig, 401);
 

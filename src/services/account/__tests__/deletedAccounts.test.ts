@@ -2,18 +2,18 @@ import { buildUser } from '../../../../dev/testing/records';
 import { createDraft } from '../../../../dev/testing/reports';
 import { advanceTime, createOnShiftRig } from '../../../../dev/testing/TestRig';
 
-function listKeysOf(rig, userId) {
+function listUserKeys(rig, userId) {
   return [...rig.phone.storage.store.keys()].filter((key) => key.includes(userId));
 }
 
-function deleteOnServer(rig, userId) {
+function deleteServerAccount(rig, userId) {
   rig.server.setHandler('POST /deleted-accounts/lookup', () => ({ userIds: [userId] }));
 }
 
 describe('a deleted account', () => {
   it('is cleared from the phone when its session ends', async () => {
     const rig = await createOnShiftRig();
-    deleteOnServer(rig, 'guard-1');
+    deleteServerAccount(rig, 'guard-1');
 
     rig.account.session.setTokens(null);
     await advanceTime();
@@ -25,7 +25,7 @@ describe('a deleted account', () => {
     const rig = await createOnShiftRig();
     rig.server.setFault(500, 'POST /sos');
     rig.account.sos.raiseSos();
-    deleteOnServer(rig, 'guard-1');
+    deleteServerAccount(rig, 'guard-1');
 
     rig.account.session.setTokens(null);
     await advanceTime();
@@ -38,7 +38,7 @@ describe('a deleted account', () => {
     await createDraft(rig, ['photo', 'video']);
     await rig.signIn(buildUser('guard', { id: 'guard-2' }));
     const otherDraft = await createDraft(rig, ['photo']);
-    deleteOnServer(rig, 'guard-1');
+    deleteServerAccount(rig, 'guard-1');
 
     await rig.launchApp();
 
@@ -48,11 +48,11 @@ describe('a deleted account', () => {
   it('is cleared from a phone that another guard now uses', async () => {
     const rig = await createOnShiftRig();
     await rig.manager.signOut();
-    deleteOnServer(rig, 'guard-1');
+    deleteServerAccount(rig, 'guard-1');
 
     await rig.signIn(buildUser('guard', { id: 'guard-2' }));
 
-    expect(listKeysOf(rig, 'guard-1')).toEqual([]);
+    expect(listUserKeys(rig, 'guard-1')).toEqual([]);
   });
 });
 
@@ -63,6 +63,6 @@ describe('a deactivated account', () => {
     rig.account.session.setTokens(null);
     await advanceTime();
 
-    expect(listKeysOf(rig, 'guard-1')).toContain('v1/guard-1/shift');
+    expect(listUserKeys(rig, 'guard-1')).toContain('v1/guard-1/shift');
   });
 });

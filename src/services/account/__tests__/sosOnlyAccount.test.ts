@@ -3,6 +3,7 @@ import { selectActiveShift } from '@/store/shift';
 import { setAppState } from '../../../../dev/testing/appState';
 import { buildUser } from '../../../../dev/testing/records';
 import { createDraft } from '../../../../dev/testing/reports';
+import { expireAccessToken } from '../../../../dev/testing/session';
 import { SosRoutes } from '../../../../dev/testing/sos';
 import { reconnectPhone } from '../../../../dev/testing/sync';
 import { advanceTime, createOnShiftRig } from '../../../../dev/testing/TestRig';
@@ -77,8 +78,7 @@ describe('an SOS raised while a stored value is corrupt', () => {
   });
 
   it('keeps the refreshed token in the keychain', async () => {
-    const expiredToken = rig.account.session.getAccessToken();
-    rig.server.getFault = ({ accessToken }) => (accessToken === expiredToken ? 401 : undefined);
+    expireAccessToken(rig);
 
     await launchAndRaiseSos();
 

@@ -8,10 +8,15 @@ import {
 import { setAppState } from '../../../../dev/testing/appState';
 import { buildIncident } from '../../../../dev/testing/incidents';
 import { buildUser } from '../../../../dev/testing/records';
-import { createSlowLink } from '../../../../dev/testing/slowReplies';
+import { createSlowLink } from '../../../../dev/testing/slowLink';
 import { advanceTime, createSignedInRig } from '../../../../dev/testing/TestRig';
 
+const GUARD_PHONE = '+44 7700 900102';
 const URGENT_INCIDENT = buildIncident({ severity: 'high' });
+const ENDINGS = [
+  ['any admin acknowledges', [buildOpenSos({ state: 'acknowledged' })]],
+  ['the guard resolves', []],
+];
 
 function createRingingRig() {
   return createAdminRig({ sosAlerts: [buildOpenSos()] });
@@ -114,7 +119,7 @@ describe('an SOS', () => {
     expect(rig.phone.alarm.isRinging).toBe(true);
   });
 
-  it('takes the audio session from quick talk', async () => {
+  it('takes the audio focus from quick talk', async () => {
     const rig = await createAdminRig();
     const onLost = jest.fn();
     rig.account.audioFocus.acquireFocus('talk', onLost);
@@ -124,16 +129,20 @@ describe('an SOS', () => {
     expect(onLost).toHaveBeenCalledTimes(1);
   });
 
-  it.each([
-    ['any admin acknowledges', [buildOpenSos({ state: 'acknowledged' })]],
-    ['the guard resolves', []],
-  ])('stops when %s', async (_description, alerts) => {
+  it.each(ENDINGS)('stops when %s', async (_description, alerts) => {
     const rig = await createRingingRig();
 
     await rig.pushSosAlerts(...alerts);
 
     expect(rig.phone.alarm.isRinging).toBe(false);
     expect(rig.notificationTitles).toEqual([]);
+  });
+
+  it.each(ENDINGS)('releases the audio focus when %s', async (_description, alerts) => {
+    const rig = await createRingingRig();
+
+    await rig.pushSosAlerts(...alerts);
+
     expect(rig.account.audioFocus.acquireFocus('talk', jest.fn())).not.toBeNull();
   });
 
@@ -157,7 +166,7 @@ describe('an SOS', () => {
   it('is silent during a call, through a reminder push', async () => {
     const rig = await createRingingRig();
 
-    await rig.account.adminAlerts.callGuard('+44 7700 900102');
+    await rig.account.adminAlerts.callGuard(GUARD_PHONE);
     await rig.pushSosAlerts(buildOpenSos({ lat: 51.6 }));
 
     expect(rig.phone.alarm.isRinging).toBe(false);
@@ -165,7 +174,7 @@ describe('an SOS', () => {
 
   it('rings again when the admin returns from a call', async () => {
     const rig = await createRingingRig();
-    await rig.account.adminAlerts.callGuard('+44 7700 900102');
+    await rig.account.adminAlerts.callGuard(GUARD_PHONE);
     setAppState('background');
 
     setAppState('active');
@@ -176,7 +185,7 @@ describe('an SOS', () => {
 
   it("is silent during a call that follows iOS's prompt", async () => {
     const rig = await createRingingRig();
-    await rig.account.adminAlerts.callGuard('+44 7700 900102');
+    await rig.account.adminAlerts.callGuard(GUARD_PHONE);
 
     ['inactive', 'active', 'background'].forEach(setAppState);
     await advanceTime(60_000);
@@ -187,7 +196,7 @@ describe('an SOS', () => {
   it('rings again when the dialer never opens', async () => {
     const rig = await createRingingRig();
 
-    await rig.account.adminAlerts.callGuard('+44 7700 900102');
+    await rig.account.adminAlerts.callGuard(GUARD_PHONE);
     await advanceTime(3000);
 
     expect(rig.phone.alarm.isRinging).toBe(true);
@@ -195,7 +204,7 @@ describe('an SOS', () => {
 
   it('rings again 5 minutes into a call', async () => {
     const rig = await createRingingRig();
-    await rig.account.adminAlerts.callGuard('+44 7700 900102');
+    await rig.account.adminAlerts.callGuard(GUARD_PHONE);
 
     setAppState('background');
     await advanceTime(5 * 60_000);
@@ -203,7 +212,7 @@ describe('an SOS', () => {
     expect(rig.phone.alarm.isRinging).toBe(true);
   });
 
-  it('rings through a pause for a new alert', async () => {
+  it('ends a pause when a new alert arrives', async () => {
     const rig = await createRingingRig();
     rig.account.adminAlerts.silenceAlarm();
 
@@ -230,7 +239,7 @@ describe('an SOS', () => {
     expect(rig.notificationTitles).toEqual([]);
   });
 
-  it('gives way to a sign-in notice when the session is revoked', async () => {
+  it('is replaced by a sign-in notification when the session is revoked', async () => {
     const rig = await createRingingRig();
     rig.server.setFault(401);
 
@@ -323,7 +332,7 @@ describe('other alerts', () => {
 });
 
 describe('a high-severity incident', () => {
-  it('is looked for among the submitted ones', async () => {
+  it('is fetched only while it is submitted', async () => {
     const rig = await createAdminRig();
 
     const [{ params }] = rig.server.getRequests('GET /incidents');

@@ -25,7 +25,7 @@ describe('AudioFocus', () => {
     expect(focus.acquireFocus('talk', jest.fn())).toBeNull();
   });
 
-  it('lets the newer of two equal priorities take over', () => {
+  it('gives the focus to the newer of two equal priorities', () => {
     const focus = new AudioFocus();
     const onLost = jest.fn();
     focus.acquireFocus('playback', onLost);

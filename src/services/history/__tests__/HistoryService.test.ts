@@ -12,7 +12,7 @@ function getCachedPages(rig) {
   return rig.account.queryClient.getQueryData(getHistoryQuery(rig).queryKey).pages;
 }
 
-async function createRig(getPage = () => ({ items: [], nextCursor: null })) {
+async function createHistoryRig(getPage = () => ({ items: [], nextCursor: null })) {
   const rig = new TestRig();
   rig.server.setHandler('GET /history', getPage);
   await rig.signIn();
@@ -21,7 +21,7 @@ async function createRig(getPage = () => ({ items: [], nextCursor: null })) {
 
 describe('HistoryService', () => {
   it("refreshes the history when a shift's end is delivered", async () => {
-    const rig = await createRig();
+    const rig = await createHistoryRig();
     await rig.startShift();
     const page = { items: [buildScanEntry()], nextCursor: null };
     rig.server.setHandler('GET /history', () => page);
@@ -35,18 +35,21 @@ describe('HistoryService', () => {
   it.each([
     [59, 1],
     [61, 2],
-  ])('after %i minutes, a return to the app makes it %i fetches', async (minutes, fetchCount) => {
-    const rig = await createRig();
-    jest.setSystemTime(Date.now() + minutes * 60_000);
+  ])(
+    'after %i minutes, a refresh request leaves %i fetches in total',
+    async (minutes, fetchCount) => {
+      const rig = await createHistoryRig();
+      jest.setSystemTime(Date.now() + minutes * 60_000);
 
-    rig.account.refreshRequests.emit();
-    await advanceTime();
+      rig.account.refreshRequests.emit();
+      await advanceTime();
 
-    expect(rig.server.getRequests('GET /history')).toHaveLength(fetchCount);
-  });
+      expect(rig.server.getRequests('GET /history')).toHaveLength(fetchCount);
+    },
+  );
 
   it('stores only the first pages of a long history', async () => {
-    const rig = await createRig(() => ({ items: [buildScanEntry()], nextCursor: 'next' }));
+    const rig = await createHistoryRig(() => ({ items: [buildScanEntry()], nextCursor: 'next' }));
     await rig.account.queryClient.prefetchInfiniteQuery({
       ...getHistoryQuery(rig),
       pages: 10,

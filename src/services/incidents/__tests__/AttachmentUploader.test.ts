@@ -3,6 +3,7 @@ import {
   createUploadingRig,
   getUploadedIds,
   submitDraft,
+  UPLOAD_ROUTE,
 } from '../../../../dev/testing/reports';
 import { advanceTime, createSignedInRig, TestRig } from '../../../../dev/testing/TestRig';
 
@@ -13,7 +14,7 @@ async function startHangingUpload() {
   const rig = new TestRig();
   const sendRequest = jest.spyOn(rig.server, 'sendRequest');
   await rig.signIn();
-  rig.server.setFault('hang', 'POST /incidents/{incident_id}/attachments');
+  rig.server.setFault('hang', UPLOAD_ROUTE);
   await submitDraft(rig, await createDraft(rig, ['video']));
   const [config] = sendRequest.mock.calls.find(([{ url }]) => url.endsWith('/attachments'));
   return { reportProgress: (progress) => config.onUploadProgress({ progress }), rig };
@@ -106,7 +107,7 @@ describe('AttachmentUploader', () => {
     expect(rig.account.queues.uploads.itemCount).toBe(0);
   });
 
-  it('goes on to the next file after a refusal', async () => {
+  it('continues with the next file after a refusal', async () => {
     const { draft, rig } = await createUploadingRig(REFUSAL, ['video', 'photo']);
 
     expect(getUploadedIds(rig)).toEqual(draft.attachments.map(({ id }) => id));

@@ -4,8 +4,10 @@ import {
   getDrafts,
   getUploadedIds,
   submitDraft,
+  UPLOAD_ROUTE,
 } from '../../../../dev/testing/reports';
-import { advanceTime, createSignedInRig } from '../../../../dev/testing/TestRig';
+import { reconnectPhone } from '../../../../dev/testing/sync';
+import { createSignedInRig } from '../../../../dev/testing/TestRig';
 
 const REFUSAL = { errorCode: 'not_found', status: 404 };
 const SIGNATURE = { durationS: null, mime: 'image/png', uri: 'sample://signature' };
@@ -58,7 +60,7 @@ describe('drafts', () => {
     expect(files.paths).toEqual([]);
   });
 
-  it('does not bring a deleted draft back for a late change', async () => {
+  it('does not restore a deleted draft on a late change', async () => {
     const draft = await createDraft(rig);
     await rig.account.reports.deleteDraft(draft.id);
 
@@ -79,13 +81,16 @@ describe('drafts', () => {
 describe('attaching', () => {
   it.each([
     ['a 90 s video', 'longVideo', {}, 'videoTooLong'],
-    ['a 61 s video', 'video', { durationS: 61 }, undefined],
     ['182 s of audio', 'audio', { durationS: 182 }, 'audioTooLong'],
     ['a 101 MB file', 'oversizedVideo', {}, 'fileTooLarge'],
     ['a long and large video', 'oversizedVideo', { durationS: 90 }, 'videoTooLong'],
     ['a GIF', 'photo', { mime: 'image/gif' }, 'unsupportedType'],
-  ])('judges %s', async (_description, name, fields, expectedProblem) => {
+  ])('refuses %s', async (_description, name, fields, expectedProblem) => {
     expect(await attachSample(await createDraft(rig), name, fields)).toBe(expectedProblem);
+  });
+
+  it('accepts a video within 1 s of the limit', async () => {
+    expect(await attachSample(await createDraft(rig), 'video', { durationS: 61 })).toBeUndefined();
   });
 
   it('keeps no copy of a refused file', async () => {
@@ -180,8 +185,7 @@ describe('submitting', () => {
     await submitDraft(rig, draft);
     await rig.launchApp();
 
-    rig.phone.device.setOnline(true);
-    await advanceTime();
+    await reconnectPhone(rig);
 
     expect(rig.server.getRecords('POST /incidents')).toMatchObject([{ offline: true }]);
     expect(getUploadedIds(rig)).toEqual([draft.attachments[0].id]);
@@ -232,7 +236,7 @@ describe('submitting', () => {
   it('keeps the files across a kill when their uploads could not be stored', async () => {
     const draft = await createDraft(rig, ['video']);
     rig.phone.storage.isFull = true;
-    rig.server.setFault(500, 'POST /incidents/{incident_id}/attachments');
+    rig.server.setFault(500, UPLOAD_ROUTE);
     await submitDraft(rig, draft);
 
     await rig.launchApp();

@@ -14,7 +14,7 @@ async function createRemindedRig() {
 }
 
 describe('RoundReminderService', () => {
-  it('says what is left 30 minutes before the round is due', async () => {
+  it('names the remaining checkpoints 30 minutes before the round is due', async () => {
     expect(findReminder(await createRemindedRig())).toMatchObject({
       body: '2 checkpoints left. Next: Car park',
       title: 'Round 1 is due in 30 min',
@@ -29,7 +29,7 @@ describe('RoundReminderService', () => {
     expect(findReminder(rig)).toBeUndefined();
   });
 
-  it('leaves a third of a short round', async () => {
+  it('reminds when a third of a short round remains', async () => {
     const rig = await createRoundsRig(30);
 
     await skipTime(20 * MINUTE_MS);
@@ -80,7 +80,7 @@ describe('RoundReminderService', () => {
     expect(findReminder(rig).body).toBe('3 checkpoints left. Next: Main gate');
   });
 
-  it('is silent in a round that the 14-hour end cuts short', async () => {
+  it('is silent in a round that is due after the 14-hour limit', async () => {
     const rig = await createRoundsRig(85);
 
     await skipTime(835 * MINUTE_MS);

@@ -84,8 +84,7 @@ describe('ScanService', () => {
     const rig = await createOnShiftRig();
     rig.server.setFault({ errorCode: 'duplicate_scan', status: 409 }, 'POST /scans');
 
-    await rig.account.scans.recordScan(buildQrPayload(1));
-    await advanceTime();
+    await scanCheckpoints(rig, [1]);
 
     expect(rig.account.queues.records.itemCount).toBe(0);
   });

@@ -3,6 +3,7 @@ import { selectActiveShift } from '@/store/shift';
 import { buildQrPayload, buildSite, SITE_ID } from '../../../../dev/testing/records';
 import { createRoundsRig } from '../../../../dev/testing/rounds';
 import {
+  createRigWithRefusedStart,
   getDeliveredPayloads,
   HOUR_MS,
   MINUTE_MS,
@@ -29,14 +30,6 @@ async function createUnassignedRig() {
   await advanceTime(5 * MINUTE_MS);
   rig.sites = [];
   setServerShift(rig, { ...getActiveShift(rig), endedAt: new Date().toISOString() });
-  return rig;
-}
-
-async function createRigWithRefusedStart() {
-  const rig = await createSignedInRig();
-  rig.server.setFault({ errorCode: 'not_found', status: 404 }, 'POST /shifts');
-  await rig.startShift();
-  rig.server.setFault(undefined);
   return rig;
 }
 

@@ -2,8 +2,9 @@ import { selectHasOpenSos } from '@/store/sos';
 
 import { setAppState } from '../../../../dev/testing/appState';
 import { SITE_ID } from '../../../../dev/testing/records';
+import { expireAccessToken } from '../../../../dev/testing/session';
 import { SosRoutes } from '../../../../dev/testing/sos';
-import { HOUR_MS } from '../../../../dev/testing/sync';
+import { HOUR_MS, reconnectPhone } from '../../../../dev/testing/sync';
 import { advanceTime, createSignedInRig } from '../../../../dev/testing/TestRig';
 
 let rig;
@@ -21,11 +22,6 @@ async function raiseSos() {
 
 async function resolveSos() {
   rig.account.sos.resolveSos();
-  await advanceTime();
-}
-
-async function restoreNetwork() {
-  rig.phone.device.setOnline(true);
   await advanceTime();
 }
 
@@ -50,7 +46,7 @@ describe('raising', () => {
     expect(new Set(calls)).toEqual(new Set(['alarm', 'gps', 'network', 'storage']));
   });
 
-  it('takes the audio from talk', async () => {
+  it('takes the audio focus from talk', async () => {
     const stopTalk = jest.fn();
     rig.account.audioFocus.acquireFocus('talk', stopTalk);
 
@@ -67,7 +63,7 @@ describe('raising', () => {
     expect(getAlerts()).toMatchObject([{ shiftId: null, siteId: SITE_ID }]);
   });
 
-  it('sends the last position and its time at once when indoors', async () => {
+  it('sends the last position and its time at once with no GPS signal', async () => {
     await rig.startShift();
     const fixTime = new Date().toISOString();
     rig.phone.location.hasSignal = false;
@@ -105,8 +101,7 @@ describe('raising', () => {
   });
 
   it('refreshes an expired token and sends', async () => {
-    const expiredToken = rig.account.session.getAccessToken();
-    rig.server.getFault = ({ accessToken }) => (accessToken === expiredToken ? 401 : undefined);
+    expireAccessToken(rig);
 
     await raiseSos();
 
@@ -128,24 +123,28 @@ describe('raising', () => {
   );
 
   it('sends after a token refresh that hung', async () => {
-    const expiredToken = rig.account.session.getAccessToken();
-    const getTokenFault = ({ accessToken }) => (accessToken === expiredToken ? 401 : undefined);
-    rig.server.getFault = (request) =>
-      request.path === '/auth/refresh' ? 'hang' : getTokenFault(request);
+    expireAccessToken(rig, 'hang');
     await raiseSos();
-    rig.server.getFault = getTokenFault;
 
     await advanceTime(20_000);
 
     expect(getAlerts()).toHaveLength(1);
   });
 
-  it('rings and sends on a full phone', async () => {
+  it('rings on a full phone', async () => {
     rig.phone.storage.isFull = true;
 
     await raiseSos();
 
-    expect([rig.phone.alarm.isRinging, getAlerts().length]).toEqual([true, 1]);
+    expect(rig.phone.alarm.isRinging).toBe(true);
+  });
+
+  it('sends on a full phone', async () => {
+    rig.phone.storage.isFull = true;
+
+    await raiseSos();
+
+    expect(getAlerts()).toHaveLength(1);
   });
 
   it('repeats the same id after a lost reply', async () => {
@@ -155,7 +154,8 @@ describe('raising', () => {
 
     await advanceTime(20_000);
 
-    expect([rig.server.getRequests('POST /sos').length, getAlerts().length]).toEqual([2, 1]);
+    expect(rig.server.getRequests('POST /sos')).toHaveLength(2);
+    expect(getAlerts()).toHaveLength(1);
   });
 
   it('keeps retrying after a 422', async () => {
@@ -199,7 +199,7 @@ describe('while open', () => {
     jest.setSystemTime(Date.now() + 3 * HOUR_MS);
     rig.server.clockOffsetMs = -3 * HOUR_MS;
     await raiseSos();
-    await restoreNetwork();
+    await reconnectPhone(rig);
 
     rig.phone.location.setPosition({ lat: 51.6 });
     await advanceTime(10_000);
@@ -212,7 +212,7 @@ describe('while open', () => {
     await raiseSos();
     rig.phone.location.setPosition({ lat: 51.6 });
 
-    await restoreNetwork();
+    await reconnectPhone(rig);
 
     expect(getAlerts()).toMatchObject([{ lat: 51.6, offline: true }]);
   });
@@ -240,11 +240,13 @@ describe('while open', () => {
     await rig.account.storage.removeValuesByPrefix('queue/sos/');
     await rig.launchApp();
 
-    await restoreNetwork();
+    await reconnectPhone(rig);
 
     expect(getAlerts()).toHaveLength(1);
   });
+});
 
+describe('the siren', () => {
   it('stays silent during a call', async () => {
     await raiseSos();
 
@@ -298,13 +300,21 @@ describe('resolving', () => {
     expect(rig.phone.alarm.isRinging).toBe(false);
   });
 
-  it('stops the alarm and tells the server on a full phone', async () => {
+  it('stops the alarm on a full phone', async () => {
     rig.phone.storage.isFull = true;
     await raiseSos();
 
     await resolveSos();
 
     expect(rig.phone.alarm.isRinging).toBe(false);
+  });
+
+  it('sends the resolution on a full phone', async () => {
+    rig.phone.storage.isFull = true;
+    await raiseSos();
+
+    await resolveSos();
+
     expect(rig.server.getRecords('POST /sos/{alert_id}/resolve')).toHaveLength(1);
   });
 
@@ -315,7 +325,7 @@ describe('resolving', () => {
     await resolveSos();
     await rig.launchApp();
 
-    await restoreNetwork();
+    await reconnectPhone(rig);
 
     expect(getAlerts()).toMatchObject([{ startedAt: '2027-01-08T22:00:00.000Z' }]);
     expect(rig.server.getRecords('POST /sos/{alert_id}/resolve')).toEqual([
@@ -340,14 +350,16 @@ describe('resolving', () => {
     await resolveSos();
     await rig.account.storage.writeValue('openSos', storedSos);
     await rig.launchApp();
-    await restoreNetwork();
+    await reconnectPhone(rig);
     rig.phone.device.setOnline(false);
 
     await rig.launchApp();
 
     expect(rig.phone.alarm.isRinging).toBe(false);
   });
+});
 
+describe('a change on another phone', () => {
   it('stops the alarm when another phone resolves', async () => {
     await raiseSos();
 
@@ -359,7 +371,8 @@ describe('resolving', () => {
   it('shows the SOS of another phone without ringing', async () => {
     await routes.pushChange({ id: 'other-phone' });
 
-    expect([hasOpenSos(), rig.phone.alarm.isRinging]).toEqual([true, false]);
+    expect(hasOpenSos()).toBe(true);
+    expect(rig.phone.alarm.isRinging).toBe(false);
   });
 
   it('resolves the SOS of another phone', async () => {

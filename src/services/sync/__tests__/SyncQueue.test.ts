@@ -1,5 +1,6 @@
 import { buildQrPayload } from '../../../../dev/testing/records';
 import {
+  createRigWithRefusedStart,
   getDeliveredPayloads,
   HOUR_MS,
   MINUTE_MS,
@@ -8,10 +9,8 @@ import {
 } from '../../../../dev/testing/sync';
 import { advanceTime, createOnShiftRig, createSignedInRig } from '../../../../dev/testing/TestRig';
 
-async function createRigWithRefusedStart() {
-  const rig = await createSignedInRig();
-  rig.server.setFault({ errorCode: 'not_found', status: 404 }, 'POST /shifts');
-  await rig.startShift();
+async function createRigWithBlockedScan() {
+  const rig = await createRigWithRefusedStart();
   await scanCheckpoints(rig, [1]);
   return rig;
 }
@@ -22,8 +21,7 @@ describe('SyncQueue', () => {
     rig.phone.device.setOnline(false);
     await scanCheckpoints(rig, [3, 1, 2]);
 
-    rig.phone.device.setOnline(true);
-    await advanceTime();
+    await reconnectPhone(rig);
 
     expect(getDeliveredPayloads(rig)).toEqual([3, 1, 2].map(buildQrPayload));
   });
@@ -69,7 +67,7 @@ describe('SyncQueue', () => {
     expect(getDeliveredPayloads(rig)).toEqual([buildQrPayload(1)]);
   });
 
-  it('stores such an item once the phone has space again', async () => {
+  it('stores an unsaved item once the phone has space again', async () => {
     const rig = await createOnShiftRig();
     rig.phone.device.setOnline(false);
     rig.phone.storage.isFull = true;
@@ -109,16 +107,15 @@ describe('SyncQueue', () => {
     ]);
   });
 
-  it('holds back the items of a refused shift', async () => {
-    const rig = await createRigWithRefusedStart();
+  it('does not send the items of a refused shift', async () => {
+    const rig = await createRigWithBlockedScan();
 
     expect(rig.server.getRequests('POST /scans')).toEqual([]);
   });
 
   it('sends the items of a refused shift after Retry', async () => {
-    const rig = await createRigWithRefusedStart();
+    const rig = await createRigWithBlockedScan();
     const { records } = rig.account.queues;
-    rig.server.setFault(undefined);
 
     await records.retryItem(records.getItems()[0].id);
     await advanceTime();
@@ -127,7 +124,7 @@ describe('SyncQueue', () => {
   });
 
   it('discards the items of a discarded shift', async () => {
-    const rig = await createRigWithRefusedStart();
+    const rig = await createRigWithBlockedScan();
     const { records } = rig.account.queues;
 
     await records.discardItem(records.getItems()[0].id);
@@ -137,7 +134,7 @@ describe('SyncQueue', () => {
   });
 
   it('keeps an item failed across a restart', async () => {
-    const rig = await createRigWithRefusedStart();
+    const rig = await createRigWithBlockedScan();
 
     await rig.launchApp();
 

@@ -1,6 +1,7 @@
 import { selectActiveShift } from '@/store/shift';
 
 import { buildQrPayload, buildUser } from '../../../../dev/testing/records';
+import { expireAccessToken } from '../../../../dev/testing/session';
 import {
   createRigWithCheckpoints,
   getDeliveredPayloads,
@@ -51,7 +52,7 @@ describe('the app is killed mid-shift and relaunched', () => {
   });
 });
 
-describe('a failure on the way to the server', () => {
+describe('a failed request', () => {
   it('delivers nine and keeps one failed when item 2 of 10 gets a 422', async () => {
     const rig = await createRigWithQueuedScans(10);
     rig.server.getFault = ({ body }) =>
@@ -95,14 +96,7 @@ describe('a failure on the way to the server', () => {
 
   it('stays signed in and delivers when the refresh reply is lost', async () => {
     const rig = await createOnShiftRig();
-    const expiredToken = rig.account.session.getAccessToken();
-    rig.server.getFault = ({ accessToken, path }) => {
-      const isFirstRefresh = rig.server.getRequests('POST /auth/refresh').length === 1;
-      if (path === '/auth/refresh' && isFirstRefresh) {
-        return 'lostReply';
-      }
-      return accessToken === expiredToken ? 401 : undefined;
-    };
+    expireAccessToken(rig, 'lostReply');
 
     await scanCheckpoints(rig, [1]);
     await advanceTime(20_000);
@@ -185,8 +179,7 @@ describe("the phone's clock is 3 hours fast", () => {
     jest.setSystemTime(Date.now() + 3 * HOUR_MS);
     rig.server.clockOffsetMs = -3 * HOUR_MS;
     await rig.startShift();
-    rig.phone.device.setOnline(true);
-    await advanceTime();
+    await reconnectPhone(rig);
 
     await scanCheckpoints(rig, [1]);
     await advanceTime(15_000);

@@ -8,7 +8,7 @@ function createSegmenter(...chunks) {
 }
 
 describe('Segmenter', () => {
-  it('holds back less than 400 ms', () => {
+  it('returns no segment for less than 400 ms', () => {
     expect(createSegmenter(buildPcm(300)).takeSegment(false)).toBeNull();
   });
 
@@ -18,14 +18,14 @@ describe('Segmenter', () => {
     expect(segment).toEqual(Uint8Array.from([...buildPcm(400, 1), ...buildPcm(500, 2)]));
   });
 
-  it('gives each sample once', () => {
+  it('returns each sample once', () => {
     const segmenter = createSegmenter(buildPcm(400));
     segmenter.takeSegment(false);
 
     expect(segmenter.takeSegment(true)).toBeNull();
   });
 
-  it('gives a short remainder once the input has ended', () => {
+  it('returns a short remainder once the input has ended', () => {
     expect(createSegmenter(buildPcm(100)).takeSegment(true)).toEqual(buildPcm(100));
   });
 

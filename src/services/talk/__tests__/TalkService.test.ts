@@ -28,7 +28,7 @@ async function startReceiving(durationMs) {
 }
 
 describe('joining', () => {
-  it('stays off the channel until a shift starts or it is viewed', async () => {
+  it('opens no socket until a shift starts or it is viewed', async () => {
     const { rig, socket } = createTalkRig();
 
     await rig.signIn();
@@ -141,7 +141,7 @@ describe('transmitting', () => {
     expect(audio.loadedSegmentCount).toBe(1);
   });
 
-  it('stops when the app leaves the screen', async () => {
+  it('stops when the app goes to the background', async () => {
     const { audio } = await startTransmitting();
 
     setAppState('background');

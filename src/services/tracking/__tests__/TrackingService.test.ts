@@ -11,10 +11,6 @@ function getGpsStatus(rig) {
   return rig.account.store.getState().tracking.gpsStatus;
 }
 
-function getNotificationTitles(rig) {
-  return rig.phone.notifications.visibleNotifications.map(({ title }) => title);
-}
-
 async function setLocationEnabled(rig, isEnabled) {
   rig.phone.location.isEnabled = isEnabled;
   await advanceTime(5000);
@@ -45,7 +41,7 @@ describe('pings', () => {
   it.each([
     [49, 1],
     [51, 2],
-  ])('after a move of %i m has sent %i', async (distanceM, expectedCount) => {
+  ])('after a move of %i m, has sent %i in total', async (distanceM, expectedCount) => {
     const rig = await createOnShiftRig();
 
     rig.phone.location.moveNorth(distanceM);
@@ -98,7 +94,7 @@ describe('pings', () => {
     expect(getPingTimes(rig)).toEqual(['22:00:00', '22:01:00']);
   });
 
-  it("keeps going after the phone's clock is set back", async () => {
+  it("continues after the phone's clock is set back", async () => {
     const rig = await createOnShiftRig();
     rig.phone.device.setOnline(false);
 
@@ -172,17 +168,17 @@ describe('the end of a shift', () => {
 
     await skipTime(14 * HOUR_MS - minutes * MINUTE_MS);
 
-    expect(getNotificationTitles(rig)).toEqual(expectedTitles);
+    expect(rig.notificationTitles).toEqual(expectedTitles);
   });
 
-  it('comes after 14 hours with no network', async () => {
+  it('happens after 14 hours with no network', async () => {
     const rig = await createOnShiftRig();
     rig.phone.device.setOnline(false);
 
     await skipTime(14 * HOUR_MS);
 
     expect(selectActiveShift(rig.account.store.getState())).toBeNull();
-    expect(getNotificationTitles(rig)).toEqual(['Your shift ended after 14 hours']);
+    expect(rig.notificationTitles).toEqual(['Your shift ended after 14 hours']);
   });
 
   it('leaves no notification for the next user', async () => {
@@ -191,7 +187,7 @@ describe('the end of a shift', () => {
 
     await rig.manager.signOut();
 
-    expect(getNotificationTitles(rig)).toEqual([]);
+    expect(rig.notificationTitles).toEqual([]);
   });
 
   it('is dated at 14 hours when the app opens later', async () => {
@@ -234,17 +230,25 @@ describe('the GPS status', () => {
     await setLocationEnabled(rig, false);
 
     expect(getGpsStatus(rig)).toBe('off');
-    expect(getNotificationTitles(rig)).toEqual(['Location is off']);
+    expect(rig.notificationTitles).toEqual(['Location is off']);
   });
 
-  it('restarts the watch and withdraws the notification when location returns', async () => {
+  it('restarts the watch when location returns', async () => {
     const rig = await createOnShiftRig();
     await setLocationEnabled(rig, false);
 
     await setLocationEnabled(rig, true);
 
     expect(rig.phone.location.watchStartCount).toBe(2);
-    expect(getNotificationTitles(rig)).toEqual([]);
+  });
+
+  it('withdraws the notification when location returns', async () => {
+    const rig = await createOnShiftRig();
+    await setLocationEnabled(rig, false);
+
+    await setLocationEnabled(rig, true);
+
+    expect(rig.notificationTitles).toEqual([]);
   });
 
   it('is denied, and claims no location, when a shift resumes without the permission', async () => {

@@ -48,7 +48,7 @@ it('records 720p H.264 with sound, up to the maximum duration', async () => {
   expect(output.createRecorder).toHaveBeenCalledWith({ maxDuration: 60 });
 });
 
-it('gives the recorded file and its duration', async () => {
+it('returns the recorded file and its duration', async () => {
   const { emitFinished, recorder, recording } = await startRecording();
   recorder.stopRecording.mockImplementation(async () => emitFinished('/tmp/a.mp4'));
   jest.advanceTimersByTime(12_000);

@@ -20,7 +20,7 @@ async function startRecording() {
   return { emitProgress, onLevel, recording, sound };
 }
 
-it('gives the recorded file and its duration', async () => {
+it('returns the recorded file and its duration', async () => {
   const { emitProgress, recording, sound } = await startRecording();
   emitProgress({ currentPosition: 20_000 });
 
