@@ -3,12 +3,12 @@ import { fillQuickResponse, postSos } from '../support/alerts';
 import { createUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { createIncident } from '../support/incidents';
-import { checkRinging } from '../support/sos';
+import { isAlarmRinging } from '../support/sos';
 
 const NOTE = 'Two people at the east fence';
 
 function expectRinging(page, isRinging) {
-  return expect.poll(() => checkRinging(page)).toBe(isRinging);
+  return expect.poll(() => isAlarmRinging(page)).toBe(isRinging);
 }
 
 test('a quick response made offline reaches the admin', async ({ admin, guard, openPhone }) => {
@@ -76,4 +76,22 @@ test('an admin who was offline is rung on reconnecting', async ({ admin, guard, 
   await setOnline(page, true);
 
   await expectRinging(page, true);
+});
+
+test('an admin who was offline is notified of a high-severity incident', async ({
+  admin,
+  guard,
+  openPhone,
+  site,
+}) => {
+  const page = await openPhone(admin);
+  await setOnline(page, false);
+  await createIncident(guard, site, { severity: 'high', title: 'Fire' });
+  await createIncident(guard, site, { severity: 'low', title: 'Litter' });
+
+  await setOnline(page, true);
+
+  await expect
+    .poll(() => page.evaluate(() => window.phone.notifications.visibleNotifications))
+    .toMatchObject([{ body: `${site.name}: Fire`, title: 'High-severity incident' }]);
 });

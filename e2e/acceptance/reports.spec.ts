@@ -60,12 +60,12 @@ test('the stored signature holds the drawn strokes and nothing else', async ({
 
   await pressButton(page, 'Submit report');
 
-  const checkInk = await fetchInkMap((await waitForCompleteIncident(admin)).attachments[0]);
+  const hasInk = await fetchInkMap((await waitForCompleteIncident(admin)).attachments[0]);
   expect({
-    betweenStrokes: checkInk([0.65, 0.25]),
-    firstStroke: checkInk([0.3, 0.3]),
-    guideLine: checkInk([0.3, 0.75]),
-    secondStroke: checkInk([0.8, 0.6]),
+    betweenStrokes: hasInk([0.65, 0.25]),
+    firstStroke: hasInk([0.3, 0.3]),
+    guideLine: hasInk([0.3, 0.75]),
+    secondStroke: hasInk([0.8, 0.6]),
   }).toEqual({ betweenStrokes: false, firstStroke: true, guideLine: false, secondStroke: true });
 });
 

@@ -3,9 +3,9 @@ import { fetchMail } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import {
   beginHold,
-  checkRinging,
   confirmSafety,
   fetchSosAlerts,
+  isAlarmRinging,
   pauseClock,
   raiseSos,
 } from '../support/sos';
@@ -38,7 +38,7 @@ test.describe('Check 6: SOS online', () => {
 
     await raiseSos(guardPage);
 
-    expect(await checkRinging(guardPage)).toBe(true);
+    expect(await isAlarmRinging(guardPage)).toBe(true);
     await expectAdminAlerted(admin, adminPage);
     await expect(findText(guardPage, 'Admins e-mailed')).toBeVisible();
     expect(await fetchSosAlerts(admin)).toMatchObject([{ lat: 51.5062, state: 'active' }]);
@@ -57,7 +57,7 @@ test.describe('Check 7: SOS offline', () => {
 
     await raiseSos(guardPage);
 
-    expect(await checkRinging(guardPage)).toBe(true);
+    expect(await isAlarmRinging(guardPage)).toBe(true);
     await expect(findText(guardPage, 'SOS queued, no network')).toBeVisible();
     expect(await fetchSosAlerts(admin)).toEqual([]);
 
@@ -79,7 +79,7 @@ test('a 1.5-second hold does nothing', async ({ guard, openPhone }) => {
 
   // The one vibration shows that the hold began.
   expect(await page.evaluate(() => window.phone.device.vibrations)).toEqual(['impact']);
-  expect(await checkRinging(page)).toBe(false);
+  expect(await isAlarmRinging(page)).toBe(false);
   expect(await fetchSosAlerts(guard)).toEqual([]);
 });
 
@@ -91,7 +91,7 @@ test("acknowledging leaves the guard's alarm ringing", async ({ admin, guard, op
   await pressButton(adminPage, 'Acknowledge');
 
   await expect(findText(guardPage, 'Daniel has seen it')).toBeVisible();
-  expect(await checkRinging(guardPage)).toBe(true);
+  expect(await isAlarmRinging(guardPage)).toBe(true);
 });
 
 test("holding I'm safe stops the alarm and clears the dashboard", async ({
@@ -107,7 +107,7 @@ test("holding I'm safe stops the alarm and clears the dashboard", async ({
 
   await confirmSafety(guardPage);
 
-  expect(await checkRinging(guardPage)).toBe(false);
+  expect(await isAlarmRinging(guardPage)).toBe(false);
   await expect(findText(adminPage, CARD_TITLE)).toBeHidden();
 });
 
@@ -119,7 +119,7 @@ test('a queued SOS rings again after a restart', async ({ guard, openPhone }) =>
   await page.reload();
 
   await expect(findText(page, 'SOS queued, no network')).toBeVisible();
-  expect(await checkRinging(page)).toBe(true);
+  expect(await isAlarmRinging(page)).toBe(true);
 });
 
 test('an SOS is resolved from another phone', async ({ guard, openPhone }) => {
@@ -128,5 +128,5 @@ test('an SOS is resolved from another phone', async ({ guard, openPhone }) => {
 
   await confirmSafety(await openPhone(guard));
 
-  await expect.poll(() => checkRinging(firstPage)).toBe(false);
+  await expect.poll(() => isAlarmRinging(firstPage)).toBe(false);
 });

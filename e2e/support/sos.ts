@@ -43,7 +43,7 @@ export async function confirmSafety(page) {
   await page.mouse.up();
 }
 
-export function checkRinging(page) {
+export function isAlarmRinging(page) {
   return page.evaluate(() => window.phone.alarm.isRinging);
 }
 
