@@ -38,7 +38,12 @@ class IncidentStatus(enum.StrEnum):
 
 class Incident(GuardRecord):
     __tablename__ = "incidents"
-    __table_args__ = (Index(None, "site_id", "occurred_at"), Index(None, "guard_id", "occurred_at"))
+    __table_args__ = (
+        Index(None, "site_id", "occurred_at"),
+        Index(None, "guard_id", "occurred_at"),
+        # Every admin's phone polls for the high-severity reports that are still submitted.
+        Index(None, "site_id", "status", "severity"),
+    )
 
     number: Mapped[int] = mapped_column(Identity(), unique=True)
     site_id: Mapped[UUID] = mapped_column(ForeignKey("sites.id"))
