@@ -24,6 +24,16 @@ test('Show everyone ends a search with no match', async ({ admin, guard: _guard,
   await expect(findText(page, 'Amara Okafor')).toBeVisible();
 });
 
+test("an invitation starts with the admin's only site", async ({ admin, openPhone, site }) => {
+  const page = await openPhone(admin);
+  await expect(findText(page, 'No open incidents')).toBeVisible();
+  await openUsers(page);
+
+  await pressButton(page, 'Invite someone');
+
+  await expect(page.getByRole('checkbox', { name: site.name })).toBeChecked();
+});
+
 test('leaving an invitation with a changed role asks first', async ({ admin, openPhone }) => {
   const page = await openPhone(admin);
   await openUsers(page);

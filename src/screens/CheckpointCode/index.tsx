@@ -33,7 +33,13 @@ export function CheckpointCodeScreen({ route }: StackScreenProps<'CheckpointCode
 
   return (
     <StackScreen
-      accessory={!checkpoint.active && <Pill label="Inactive" />}
+      accessory={
+        !checkpoint.active && (
+          <View style={styles.accessory}>
+            <Pill label="Inactive" />
+          </View>
+        )
+      }
       footer={
         <Button
           icon={Share2Icon}
@@ -70,6 +76,7 @@ export function CheckpointCodeScreen({ route }: StackScreenProps<'CheckpointCode
 }
 
 const styles = StyleSheet.create({
+  accessory: { marginRight: spacing.medium },
   label: {
     alignItems: 'center',
     backgroundColor: colors.white,

@@ -99,13 +99,13 @@ export function DeletionReviewScreen({
         confirmLabel="Delete their data"
         isDestructive
         isVisible={openSheet === 'approve'}
-        message="It is erased at once, and this cannot be undone. Their reports stay, as by “Former user”."
+        message="It is erased at once, and this cannot be undone. Their reports stay, under the name “Former user”."
         mutation={approval}
         onCancel={() => setOpenSheet(null)}
         onConfirm={() =>
           approval.mutate(undefined, { onSuccess: () => leaveWithMessage('Data deleted') })
         }
-        title={`Delete ${user.name}?`}
+        title={`Delete ${user.name}’s data?`}
       />
       <RejectionSheet
         isVisible={openSheet === 'reject'}

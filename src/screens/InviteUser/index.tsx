@@ -15,6 +15,7 @@ import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { SiteChips } from '@/components/molecules/SiteChips';
 import { FormScreen } from '@/components/templates/FormScreen';
 import { fieldRules } from '@/data/generated/fieldRules';
+import { useSitesQuery } from '@/hooks/sites';
 import { useInviteUser } from '@/hooks/users';
 import { defineTextField, emailField } from '@/utils/formFields';
 import { ROLE_LABELS } from '@/utils/textFormats';
@@ -38,7 +39,8 @@ export function InviteUserScreen({
   navigation,
   route,
 }: StackScreenProps<'InviteUser'>): ReactElement {
-  const { siteId } = route.params;
+  const sites = useSitesQuery().data ?? [];
+  const siteId = route.params.siteId ?? (sites.length === 1 ? sites[0]?.id : undefined);
   const invitation = useInviteUser();
   const { control, formState, handleSubmit, setValue, watch } = useForm<z.infer<typeof schema>>({
     defaultValues: { email: '', name: '', role: 'guard', siteIds: siteId ? [siteId] : [] },

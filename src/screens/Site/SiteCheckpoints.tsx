@@ -4,7 +4,6 @@ import { useNavigation } from '@react-navigation/native';
 import QrCodeIcon from 'lucide-react-native/icons/qr-code';
 
 import { CheckpointQrCode } from '@/components/atoms/CheckpointQrCode';
-import { Pill } from '@/components/atoms/Pill';
 import { ListRow } from '@/components/molecules/ListRow';
 import { StateMessage } from '@/components/molecules/StateMessage';
 import { RowList } from '@/components/organisms/RowList';
@@ -38,9 +37,10 @@ export function SiteCheckpoints({ header, siteId }: Props): ReactElement {
             qrPayload && <CheckpointQrCode checkpointName={name} qrPayload={qrPayload} size={68} />
           }
           onPress={() => navigation.navigate('CheckpointCode', { checkpointId: id, siteId })}
-          subtitle={instructions}
+          subtitle={active ? instructions : 'Inactive'}
+          subtitleLineLimit={2}
           title={`${order}. ${name}`}
-          trailing={active ? undefined : <Pill label="Inactive" />}
+          titleColor={active ? 'text' : 'textSecondary'}
         />
       )}
     />

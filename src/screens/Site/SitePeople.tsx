@@ -4,7 +4,9 @@ import type { ManagedUser } from '@/data/users';
 import UserMinusIcon from 'lucide-react-native/icons/user-minus';
 import UsersIcon from 'lucide-react-native/icons/users';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/assets/theme';
 import { IconButton } from '@/components/atoms/IconButton';
 import { Pill } from '@/components/atoms/Pill';
 import { StateMessage } from '@/components/molecules/StateMessage';
@@ -58,12 +60,14 @@ export function SitePeople({ header, siteId }: Props): ReactElement {
               user.id === userId ? (
                 <Pill label="You" />
               ) : (
-                <IconButton
-                  color="textSecondary"
-                  icon={UserMinusIcon}
-                  label={`Remove ${user.name}`}
-                  onPress={() => setUserToRemove(user)}
-                />
+                <View style={styles.removeButton}>
+                  <IconButton
+                    color="textSecondary"
+                    icon={UserMinusIcon}
+                    label={`Remove ${user.name}`}
+                    onPress={() => setUserToRemove(user)}
+                  />
+                </View>
               )
             }
             user={user}
@@ -85,3 +89,8 @@ export function SitePeople({ header, siteId }: Props): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the icon, and not its touch area, with the row's edge.
+  removeButton: { marginRight: -spacing.medium },
+});

@@ -13,6 +13,7 @@ interface Props {
   /** Makes the row a button, with a chevron unless `trailing` is given. */
   onPress?: () => void;
   subtitle?: null | string;
+  subtitleLineLimit?: number;
   title: string;
   titleColor?: ColorName;
   trailing?: ReactNode;
@@ -22,6 +23,7 @@ export function ListRow({
   leading,
   onPress,
   subtitle,
+  subtitleLineLimit,
   title,
   titleColor,
   trailing,
@@ -34,7 +36,7 @@ export function ListRow({
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText color="textSecondary" variant="caption">
+          <AppText color="textSecondary" numberOfLines={subtitleLineLimit} variant="caption">
             {subtitle}
           </AppText>
         )}
