@@ -33,6 +33,7 @@ test('an incident with media', async ({ openPhone }) => {
   await pressButton(page, 'View photo');
   await captureScreen(page, 'incident-photo');
   await pressButton(page, 'Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await captureScreen(page, 'incident-detail-timeline', 'Status');
   await pressButton(page, 'Close with a note');
   await pressButton(page, 'Close incident');

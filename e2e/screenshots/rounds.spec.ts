@@ -7,7 +7,10 @@ import { captureScreen } from '../support/screenshots';
 const HALF_HOUR_MS = 30 * 60_000;
 const ROUND_COUNT = 28;
 
-/** Replaces a night's rounds with those of two 14-hour shifts, one round every 30 minutes. */
+/**
+ * Replaces a night's rounds with those of two 14-hour shifts, one round every 30 minutes.
+ * The third checkpoint's scans are flagged.
+ */
 function addHalfHourRounds(summary) {
   const rounds = ['Amara Okafor', 'Tomas Berg'].flatMap((guardName) =>
     Array.from({ length: ROUND_COUNT }, (_, index) => ({
@@ -22,6 +25,10 @@ function addHalfHourRounds(summary) {
     roundResults: rounds.map((_, index) =>
       checkpoint.isMissed || (row % 3 === 1 && index % 9 === 4) ? 'missed' : 'scanned',
     ),
+    scans: checkpoint.scans.map((scan) => ({
+      ...scan,
+      flags: row === 2 ? ['distant_position'] : [],
+    })),
   }));
   const roundCompletion = { completeCount: 48, totalCount: rounds.length };
   return { ...summary, checkpoints, roundCompletion, rounds };

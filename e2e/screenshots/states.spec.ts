@@ -5,6 +5,7 @@ import { expect, test } from '../support/fixtures';
 import { openUser, openUsers } from '../support/people';
 import { replyWith, replyWithError } from '../support/routes';
 import { captureScreen } from '../support/screenshots';
+import { getPastTime, pickNight, startPastShift } from '../support/summary';
 
 const API_FAULTS = {
   error: replyWithError(500, 'internal_error'),
@@ -56,6 +57,18 @@ for (const [state, handleRoute] of Object.entries(API_FAULTS)) {
     await pressButton(page, 'Back');
     await openUser(page, 'Amara Okafor');
     await captureState(page, 'user');
+  });
+
+  test(`a past SOS, ${state}`, async ({ admin, guard, openPhone, site }) => {
+    const shift = await startPastShift(guard, site, getPastTime(20));
+    await shift.sendResolvedSos(getPastTime(21));
+    await shift.endShift(getPastTime(22));
+    const page = await openPhone(admin);
+    await page.route('**/api/sos/*', handleRoute);
+    await openTab(page, 'Summary');
+    await pickNight(page, getPastTime(20));
+    await pressButton(page, /^SOS/);
+    await captureState(page, 'admin-sos-detail');
   });
 }
 

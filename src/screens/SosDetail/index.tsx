@@ -4,12 +4,15 @@ import type { StackScreenProps } from '@/navigation/types';
 
 import ShieldCheckIcon from 'lucide-react-native/icons/shield-check';
 
+import { radii } from '@/assets/theme';
 import { IconTile } from '@/components/atoms/IconTile';
 import { Pill } from '@/components/atoms/Pill';
+import { SkeletonBlock } from '@/components/atoms/SkeletonBlock';
 import { SosSurface } from '@/components/atoms/SosSurface';
 import { ListRow } from '@/components/molecules/ListRow';
 import { QueryFallback } from '@/components/molecules/QueryFallback';
 import { RowGroup } from '@/components/molecules/RowGroup';
+import { RowsSkeleton } from '@/components/molecules/RowsSkeleton';
 import { SavedDataNotice } from '@/components/molecules/SavedDataNotice';
 import { SosHeadline } from '@/components/molecules/SosHeadline';
 import { AlertFooter } from '@/components/organisms/AlertFooter';
@@ -27,6 +30,16 @@ import { formatAge, formatDateTime } from '@/utils/timeFormats';
 import { SosTimeline } from './SosTimeline';
 
 const TITLE = 'SOS alert';
+
+function SosSkeleton(): ReactElement {
+  return (
+    <>
+      <SkeletonBlock borderRadius={radii.card} height={76} />
+      <SkeletonBlock borderRadius={radii.card} height={200} />
+      <RowsSkeleton />
+    </>
+  );
+}
 
 function SosPosition({ alert }: { alert: SosAlert }): ReactElement {
   const now = useCurrentTime(10_000);
@@ -58,7 +71,7 @@ export function SosDetailScreen({ route }: StackScreenProps<'SosDetail'>): React
     return (
       <StackScreen title={TITLE}>
         <ScrollBody>
-          <QueryFallback query={query} />
+          <QueryFallback query={query} skeleton={<SosSkeleton />} />
         </ScrollBody>
       </StackScreen>
     );
