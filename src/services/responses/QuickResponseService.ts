@@ -45,6 +45,8 @@ export class QuickResponseService {
       shiftId: shift.id,
     };
     const label = `Quick response: ${RESPONSE_PRESETS[preset].label}`;
+    // A scan that waits for a fix would hold back the response, because the queue is ordered.
+    location.cancelWaits();
     await this.responses.enqueue({ body, dependsOn: shift.id, id: body.id, label });
   }
 }
