@@ -37,6 +37,28 @@ async def test_open_request_is_carried_out_on_day_30(
     assert await fetch_name(factory, guard) == expected_name
 
 
+async def test_request_of_a_guard_off_shift_is_carried_out_14_hours_early(
+    context, factory, guard, clock, request_url
+):
+    clock.advance_time(days=29, hours=10)
+
+    await run_deadline_job(context)
+
+    assert await fetch_name(factory, guard) == "Former user"
+
+
+@pytest.mark.parametrize(("hours", "expected_name"), [(23, "Amara Okafor"), (24, "Former user")])
+async def test_active_shift_postpones_the_erasure_until_the_deadline(
+    context, factory, guard, site, clock, request_url, hours, expected_name
+):
+    clock.advance_time(days=29, hours=hours)
+    await factory.create_shift(guard, site)
+
+    await run_deadline_job(context)
+
+    assert await fetch_name(factory, guard) == expected_name
+
+
 async def test_rejected_request_is_not_carried_out(
     client, context, factory, admin, guard, clock, request_url
 ):
