@@ -16,7 +16,7 @@ const INITIAL_ROW_COUNT = 4;
 const ROW_COUNT_STEP = 10;
 
 interface Props {
-  /** Undefined means all sites. */
+  /** Filters routine alerts only. Undefined means all sites. */
   siteId: string | undefined;
 }
 
@@ -27,7 +27,9 @@ export function AttentionSection({ siteId }: Props): ReactElement {
   const isFailureShown = useOpenSosQuery().isError;
   const now = useCurrentTime(30_000);
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const siteAlerts = alerts.filter(({ record }) => !siteId || record.siteId === siteId);
+  const siteAlerts = alerts.filter(
+    ({ isUrgent, record }) => isUrgent || !siteId || record.siteId === siteId,
+  );
 
   return (
     <>

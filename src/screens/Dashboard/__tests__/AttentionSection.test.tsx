@@ -40,17 +40,30 @@ describe('AttentionSection', () => {
     expect(labels).toEqual(['Fire/smoke', 'Low battery', 'All clear']);
   });
 
-  it('follows the site filter, which never hides an SOS', async () => {
-    await openDashboard({
-      responses: [buildResponse()],
-      sites: [buildSite(), buildSite({ id: 'site-2', name: 'Mill Court' })],
-      sosAlerts: [buildOpenSos()],
+  describe('filtered to another site', () => {
+    async function openFilteredDashboard(records) {
+      const sites = [buildSite(), buildSite({ id: 'site-2', name: 'Mill Court' })];
+      await openDashboard({ sites, ...records });
+      await pressControl(/All sites/);
+      await pressControl(/Mill Court/, 'radio');
+    }
+
+    it('hides a routine alert', async () => {
+      await openFilteredDashboard({ patrolAlerts: [buildPatrolAlert({ kind: 'low_battery' })] });
+
+      expect(screen.queryByText('Low battery: Amara Okafor')).not.toBeOnTheScreen();
     });
 
-    await pressControl(/All sites/);
-    await pressControl(/Mill Court/, 'radio');
+    it('shows a call for help', async () => {
+      await openFilteredDashboard({ responses: [buildResponse()] });
 
-    expect(screen.queryByText('Intruder seen: Amara Okafor')).not.toBeOnTheScreen();
-    expect(screen.getByText('SOS: Amara Okafor')).toBeOnTheScreen();
+      expect(screen.getByText('Intruder seen: Amara Okafor')).toBeOnTheScreen();
+    });
+
+    it('shows an SOS', async () => {
+      await openFilteredDashboard({ sosAlerts: [buildOpenSos()] });
+
+      expect(screen.getByText('SOS: Amara Okafor')).toBeOnTheScreen();
+    });
   });
 });
