@@ -66,7 +66,7 @@ export function SiteSummary({ onPickNight, pickedNight, site }: Props): ReactEle
             {summary?.isProvisional && (
               <NoticeBanner
                 icon={RefreshCwIcon}
-                message="Figures may change: a shift has not finished syncing."
+                message="Figures may change: a shift is still running or syncing."
                 tone={summary.state === 'finished' ? 'warning' : 'accentText'}
               />
             )}
