@@ -25,6 +25,9 @@ test("an admin's SOS", async ({ admin, guard, openPhone }) => {
   await captureScreen(page, 'admin-sos-dashboard');
   await openTab(page, 'Profile');
   await captureScreen(page, 'admin-sos-banner-on-duty');
+  await pressButton(page, /^Change password/);
+  await captureScreen(page, 'admin-sos-banner-pushed-screen');
+  await pressButton(page, 'Back');
   await pressButton(page, /Respond/);
   await captureScreen(page, 'admin-sos-detail');
   await setOnline(page, false);

@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { colors } from '@/assets/theme';
+import { HasSosBannerContext } from '@/components/templates/StackScreen';
 import { ChangePasswordScreen } from '@/screens/ChangePassword';
 import { CheckpointCodeScreen } from '@/screens/CheckpointCode';
 import { CheckpointFormScreen } from '@/screens/CheckpointForm';
@@ -50,6 +51,11 @@ export function RootNavigator({ role }: Props): ReactElement {
   return (
     <NavigationContainer documentTitle={{ enabled: false }} theme={NAVIGATION_THEME}>
       <Stack.Navigator
+        screenLayout={({ children, route }) => (
+          <HasSosBannerContext value={role === 'admin' && route.name !== 'SosDetail'}>
+            {children}
+          </HasSosBannerContext>
+        )}
         screenOptions={{ animation: isMotionReduced ? 'none' : 'default', headerShown: false }}
       >
         {!role && (

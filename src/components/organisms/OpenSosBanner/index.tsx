@@ -27,7 +27,7 @@ export function OpenSosBanner(): null | ReactElement {
       onPress={() =>
         isOnlyAlert
           ? navigation.navigate('SosDetail', { alertId: alert.id })
-          : navigation.navigate('Tabs', { screen: 'Dashboard' })
+          : navigation.navigate('Tabs', { screen: 'Dashboard' }, { pop: true })
       }
       style={[styles.banner, isAcknowledged && styles.acknowledgedBanner]}
     >

@@ -81,6 +81,24 @@ describe("an admin's SOS", () => {
     expect(screen.getByText('SOS raised')).toBeOnTheScreen();
   });
 
+  it('opens from the banner of a pushed screen', async () => {
+    await openDashboardWithSos();
+    await pressControl('Profile', 'tab');
+    await pressControl(/^Change password/);
+
+    await pressControl(/Respond/);
+
+    expect(screen.getByText('SOS raised')).toBeOnTheScreen();
+  });
+
+  it('has no banner on its own screen', async () => {
+    await openDashboardWithSos();
+
+    await pressControl(/^SOS: Amara/);
+
+    expect(screen.queryByText('Respond')).not.toBeOnTheScreen();
+  });
+
   it("opens from its notification, with the position's age", async () => {
     const rig = await openDashboardWithSos({ positionAt: '2027-01-08T21:53:00Z' });
 
