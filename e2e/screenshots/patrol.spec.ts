@@ -1,3 +1,4 @@
+import { fieldRules } from '../../src/data/generated/fieldRules';
 import {
   denyPermission,
   findText,
@@ -24,6 +25,12 @@ const CHECKPOINT_NAMES = [
   'Roof access',
 ];
 
+async function scanCheckpoints(page, checkpoints) {
+  for (const { qrPayload } of checkpoints) {
+    await scanCheckpoint(page, qrPayload);
+  }
+}
+
 test('a shift', async ({ admin, openPhone }) => {
   const { checkpoints, id } = await createSite(admin, 'Harbour Yard', CHECKPOINT_NAMES);
   const page = await openPhone(await createUser(admin, 'guard', 'Amara Okafor', [id]));
@@ -31,9 +38,7 @@ test('a shift', async ({ admin, openPhone }) => {
   await pressButton(page, 'Start shift');
   await captureScreen(page, 'start-shift');
   await pressButton(page, 'Start shift');
-  for (const checkpoint of checkpoints.slice(0, 4)) {
-    await scanCheckpoint(page, checkpoint.qrPayload);
-  }
+  await scanCheckpoints(page, checkpoints.slice(0, 4));
   await captureScreen(page, 'home-on-shift');
   await setOnline(page, false);
   await showCode(page, checkpoints[4].qrPayload);
@@ -57,9 +62,7 @@ test('a shift with rounds', async ({ admin, openPhone }) => {
   const page = await openPhone(await createUser(admin, 'guard', 'Amara Okafor', [id]));
   await captureScreen(page, 'rounds-home-off-shift');
   await startShift(page);
-  for (const checkpoint of checkpoints.slice(0, 4)) {
-    await scanCheckpoint(page, checkpoint.qrPayload);
-  }
+  await scanCheckpoints(page, checkpoints.slice(0, 4));
   await setOnline(page, false);
   await showCode(page, checkpoints[4].qrPayload);
   await captureScreen(page, 'rounds-scan');
@@ -67,37 +70,47 @@ test('a shift with rounds', async ({ admin, openPhone }) => {
   await captureScreen(page, 'rounds-home');
   await openTab(page, 'Patrol');
   await captureScreen(page, 'rounds-patrol');
-  for (const checkpoint of checkpoints.slice(5)) {
-    await scanCheckpoint(page, checkpoint.qrPayload);
-  }
+  await scanCheckpoints(page, checkpoints.slice(5));
   await captureScreen(page, 'rounds-patrol-complete');
 });
 
-test('the patrol while loading and failed', async ({ guard, openPhone }) => {
+test('checkpoints that do not load', async ({ guard, openPhone }) => {
   const page = await openPhone();
   const heldRoutes = [];
   await page.route('**/checkpoints', (route) => heldRoutes.push(route));
   await signInWithTokens(page, guard);
   await captureScreen(page, 'home-checkpoints-loading');
   await openTab(page, 'Patrol');
-  await captureScreen(page, 'patrol-loading');
+  await captureScreen(page, 'patrol-checkpoints-loading');
   await page.route('**/checkpoints', (route) => route.abort());
   await Promise.all(heldRoutes.map((route) => route.abort()));
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible({ timeout: 20_000 });
-  await captureScreen(page, 'patrol-error');
+  await captureScreen(page, 'patrol-checkpoints-error');
 });
 
-test('denied permissions', async ({ guard, openPhone }) => {
+test('the scanner before a scan', async ({ guard, openPhone }) => {
   const page = await openPhone(guard);
-  await denyPermission(page, 'camera');
   await startShift(page);
   await pressButton(page, 'Scan checkpoint');
+  await pressButton(page, 'Turn torch on');
+  await captureScreen(page, 'scan-waiting');
+  await pressButton(page, 'Close');
+  await denyPermission(page, 'camera');
+  await pressButton(page, 'Scan checkpoint');
   await captureScreen(page, 'scan-camera-denied');
-  await pressButton(page, 'Back');
+});
+
+test('the end of a shift', async ({ guard, openPhone }) => {
+  const page = await openPhone(guard);
+  await startShift(page);
   await pressButton(page, 'End shift');
   await captureScreen(page, 'home-end-shift');
   await pressButton(page, 'End shift now');
   await captureScreen(page, 'home-last-shift');
+});
+
+test('location is denied', async ({ guard, openPhone }) => {
+  const page = await openPhone(guard);
   for (const name of ['location', 'backgroundLocation', 'preciseLocation', 'batteryExemption']) {
     await denyPermission(page, name);
   }
@@ -114,6 +127,12 @@ test('the longest text', async ({ admin, openPhone, site }) => {
     buildLongText('Consolidated Riverside Distribution', 80),
     checkpointNames,
   );
+  await admin.callApi('PATCH', `/checkpoints/${longSite.checkpoints[0].id}`, {
+    instructions: buildLongText(
+      'Check that both shutters are down',
+      fieldRules.CheckpointCreate.instructions.maxLength,
+    ),
+  });
   const guard = await createUser(
     admin,
     'guard',
@@ -125,10 +144,21 @@ test('the longest text', async ({ admin, openPhone, site }) => {
   await captureScreen(page, 'home-site-picker');
   await page.getByRole('radio', { name: /Consolidated/ }).click();
   await startShift(page);
-  await scanCheckpoint(page, longSite.checkpoints[0].qrPayload);
+  await showCode(page, longSite.checkpoints[0].qrPayload);
+  await captureScreen(page, 'scan-long-text');
+  await pressButton(page, 'Done');
   await captureScreen(page, 'home-long-text');
   await openTab(page, 'Patrol');
   await captureScreen(page, 'patrol-long-text');
+});
+
+test('a site with no checkpoints', async ({ admin, openPhone }) => {
+  const { id } = await createSite(admin, 'Mill Court', []);
+  const page = await openPhone(await createUser(admin, 'guard', 'Jas Kaur', [id]));
+  await startShift(page);
+  await captureScreen(page, 'home-no-checkpoints');
+  await openTab(page, 'Patrol');
+  await captureScreen(page, 'patrol-empty');
 });
 
 test('no site', async ({ admin, openPhone }) => {

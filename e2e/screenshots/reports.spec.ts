@@ -1,13 +1,14 @@
-import { denyPermission, fillField, pressButton, scrollToText } from '../support/actions';
+import { denyPermission, fillField, openTab, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { fetchIncidents } from '../support/incidents';
 import { drawStroke, pickFromLibrary, recordAudio, startReport } from '../support/reports';
 import { replyWith } from '../support/routes';
 import { buildLongText, captureScreen } from '../support/screenshots';
 
-const SIGNATURE_POINTS = Array.from({ length: 50 }, (_, index) => [
-  0.12 + index * 0.015 + 0.04 * Math.cos(index * 0.8),
-  0.55 + (0.25 - index * 0.004) * Math.sin(index * 0.8),
+// It stays inside the pad when the viewport shrinks to 320.
+const SIGNATURE_POINTS = Array.from({ length: 70 }, (_, index) => [
+  0.1 + index * 0.008 + 0.05 * Math.cos(index * 0.4),
+  0.4 + (0.2 - index * 0.002) * Math.sin(index * 0.4),
 ]);
 
 function refuseRequests(page, url, errorCode) {
@@ -21,16 +22,14 @@ test('a report', async ({ guard, openPhone }) => {
   await pressButton(page, 'Audio');
   await captureScreen(page, 'report-audio');
   await pressButton(page, 'Stop recording');
-  await scrollToText(page, 'Category');
-  await captureScreen(page, 'report-form');
+  await captureScreen(page, 'report-form', 'Category');
   await pressButton(page, 'Video');
   await pressButton(page, 'Start recording');
   await captureScreen(page, 'report-video');
   await pressButton(page, 'Stop recording');
   await pressButton(page, 'Photo');
   await pickFromLibrary(page, 'longVideo');
-  await scrollToText(page, 'Evidence');
-  await captureScreen(page, 'report-evidence');
+  await captureScreen(page, 'report-evidence', 'Evidence');
 });
 
 test('the time and the signature', async ({ guard, openPhone }) => {
@@ -43,23 +42,26 @@ test('the time and the signature', async ({ guard, openPhone }) => {
   await drawStroke(page, SIGNATURE_POINTS);
   await captureScreen(page, 'report-signature');
   await pressButton(page, 'Use this signature');
-  await scrollToText(page, 'When and where');
-  await captureScreen(page, 'report-signed');
+  await captureScreen(page, 'report-signed', 'Optional');
 });
 
-test('errors and denied permissions', async ({ guard, openPhone }) => {
+test('invalid fields and a failed save', async ({ guard, openPhone }) => {
   const page = await openPhone(guard);
-  await denyPermission(page, 'microphone');
-  await denyPermission(page, 'location');
   await pressButton(page, 'Report incident');
   await page.evaluate(() => (window.phone.storage.isFull = true));
   await fillField(page, 'What happened', buildLongText('The padlock was cut.', 2001));
   await pressButton(page, 'Submit report');
   await captureScreen(page, 'report-errors');
+});
+
+test('denied permissions', async ({ guard, openPhone }) => {
+  const page = await openPhone(guard);
+  await denyPermission(page, 'microphone');
+  await denyPermission(page, 'location');
+  await pressButton(page, 'Report incident');
   await pressButton(page, 'Audio');
   await pressButton(page, 'Use my position');
-  await scrollToText(page, 'Evidence');
-  await captureScreen(page, 'report-denied');
+  await captureScreen(page, 'report-denied', 'Evidence');
 });
 
 test('drafts', async ({ guard, openPhone }) => {
@@ -70,8 +72,7 @@ test('drafts', async ({ guard, openPhone }) => {
   await refuseRequests(page, '**/api/incidents', 'not_found');
   await startReport(page, 'Broken lock');
   await pressButton(page, 'Submit report');
-  await scrollToText(page, '1 report not accepted');
-  await captureScreen(page, 'home-drafts');
+  await captureScreen(page, 'home-drafts', '1 report not accepted');
   await pressButton(page, /^1 report not accepted/);
   await captureScreen(page, 'drafts');
   await pressButton(page, /^Broken lock/);
@@ -91,10 +92,9 @@ test('a refused upload', async ({ guard, openPhone }) => {
   await recordAudio(page);
   await pressButton(page, 'Submit report');
   await expect.poll(() => fetchIncidents(guard)).toHaveLength(1);
-  await page.getByRole('tab', { name: 'History' }).click();
+  await openTab(page, 'History');
   await pressButton(page, /^Broken lock/);
-  await scrollToText(page, '1 file to upload');
-  await captureScreen(page, 'report-upload-failed');
+  await captureScreen(page, 'report-upload-failed', '1 file to upload');
   // A request that is never answered.
   await page.route('**/attachments', () => undefined);
   await pressButton(page, 'Retry upload');

@@ -1,7 +1,7 @@
 import { denyPermission, findText, openTab, pressButton, setOnline } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { buildLongText, captureScreen } from '../support/screenshots';
-import { beginHold, fetchSosAlerts, raiseSos } from '../support/sos';
+import { beginHold, expireSession, fetchSosAlerts, pauseClock, raiseSos } from '../support/sos';
 
 async function captureHold(page, buttonName, screenshotName) {
   await beginHold(page, buttonName);
@@ -13,10 +13,7 @@ async function captureHold(page, buttonName, screenshotName) {
 test('an SOS', async ({ admin, guard, openPhone }) => {
   await admin.callApi('PATCH', '/me', { phone: '+44 7700 900101' });
   const page = await openPhone(guard);
-  await captureScreen(page, 'sos-home');
-  await openTab(page, 'Profile');
-  await pressButton(page, /^Test the alarm/);
-  await captureScreen(page, 'sos-test-alarm');
+  await expect(findText(page, 'Off shift')).toBeVisible();
   await setOnline(page, false);
   await raiseSos(page);
   await captureScreen(page, 'sos-queued');
@@ -25,14 +22,21 @@ test('an SOS', async ({ admin, guard, openPhone }) => {
   await captureScreen(page, 'sos-sent');
   const [alert] = await fetchSosAlerts(guard);
   await admin.callApi('POST', `/sos/${alert.id}/acknowledge`);
+  await expect(findText(page, 'Daniel has seen it')).toBeVisible();
   await captureScreen(page, 'sos-acknowledged');
   await captureScreen(await openPhone(guard), 'sos-other-phone');
 });
 
+test('the alarm test', async ({ guard, openPhone }) => {
+  const page = await openPhone(guard);
+  await openTab(page, 'Profile');
+  await pressButton(page, /^Test the alarm/);
+  await captureScreen(page, 'sos-test-alarm', 'Change password');
+});
+
 test('the holds', async ({ guard, openPhone }) => {
   const page = await openPhone(guard);
-  await expect(findText(page, 'Off shift')).toBeVisible();
-  await page.clock.pauseAt(Date.now() + 30_000);
+  await pauseClock(page);
   await captureHold(page, 'SOS', 'sos-hold-large');
   await openTab(page, 'Patrol');
   await page.clock.runFor(1000);
@@ -47,8 +51,7 @@ test('an expired session', async ({ admin, guard, openPhone }) => {
   const name = buildLongText('Maximiliane Wolfeschlegelstein', 80);
   await admin.callApi('PATCH', '/me', { name, phone: '+44 7700 900101' });
   const page = await openPhone(guard);
-  await expect(findText(page, 'Off shift')).toBeVisible();
-  await page.evaluate(() => window.accountManager.account.session.setTokens(null));
+  await expireSession(page);
   await captureScreen(page, 'sos-signed-out');
   await raiseSos(page);
   await captureScreen(page, 'sos-expired');

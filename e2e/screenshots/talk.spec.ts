@@ -2,7 +2,7 @@ import { denyPermission, findText, openTab, setOnline, startShift } from '../sup
 import { createSite, createUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { buildLongText, captureScreen } from '../support/screenshots';
-import { holdTalkButton, openTalk } from '../support/talk';
+import { holdTalkButton, openTalk, stallSockets } from '../support/talk';
 
 /** Transmits noise of varying loudness. No pointer is down, so resizing does not end it. */
 async function startSpeaking(page) {
@@ -43,7 +43,7 @@ test('the microphone is denied', async ({ guard, openPhone }) => {
   await captureScreen(await openTalk(page), 'talk-microphone-denied');
 });
 
-test('one member, then no connection', async ({ admin, openPhone, site }) => {
+test('an admin who is the only member', async ({ admin, openPhone, site }) => {
   await createSite(admin, `${site.name} Annex`, []);
   const page = await openTalk(await openPhone(admin));
   await captureScreen(page, 'talk-only-member');
@@ -53,11 +53,9 @@ test('one member, then no connection', async ({ admin, openPhone, site }) => {
   await captureScreen(page, 'talk-offline');
 });
 
-test('loading', async ({ guard, openPhone }) => {
+test('the channel while loading', async ({ guard, openPhone }) => {
   const page = await openPhone(guard);
-  await page.evaluate(() => {
-    window.accountManager.adapters.transport.openSocket = () => ({ close() {}, send() {} });
-  });
+  await stallSockets(page);
   await openTab(page, 'Talk');
   await captureScreen(page, 'talk-loading');
 });
