@@ -41,7 +41,7 @@ function describeUnsent(item: QueuedResponse, queue: SyncQueue): DeliveryStatus 
   }
   return item.offline || queue.isStalled
     ? {
-        detail: 'Goes when the network is back',
+        detail: 'Not sent yet. Waiting for a network.',
         id,
         label: 'Queued',
         preset,

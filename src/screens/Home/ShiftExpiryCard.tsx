@@ -52,7 +52,7 @@ export function ShiftExpiryCard(): null | ReactElement {
     <Surface style={styles.card}>
       <ListRow
         leading={<IconTile icon={HourglassIcon} tone="warning" />}
-        subtitle="A shift lasts 14 hours at most."
+        subtitle="The limit is 14 hours."
         title={
           shift.endedAt ? 'Your shift has ended' : `Your shift ends in ${remainingMinutes} min`
         }

@@ -16,6 +16,7 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { OptionSheet } from '@/components/organisms/OptionSheet';
 import { usePositionRequest } from '@/hooks/location/usePositionRequest';
 import { useSite, useSitesQuery } from '@/hooks/sites';
+import { preventLineBreaks } from '@/utils/textFormats';
 import { formatDateTime } from '@/utils/timeFormats';
 
 import { LabeledField } from './LabeledField';
@@ -23,7 +24,7 @@ import { OccurredAtSheet } from './OccurredAtSheet';
 
 function describePosition(position: null | PositionFix, timezone?: string): string {
   return position
-    ? `Within ${Math.ceil(position.accuracyM)} m · ${formatDateTime(position.timestamp, timezone)}`
+    ? `Within ${Math.ceil(position.accuracyM)} m · ${preventLineBreaks(formatDateTime(position.timestamp, timezone))}`
     : 'Unknown. You can submit without it.';
 }
 

@@ -102,19 +102,17 @@ export function ScanResultCard({ outcome, shift }: Props): ReactElement {
                 StackActions.replace('IncidentForm', { checkpointName: outcome.checkpoint.name }),
               )
             }
-            style={styles.action}
+            style={styles.reportButton}
             variant="secondary"
           />
         )}
-        <Button label="Done" onPress={navigation.goBack} style={styles.action} />
+        <Button label="Done" onPress={navigation.goBack} style={styles.doneButton} />
       </View>
     </Surface>
   );
 }
 
 const styles = StyleSheet.create({
-  // A button starts at its label's width, so that the label does not wrap.
-  action: { flexGrow: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   badge: {
     alignItems: 'center',
@@ -124,5 +122,8 @@ const styles = StyleSheet.create({
     width: 64,
   },
   card: { borderRadius: radii.sheet, gap: spacing.large, paddingTop: spacing.gutter },
+  // Each button starts at its label's width, so that no label wraps. Done takes most of the rest.
+  doneButton: { flexGrow: 4 },
+  reportButton: { flexGrow: 1 },
   result: { alignItems: 'center', gap: 6 },
 });

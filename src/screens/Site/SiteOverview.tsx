@@ -56,7 +56,8 @@ function TonightCompletion({ site }: Props): ReactElement {
 
 export function SiteOverview({ site }: Props): ReactElement {
   const facts = [
-    { icon: GlobeIcon, text: formatTimezone(site.timezone) },
+    // A zero-width space lets the name wrap after a slash, and not in the middle of the city.
+    { icon: GlobeIcon, text: formatTimezone(site.timezone).replace(/\//g, '/\u200B') },
     { icon: RepeatIcon, text: formatRoundInterval(site.roundIntervalMinutes) },
     { icon: UsersIcon, text: formatSiteStaff(site) },
   ];

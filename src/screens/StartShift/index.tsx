@@ -10,6 +10,7 @@ import MoonStarIcon from 'lucide-react-native/icons/moon-star';
 import PlayIcon from 'lucide-react-native/icons/play';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '@/assets/theme';
 import { Button } from '@/components/atoms/Button';
 import { Surface } from '@/components/atoms/Surface';
 import { ReadinessRow } from '@/components/molecules/ReadinessRow';
@@ -104,5 +105,5 @@ export function StartShiftScreen({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 0 },
+  card: { paddingVertical: spacing.small },
 });

@@ -32,7 +32,7 @@ export function CallAdminButton({ acknowledgedBy, siteId }: Props): ReactElement
   const call = useMutation({ mutationFn: () => alarm.callPhoneNumber(contact?.phone ?? '') });
   const failureMessage = `The call did not start. Dial ${contact?.phone ?? 'the emergency number'}.`;
   const noContactMessage = allSites
-    ? 'No admin has saved a phone number.'
+    ? 'No admin number is saved.'
     : 'The admins’ numbers are not available.';
   return (
     <>
