@@ -7,6 +7,7 @@ import {
   pressButton,
   scanCheckpoint,
   showCode,
+  signInWithPassword,
   startShift,
 } from '../support/actions';
 import {
@@ -34,9 +35,7 @@ test('an invited guard scans the code that the admin screen draws', async ({
 }) => {
   const email = generateEmail('invited');
   const adminPage = await openPhone();
-  await fillField(adminPage, 'E-mail', admin.email);
-  await fillField(adminPage, 'Password', PASSWORD);
-  await pressButton(adminPage, 'Sign in');
+  await signInWithPassword(adminPage, admin.email, PASSWORD);
   await openSite(adminPage, site.name);
   await adminPage.getByRole('radio', { name: 'People' }).click();
   await pressButton(adminPage, 'Invite someone');

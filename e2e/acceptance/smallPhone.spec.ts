@@ -1,4 +1,5 @@
 import { findText, pressButton, scanCheckpoint, setOnline, startShift } from '../support/actions';
+import { fillQuickResponse } from '../support/alerts';
 import { expect, test } from '../support/fixtures';
 import { signInDuringSos } from '../support/sos';
 import { findTalkButton, openTalk } from '../support/talk';
@@ -30,8 +31,7 @@ test.describe('At 320 x 568', () => {
     const page = await openPhone(guard);
     await startShift(page);
     await setOnline(page, false);
-    await pressButton(page, 'Quick response');
-    await page.getByRole('radio', { name: 'Intruder seen' }).click();
+    await fillQuickResponse(page, 'At the east fence');
 
     await pressButton(page, /^Send/);
 
@@ -59,5 +59,7 @@ test.describe('At 320 x 568', () => {
 
     await expect(findText(page, /^An SOS is open/)).toBeInViewport({ ratio: 1 });
     await expectButtonInView(page, 'Sign in');
+    // Playwright scrolls to what it presses. The heading shows that no scroll was needed.
+    await expect(page.getByRole('heading', { name: 'Night Patrol' })).toBeInViewport({ ratio: 1 });
   });
 });

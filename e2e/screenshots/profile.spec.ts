@@ -1,25 +1,48 @@
-import { openTab, pressButton, setOnline, startShift } from '../support/actions';
-import { test } from '../support/fixtures';
+import {
+  fillField,
+  findText,
+  openTab,
+  pressButton,
+  setOnline,
+  startShift,
+} from '../support/actions';
+import { PASSWORD } from '../support/api';
+import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
 
-test('profile', async ({ guard, openPhone }) => {
+test('the name and phone', async ({ guard, openPhone }) => {
   const page = await openPhone(guard);
   await openTab(page, 'Profile');
   await captureScreen(page, 'profile');
   await pressButton(page, /^Name and phone/);
   await captureScreen(page, 'profile-form');
+  await fillField(page, 'Phone number', 'ask Daniel');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'profile-form-invalid');
   await pressButton(page, 'Back');
+  await captureScreen(page, 'profile-form-unsaved');
+});
+
+test('a password change', async ({ guard, openPhone }) => {
+  const page = await openPhone(guard);
+  await openTab(page, 'Profile');
   await pressButton(page, 'Change password');
   await captureScreen(page, 'change-password');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Request data deletion');
-  await captureScreen(page, 'data-deletion');
-  await pressButton(page, 'Request data deletion');
-  await pressButton(page, 'Send request');
-  await captureScreen(page, 'data-deletion-requested');
-  await pressButton(page, 'Back');
+  await fillField(page, 'Current password', 'not the password');
+  await fillField(page, 'New password', 'a new long password');
+  await pressButton(page, 'Save password');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'change-password-refused');
+  await fillField(page, 'Current password', PASSWORD);
+  await pressButton(page, 'Save password');
+  await expect(findText(page, 'Password changed')).toBeVisible();
+  await captureScreen(page, 'change-password-done');
+});
+
+test('sign-out with unsent items', async ({ guard, openPhone }) => {
+  const page = await openPhone(guard);
+  await expect(findText(page, '3 checkpoints')).toBeVisible();
   await setOnline(page, false);
-  await openTab(page, 'Home');
   await startShift(page);
   await openTab(page, 'Profile');
   await pressButton(page, 'Sign out');

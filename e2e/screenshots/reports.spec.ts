@@ -1,8 +1,8 @@
-import { denyPermission, fillField, openTab, pressButton } from '../support/actions';
+import { denyPermission, fillField, findText, openTab, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { fetchIncidents } from '../support/incidents';
 import { drawStroke, pickFromLibrary, recordAudio, startReport } from '../support/reports';
-import { replyWith } from '../support/routes';
+import { replyWithError } from '../support/routes';
 import { buildLongText, captureScreen } from '../support/screenshots';
 
 // It stays inside the pad when the viewport shrinks to 320.
@@ -10,10 +10,6 @@ const SIGNATURE_POINTS = Array.from({ length: 70 }, (_, index) => [
   0.1 + index * 0.008 + 0.05 * Math.cos(index * 0.4),
   0.4 + (0.2 - index * 0.002) * Math.sin(index * 0.4),
 ]);
-
-function refuseRequests(page, url, errorCode) {
-  return page.route(url, replyWith(422, { errorCode, message: 'Refused by the test' }));
-}
 
 test('a report', async ({ guard, openPhone }) => {
   const page = await openPhone(guard);
@@ -69,10 +65,11 @@ test('drafts', async ({ guard, openPhone }) => {
   await startReport(page, buildLongText('Unidentified vehicle parked beside the fuel store', 80));
   await recordAudio(page);
   await pressButton(page, 'Back');
-  await refuseRequests(page, '**/api/incidents', 'not_found');
+  await page.route('**/api/incidents', replyWithError(422, 'not_found'));
   await startReport(page, 'Broken lock');
   await pressButton(page, 'Submit report');
-  await captureScreen(page, 'home-drafts', '1 report not accepted');
+  await expect(findText(page, '1 report not accepted')).toBeVisible();
+  await captureScreen(page, 'home-drafts');
   await pressButton(page, /^1 report not accepted/);
   await captureScreen(page, 'drafts');
   await pressButton(page, /^Broken lock/);
@@ -87,7 +84,7 @@ test('drafts', async ({ guard, openPhone }) => {
 
 test('a refused upload', async ({ guard, openPhone }) => {
   const page = await openPhone(guard);
-  await refuseRequests(page, '**/attachments', 'truncated_file');
+  await page.route('**/attachments', replyWithError(422, 'truncated_file'));
   await startReport(page, 'Broken lock');
   await recordAudio(page);
   await pressButton(page, 'Submit report');

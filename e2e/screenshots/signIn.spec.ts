@@ -1,4 +1,10 @@
-import { fillField, findText, pressButton, setOnline } from '../support/actions';
+import {
+  fillField,
+  findText,
+  pressButton,
+  setOnline,
+  signInWithPassword,
+} from '../support/actions';
 import { PASSWORD } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
@@ -6,9 +12,7 @@ import { captureScreen } from '../support/screenshots';
 test('a failed sign-in', async ({ guard, openPhone }) => {
   const page = await openPhone();
   await captureScreen(page, 'sign-in');
-  await fillField(page, 'E-mail', guard.email);
-  await fillField(page, 'Password', 'not the password');
-  await pressButton(page, 'Sign in');
+  await signInWithPassword(page, guard.email, 'not the password');
   await expect(findText(page, 'Incorrect e-mail or password')).toBeVisible();
   await captureScreen(page, 'sign-in-wrong-password');
   await setOnline(page, false);

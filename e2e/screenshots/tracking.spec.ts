@@ -1,4 +1,4 @@
-import { denyPermission, findText, setOnline, startShift } from '../support/actions';
+import { denyPermission, findText, startShift } from '../support/actions';
 import { postShift } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
@@ -16,19 +16,15 @@ test('tracking warnings', async ({ guard, openPhone }) => {
 });
 
 test('a shift about to end', async ({ guard, openPhone, site }) => {
-  const startedAt = new Date(Date.now() - 13.8 * HOUR_MS).toISOString();
-  await postShift(guard, site, startedAt);
+  await postShift(guard, site, new Date(Date.now() - 13.8 * HOUR_MS));
   const page = await openPhone(guard);
-  await expect(findText(page, 'Start a new shift')).toBeVisible();
+  await expect(findText(page, /^Your shift ends in/)).toBeVisible();
   await captureScreen(page, 'home-shift-ending');
 });
 
-test('a shift that ended automatically', async ({ guard, openPhone }) => {
+test('a shift that ended automatically', async ({ guard, openPhone, site }) => {
+  await postShift(guard, site, new Date(Date.now() - 14.1 * HOUR_MS));
   const page = await openPhone(guard);
-  await startShift(page);
-  // Offline, the server's time does not correct the phone's clock.
-  await setOnline(page, false);
-  await page.clock.setSystemTime(Date.now() + 14.1 * HOUR_MS);
   await expect(findText(page, 'Your shift has ended')).toBeVisible();
   await captureScreen(page, 'home-shift-ended');
 });

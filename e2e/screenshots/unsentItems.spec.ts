@@ -1,7 +1,7 @@
 import { findText, pressButton, scanCheckpoint, setOnline, startShift } from '../support/actions';
 import { createSite, createUser } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { replyWith } from '../support/routes';
+import { replyWithError } from '../support/routes';
 import { buildLongText, captureScreen } from '../support/screenshots';
 import { moveNorth } from '../support/tracking';
 
@@ -10,10 +10,7 @@ test('unsent items', async ({ admin, openPhone }) => {
   const { checkpoints, id } = await createSite(admin, 'Harbour Yard', names);
   const page = await openPhone(await createUser(admin, 'guard', 'Amara Okafor', [id]));
   await startShift(page);
-  await page.route(
-    '**/api/scans',
-    replyWith(422, { errorCode: 'unknown_checkpoint', message: '' }),
-  );
+  await page.route('**/api/scans', replyWithError(422, 'unknown_checkpoint'));
   await scanCheckpoint(page, checkpoints[0].qrPayload);
   await expect(findText(page, '1 item could not be sent.')).toBeVisible();
   await page.unroute('**/api/scans');

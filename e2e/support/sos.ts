@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { fillField, findText, pressButton } from './actions';
+import { findText, pressButton, signInWithPassword } from './actions';
 import { PASSWORD } from './api';
 
 /** Presses the button and leaves the pointer down. */
@@ -32,9 +32,7 @@ export async function signInDuringSos(page, user) {
   await expireSession(page);
   await raiseSos(page);
   await pressButton(page, 'Sign in again');
-  await fillField(page, 'E-mail', user.email);
-  await fillField(page, 'Password', PASSWORD);
-  await pressButton(page, 'Sign in');
+  await signInWithPassword(page, user.email, PASSWORD);
 }
 
 export async function confirmSafety(page) {
