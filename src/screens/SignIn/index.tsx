@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { StackScreenProps } from '@/navigation/types';
 
 import { zodResolver } from '@hookform/resolvers/zod';
-import LogOutIcon from 'lucide-react-native/icons/log-out';
+import { useContext } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,21 +15,21 @@ import {
   FormField,
   PASSWORD_INPUT_PROPS,
 } from '@/components/molecules/FormField';
-import { NoticeBanner } from '@/components/molecules/NoticeBanner';
 import { ScreenFrame } from '@/components/templates/ScreenFrame';
 import { ScrollBody } from '@/components/templates/ScrollBody';
-import { useAccountManager } from '@/hooks/account/contexts';
+import { AccountContext } from '@/hooks/account/contexts';
 import { useSignIn } from '@/hooks/auth';
 import { describeError } from '@/utils/errorMessages';
 import { emailField } from '@/utils/formFields';
 
+import { ExpiredSessionNotice } from './ExpiredSessionNotice';
 import { Introduction } from './Introduction';
 
 const schema = z.object({ email: emailField, password: z.string().min(1, 'Enter your password') });
 
 export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactElement {
   const insets = useSafeAreaInsets();
-  const hasExpiredSession = Boolean(useAccountManager().account);
+  const hasExpiredSession = useContext(AccountContext) !== null;
   const signIn = useSignIn();
   const { control, getValues, handleSubmit, setFocus } = useForm({
     defaultValues: { email: '', password: '' },
@@ -41,12 +41,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>): ReactE
     <ScreenFrame>
       <ScrollBody gap={spacing.large}>
         <Introduction />
-        {hasExpiredSession && (
-          <NoticeBanner
-            icon={LogOutIcon}
-            message="You were signed out. Anything unsent is saved, and goes when you sign in."
-          />
-        )}
+        {hasExpiredSession && <ExpiredSessionNotice />}
         <FormField
           {...EMAIL_INPUT_PROPS}
           autoComplete="email"

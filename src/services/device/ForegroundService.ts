@@ -3,6 +3,9 @@ import type { NotificationsAdapter, OngoingNotification } from '@/adapters/notif
 /** Most important first. */
 const REASONS = ['sos', 'shift', 'onDuty'] as const;
 
+/** Replaces the body of a guard's notification while the session is expired. */
+export const SIGNED_OUT_BODY = 'Signed out. Your admins cannot see where you are.';
+
 type Reason = (typeof REASONS)[number];
 
 /** Android allows one service notification, so the reasons to keep running share it. */

@@ -1,7 +1,7 @@
 import type { Site } from '@/data/sites';
 import type { AccountCore, AccountService } from '@/services/account/AccountCore';
 import type { QueueBodies, QueueWriter } from '@/services/sync/types';
-import type { ShiftState } from '@/store/shift';
+import type { GuardShift, ShiftState } from '@/store/shift';
 
 import { v4 as generateUuid } from 'uuid';
 
@@ -17,6 +17,7 @@ import {
   setLatestShift,
   setShiftEnd,
 } from '@/store/shift';
+import { Emitter } from '@/utils/Emitter';
 
 import { getShiftTime } from './shiftTime';
 
@@ -28,6 +29,9 @@ function getEndItemId(shiftId: string): string {
 
 /** Starts and ends a guard's shift with or without a network, and follows the server's changes. */
 export class ShiftService implements AccountService {
+  /** Emits the ended shift when tracking stops without an action of the guard on this phone. */
+  readonly imposedEnds = new Emitter<[GuardShift]>();
+
   private readonly ends: QueueWriter<QueueBodies['shiftEnd']>;
   /** A refresh came while the local shift's start or end was unsent, so the server's was not read. */
   private isReconciliationDeferred = false;
@@ -122,6 +126,16 @@ export class ShiftService implements AccountService {
     await write;
   }
 
+  /** Ends the active shift, if there is one, at a time that the 14-hour limit or the server set. */
+  async applyImposedEnd(endedAt: string): Promise<void> {
+    const shift = selectActiveShift(this.core.store.getState());
+    if (shift) {
+      const write = this.endShift(endedAt);
+      this.imposedEnds.emit({ ...shift, endedAt });
+      await write;
+    }
+  }
+
   /** Ends the active shift, if there is one, and starts another at the latest shift's site. */
   async startNextShift(): Promise<void> {
     const shift = this.core.store.getState().shift.latestShift;
@@ -177,13 +191,20 @@ export class ShiftService implements AccountService {
       return;
     }
     if (localShift?.id !== id) {
-      store.dispatch(
-        setLatestShift({ endedAt, id, roundIntervalMinutes, scans: [], siteId, startedAt }),
-      );
+      this.replaceShift({ endedAt, id, roundIntervalMinutes, scans: [], siteId, startedAt });
     } else if (endedAt) {
-      await this.endShift(endedAt);
+      await this.applyImposedEnd(endedAt);
     }
     store.dispatch(addScans({ scans, shiftId: id }));
+  }
+
+  private replaceShift(serverShift: GuardShift): void {
+    const { store } = this.core;
+    const wasOnShift = selectActiveShift(store.getState()) !== null;
+    store.dispatch(setLatestShift(serverShift));
+    if (wasOnShift && serverShift.endedAt) {
+      this.imposedEnds.emit(serverShift);
+    }
   }
 
   private updateWatch(): void {

@@ -2,6 +2,7 @@ import type { PositionFix } from '@/adapters/location';
 import type { AccountCore, AccountService } from '@/services/account/AccountCore';
 
 import { updateSosPosition } from '@/data/sos';
+import { SIGNED_OUT_BODY } from '@/services/device/ForegroundService';
 import { subscribeToState } from '@/store';
 import { selectIsRaisedHere, selectOpenSos } from '@/store/sos';
 
@@ -21,6 +22,11 @@ export class SosTracker implements AccountService {
     const { location, store } = this.core;
     return [
       subscribeToState(store, selectIsRaisedHere, (isRaised) => this.setActive(isRaised)),
+      subscribeToState(
+        store,
+        (state) => state.session.isExpired,
+        () => this.updateClaim(),
+      ),
       location.fixes.subscribe(() => void this.sendPosition()),
       () => this.setActive(false),
     ];
@@ -51,10 +57,15 @@ export class SosTracker implements AccountService {
   }
 
   private updateClaim(): void {
+    const { foregroundService, store } = this.core;
     const usesLocation = this.releaseWatch !== undefined;
     const body = usesLocation ? 'Sharing your location with your admins.' : 'Your alarm is on.';
-    const notification = { body, title: 'SOS active', usesLocation };
-    this.core.foregroundService.setClaim('sos', this.isActive ? notification : null);
+    const notification = {
+      body: store.getState().session.isExpired ? SIGNED_OUT_BODY : body,
+      title: 'SOS active',
+      usesLocation,
+    };
+    foregroundService.setClaim('sos', this.isActive ? notification : null);
   }
 
   private async sendPosition(): Promise<void> {

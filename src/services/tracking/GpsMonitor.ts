@@ -2,6 +2,8 @@ import type { AccountCore } from '@/services/account/AccountCore';
 import type { GuardShift } from '@/store/shift';
 import type { GpsStatus } from '@/store/tracking';
 
+import { SIGNED_OUT_BODY } from '@/services/device/ForegroundService';
+import { subscribeToState } from '@/store';
 import { setGpsStatus } from '@/store/tracking';
 
 const STALE_FIX_AGE_MS = 2 * 60_000;
@@ -14,6 +16,7 @@ type LocationAccess = 'available' | 'denied' | 'off';
 interface MonitoredShift {
   /** Undefined until the first check has finished. */
   access?: LocationAccess;
+  isPermitted: boolean;
   startTime: number;
 }
 
@@ -35,9 +38,16 @@ export class GpsMonitor {
   /** Returns the function that stops monitoring. */
   start({ startedAt }: GuardShift): () => void {
     const { adapters, foregroundService, store } = this.core;
-    this.shift = { startTime: Date.parse(startedAt) };
+    const shift = { isPermitted: false, startTime: Date.parse(startedAt) };
+    this.shift = shift;
     store.dispatch(setGpsStatus('searching'));
+    const unsubscribe = subscribeToState(
+      store,
+      (state) => state.session.isExpired,
+      () => this.updateClaim(shift),
+    );
     return () => {
+      unsubscribe();
       this.shift = undefined;
       foregroundService.setClaim('shift', null);
       void adapters.notifications.cancelNotification(WARNING_NOTIFICATION_ID);
@@ -65,18 +75,11 @@ export class GpsMonitor {
   }
 
   private applyAccess(shift: MonitoredShift, access: LocationAccess, isPermitted: boolean): void {
-    const { adapters, foregroundService, location } = this.core;
+    const { adapters, location } = this.core;
     const isAccessRestored = access === 'available' && shift.access !== undefined;
     shift.access = access;
-    foregroundService.setClaim('shift', {
-      body:
-        access === 'available'
-          ? 'Your location is shared with your admins.'
-          : 'Your admins cannot see where you are.',
-      title: 'On shift',
-      // Android crashes an app that claims the location type without the permission.
-      usesLocation: isPermitted,
-    });
+    shift.isPermitted = isPermitted;
+    this.updateClaim(shift);
     if (access !== 'available') {
       void adapters.notifications.showNotification({
         body: 'Turn it on, so that your team can find you in an emergency.',
@@ -88,6 +91,23 @@ export class GpsMonitor {
       location.restartWatch();
       void adapters.notifications.cancelNotification(WARNING_NOTIFICATION_ID);
     }
+  }
+
+  private updateClaim({ access, isPermitted }: MonitoredShift): void {
+    if (!access) {
+      return;
+    }
+    const { foregroundService, store } = this.core;
+    const body =
+      access === 'available'
+        ? 'Your location is shared with your admins.'
+        : 'Your admins cannot see where you are.';
+    foregroundService.setClaim('shift', {
+      body: store.getState().session.isExpired ? SIGNED_OUT_BODY : body,
+      title: 'On shift',
+      // Android crashes an app that claims the location type without the permission.
+      usesLocation: isPermitted,
+    });
   }
 
   private computeFixStatus({ startTime }: MonitoredShift): GpsStatus {

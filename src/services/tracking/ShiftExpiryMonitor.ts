@@ -4,7 +4,6 @@ import type { GuardShift } from '@/store/shift';
 
 import { EXPIRY_WARNING_MS, getShiftExpiry } from '@/services/shift/shiftTime';
 
-const ENDED_NOTIFICATION_ID = 'shiftExpired';
 const WARNING_NOTIFICATION_ID = 'shiftExpiryWarning';
 
 /** Ends a shift after 14 hours, with or without a network, and warns 15 minutes before. */
@@ -19,42 +18,25 @@ export class ShiftExpiryMonitor {
   /** Returns the function that withdraws the warning. */
   start(): () => void {
     this.hasWarned = false;
-    this.withdrawEndedNotification();
-    return () => this.cancelNotification(WARNING_NOTIFICATION_ID);
-  }
-
-  withdrawEndedNotification(): void {
-    this.cancelNotification(ENDED_NOTIFICATION_ID);
+    return () => void this.core.adapters.notifications.cancelNotification(WARNING_NOTIFICATION_ID);
   }
 
   /** Returns whether it ended the shift. */
   enforceExpiry(shift: GuardShift): boolean {
+    const { adapters, clock } = this.core;
     const expiry = getShiftExpiry(shift);
-    const remainingMs = expiry - this.core.clock.getTime();
+    const remainingMs = expiry - clock.getTime();
     if (remainingMs <= 0) {
-      void this.shifts.endShift(new Date(expiry).toISOString());
-      this.showNotification(
-        ENDED_NOTIFICATION_ID,
-        'Your shift ended after 14 hours',
-        'Your location is no longer shared. Still working? Start a new shift.',
-      );
+      void this.shifts.applyImposedEnd(new Date(expiry).toISOString());
     } else if (remainingMs <= EXPIRY_WARNING_MS && !this.hasWarned) {
       this.hasWarned = true;
-      this.showNotification(
-        WARNING_NOTIFICATION_ID,
-        `Your shift ends in ${Math.ceil(remainingMs / 60_000)} min`,
-        'A shift lasts 14 hours at most. Still working? Start a new one.',
-      );
+      void adapters.notifications.showNotification({
+        body: 'A shift lasts 14 hours at most. Still working? Start a new one.',
+        id: WARNING_NOTIFICATION_ID,
+        kind: 'alert',
+        title: `Your shift ends in ${Math.ceil(remainingMs / 60_000)} min`,
+      });
     }
     return remainingMs <= 0;
-  }
-
-  private cancelNotification(id: string): void {
-    void this.core.adapters.notifications.cancelNotification(id);
-  }
-
-  private showNotification(id: string, title: string, body: string): void {
-    const { notifications } = this.core.adapters;
-    void notifications.showNotification({ body, id, kind: 'alert', title });
   }
 }

@@ -5,6 +5,7 @@ import { subscribeToState } from '@/store';
 import { selectActiveShift } from '@/store/shift';
 
 import { GpsMonitor } from './GpsMonitor';
+import { InterruptionNotifier } from './InterruptionNotifier';
 import { PingReporter } from './PingReporter';
 import { ShiftExpiryMonitor } from './ShiftExpiryMonitor';
 
@@ -14,6 +15,7 @@ const CHECK_INTERVAL_MS = 5000;
 export class TrackingService implements AccountService {
   private readonly expiry: ShiftExpiryMonitor;
   private readonly gps: GpsMonitor;
+  private readonly interruptions: InterruptionNotifier;
   private readonly pings: PingReporter;
   private stopFunctions: (() => void)[] = [];
 
@@ -23,6 +25,7 @@ export class TrackingService implements AccountService {
   ) {
     this.expiry = new ShiftExpiryMonitor(core, shifts);
     this.gps = new GpsMonitor(core);
+    this.interruptions = new InterruptionNotifier(core, shifts);
     this.pings = new PingReporter(core);
   }
 
@@ -31,17 +34,17 @@ export class TrackingService implements AccountService {
     if (role !== 'guard') {
       return [];
     }
-    const unsubscribe = subscribeToState(
-      store,
-      (state) => selectActiveShift(state)?.id,
-      () => this.restartShiftTasks(),
-    );
-    this.restartShiftTasks();
-    return [
-      unsubscribe,
+    const stopFunctions = [
+      ...this.interruptions.start(),
+      subscribeToState(
+        store,
+        (state) => selectActiveShift(state)?.id,
+        () => this.restartShiftTasks(),
+      ),
       () => this.stopShiftTasks(),
-      () => this.expiry.withdrawEndedNotification(),
     ];
+    this.restartShiftTasks();
+    return stopFunctions;
   }
 
   private restartShiftTasks(): void {
@@ -51,6 +54,7 @@ export class TrackingService implements AccountService {
     if (!shift) {
       return;
     }
+    this.interruptions.withdrawEndedNotification();
     const runChecks = (): void => {
       if (this.expiry.enforceExpiry(shift)) {
         return;

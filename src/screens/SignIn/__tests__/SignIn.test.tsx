@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressControl, renderApp } from '../../../../dev/testing/renderApp';
-import { TestRig } from '../../../../dev/testing/TestRig';
+import {
+  fillField,
+  performAction,
+  pressControl,
+  renderApp,
+} from '../../../../dev/testing/renderApp';
+import { createOnShiftRig, createSignedInRig, TestRig } from '../../../../dev/testing/TestRig';
 
 async function submitSignIn(rig) {
   await rig.launchApp();
@@ -38,5 +43,41 @@ describe('Sign-in screen', () => {
     await submitSignIn(rig);
 
     expect(screen.getByText(/No connection/)).toBeOnTheScreen();
+  });
+});
+
+describe('Sign-in screen of an expired session', () => {
+  async function renderExpiredSession(rig) {
+    rig.account.session.setTokens(null);
+    await renderApp(rig);
+    return rig;
+  }
+
+  async function endShift() {
+    await pressControl('End shift');
+    await pressControl('End shift now');
+  }
+
+  it('stops the location watch after "End shift"', async () => {
+    const rig = await renderExpiredSession(await createOnShiftRig());
+
+    await endShift();
+
+    expect(rig.phone.location.isWatching).toBe(false);
+  });
+
+  it("sends the shift's end after the next sign-in", async () => {
+    const rig = await renderExpiredSession(await createOnShiftRig());
+    await endShift();
+
+    await performAction(() => rig.signIn());
+
+    expect(rig.server.getRecords('POST /shifts/{shift_id}/end')).toHaveLength(1);
+  });
+
+  it('has no "End shift" off shift', async () => {
+    await renderExpiredSession(await createSignedInRig());
+
+    expect(screen.queryByRole('button', { name: 'End shift' })).toBeNull();
   });
 });

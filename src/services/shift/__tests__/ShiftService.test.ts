@@ -104,3 +104,65 @@ describe('ShiftService', () => {
     expect(rig.server.getRecords('POST /shifts')).toMatchObject([{ roundIntervalMinutes: 120 }]);
   });
 });
+
+describe('a shift that ended on the server', () => {
+  async function refreshWithServerShift(rig, fields) {
+    setServerShift(rig, { ...rig.account.store.getState().shift.latestShift, ...fields });
+    await rig.account.shifts.refresh();
+  }
+
+  function endServerShift(rig, fields = {}) {
+    return refreshWithServerShift(rig, { endedAt: new Date().toISOString(), ...fields });
+  }
+
+  it('notifies the guard', async () => {
+    const rig = await createOnShiftRig();
+
+    await endServerShift(rig);
+
+    expect(rig.notificationTitles).toEqual(['Your shift was ended']);
+  });
+
+  it('notifies the guard when a later shift replaced it and has ended too', async () => {
+    const rig = await createOnShiftRig();
+
+    await endServerShift(rig, { id: 'other-phone' });
+
+    expect(rig.notificationTitles).toEqual(['Your shift was ended']);
+  });
+
+  it('notifies of the 14-hour limit when the server applied it first', async () => {
+    const rig = await createOnShiftRig();
+
+    await endServerShift(rig, { endedAt: new Date(Date.now() + 14 * HOUR_MS).toISOString() });
+
+    expect(rig.notificationTitles).toEqual(['Your shift ended after 14 hours']);
+  });
+
+  it('shows no notification when tracking continues in a later shift', async () => {
+    const rig = await createOnShiftRig();
+
+    await refreshWithServerShift(rig, { id: 'other-phone' });
+
+    expect(rig.notificationTitles).toEqual([]);
+  });
+
+  it('shows no notification when the guard ended it on this phone', async () => {
+    const rig = await createOnShiftRig();
+    await rig.account.shifts.endShift();
+    await advanceTime();
+
+    await endServerShift(rig);
+
+    expect(rig.notificationTitles).toEqual([]);
+  });
+
+  it('withdraws the notification when the next shift starts', async () => {
+    const rig = await createOnShiftRig();
+    await endServerShift(rig);
+
+    await rig.account.shifts.startShift(SITE_ID);
+
+    expect(rig.notificationTitles).toEqual([]);
+  });
+});
