@@ -27,6 +27,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   sos_active: 'They have an SOS that nobody has acknowledged. Answer it first.',
   sos_open:
     "An SOS is open on this phone. Sign in as the guard who raised it, or hold “I'm safe” first.",
+  sos_unsent: 'You can sign out once your admins know that you are safe.',
   too_many_attachments: ATTACHMENT_PROBLEMS.tooMany,
   too_many_attempts: 'Too many attempts. Wait 15 minutes, then try again.',
   too_many_checkpoints: 'This site has reached its limit of 500 checkpoints.',

@@ -26,6 +26,16 @@ export function describeUnsentSos({ isExpired, isOnline, isStalled }: Connection
     : { label: 'Sending your alert', status: 'waiting' };
 }
 
+/** What the guard reads after "I'm safe". */
+export function describeSosEnd({ isExpired, isOnline, isStalled }: Connection): string {
+  if (isExpired) {
+    return "SOS ended on this phone. Sign in to tell your admins that you're safe.";
+  }
+  return isOnline && !isStalled
+    ? "SOS ended. Your admins will see that you're safe."
+    : "SOS ended on this phone. Your admins won't know until you have a signal.";
+}
+
 function describeEmail({ emailSentAt, emailState }: SosAlert): SosStep {
   switch (emailState) {
     case 'failed':

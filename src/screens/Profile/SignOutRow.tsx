@@ -8,11 +8,11 @@ import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { NoticeBanner } from '@/components/molecules/NoticeBanner';
 import { ConfirmSheet } from '@/components/organisms/ConfirmSheet';
-import { useAccountState } from '@/hooks/account/contexts';
+import { useAccount, useAccountState } from '@/hooks/account/contexts';
 import { useUnsentCount } from '@/hooks/account/useUnsentCount';
 import { useSignOut } from '@/hooks/auth';
 import { useActiveShift } from '@/hooks/shift';
-import { useQueueTotal } from '@/hooks/sync';
+import { useQueueTotal, useQueueValue } from '@/hooks/sync';
 import { selectHasOpenSos } from '@/store/sos';
 import { formatCount } from '@/utils/textFormats';
 
@@ -32,11 +32,15 @@ function UnsentItemsNotice(): null | ReactElement {
 /** Why the user cannot sign out now, if they cannot. */
 function useBlockingReason(): string | undefined {
   const hasOpenSos = useAccountState(selectHasOpenSos);
+  const hasUnsentSosItem = useQueueValue(useAccount().queues.sos, (queue) => queue.itemCount > 0);
   const hasStorageError = useAccountState((state) => state.sync.hasStorageError);
   // After a storage error, unsent items may be in memory alone, and sign-out would drop them.
   const unsavedCount = useQueueTotal((queue) => (hasStorageError ? queue.itemCount : 0));
   if (hasOpenSos) {
     return 'Not while your SOS is open';
+  }
+  if (hasUnsentSosItem) {
+    return "Not until “I'm safe” has reached your admins";
   }
   return unsavedCount > 0 ? 'Free some space to save unsent items' : undefined;
 }

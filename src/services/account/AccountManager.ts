@@ -66,16 +66,22 @@ export class AccountManager {
     this.startDeletedAccountCleanup();
   }
 
-  /** Ends the shift. What is unsent stays on the phone until its author signs in again. */
+  /**
+   * Ends the shift. What is unsent stays on the phone until its author signs in again. Rejects with
+   * `sos_unsent` while an SOS rings on this phone or the SOS queue has an item.
+   */
   async signOut(): Promise<void> {
     const { account } = this;
     if (!account) {
       return;
     }
+    this.requireSettledSos(account);
     // A scan that waits for a fix would hold back the shift's end.
     account.location.cancelWaits();
     await account.shifts.endShift();
     await account.queues.records.waitUntilIdle(SIGN_OUT_FLUSH_TIMEOUT_MS);
+    // The guard may have raised an SOS during the wait.
+    this.requireSettledSos(account);
     const { tokens } = account.session.credentials;
     await this.clearSignedInAccount();
     if (tokens) {
@@ -97,6 +103,13 @@ export class AccountManager {
     if (this.hasRaisedSos()) {
       this.revokeTokens(newTokens);
       throw new ApiError('sos_open', 'The open account has an SOS that was raised on this phone');
+    }
+  }
+
+  /** An unsent resolution would leave the alert active on the server, and admins' phones ringing. */
+  private requireSettledSos({ queues }: Account): void {
+    if (this.hasRaisedSos() || queues.sos.itemCount > 0) {
+      throw new ApiError('sos_unsent', 'The account has an open SOS or an item in the SOS queue');
     }
   }
 

@@ -26,6 +26,7 @@ import { CrashBoundary } from '@/components/organisms/CrashBoundary';
 import { defineSosQuery } from '@/data/sos';
 import { useAccount, useAccountState } from '@/hooks/account/contexts';
 import { setOverlayMinimized } from '@/store/sos';
+import { describeSosEnd } from '@/utils/sosSteps';
 
 import { AlarmHeader } from './AlarmHeader';
 import { CallAdminButton } from './CallAdminButton';
@@ -62,8 +63,10 @@ export function OpenSosScreen({ sos }: Props): ReactElement {
   useExclusiveInput();
 
   function confirmSafety(): void {
+    const { isOnline } = account.store.getState().sync;
+    const { isStalled } = account.queues.sos;
     account.sos.resolveSos();
-    announceSuccess("SOS ended. Your admins will see that you're safe.");
+    announceSuccess(describeSosEnd({ isExpired, isOnline, isStalled }));
   }
 
   return (

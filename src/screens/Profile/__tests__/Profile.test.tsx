@@ -44,6 +44,18 @@ describe('Profile tab', () => {
     expect(screen.queryByRole('button', { name: /Sign out/ })).toBeNull();
   });
 
+  it("offers no sign-out while I'm safe is unsent", async () => {
+    const rig = await createOnShiftRig();
+    rig.phone.device.setOnline(false);
+    rig.account.sos.raiseSos();
+    rig.account.sos.resolveSos();
+
+    await openProfile(rig);
+
+    expect(screen.getByText("Not until “I'm safe” has reached your admins")).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Sign out/ })).toBeNull();
+  });
+
   it('disables the deletion request while an item is unsent', async () => {
     await openProfile(await createRigWithUnsentScan());
 

@@ -1,6 +1,7 @@
 import { buildQrPayload, buildTokens, buildUser } from '../../../../dev/testing/records';
 import { SosRoutes } from '../../../../dev/testing/sos';
-import { advanceTime, createSignedInRig } from '../../../../dev/testing/TestRig';
+import { reconnectPhone } from '../../../../dev/testing/sync';
+import { advanceTime, createOnShiftRig, createSignedInRig } from '../../../../dev/testing/TestRig';
 
 const OTHER_GUARD = buildUser('guard', { id: 'guard-2' });
 
@@ -62,6 +63,50 @@ describe("another user's sign-in during an SOS", () => {
 
     expect(rig.account.userId).toBe('guard-2');
   });
+});
+
+describe('a sign-out with an unsent SOS resolution', () => {
+  let rig;
+
+  beforeEach(async () => {
+    rig = await createOnShiftRig();
+    new SosRoutes(rig);
+    rig.account.sos.raiseSos();
+    await advanceTime();
+    rig.phone.device.setOnline(false);
+    rig.account.sos.resolveSos();
+    await advanceTime();
+  });
+
+  it('is refused', async () => {
+    await expect(rig.manager.signOut()).rejects.toMatchObject({ errorCode: 'sos_unsent' });
+  });
+
+  it('keeps the shift', async () => {
+    await rig.manager.signOut().catch(() => undefined);
+
+    expect(rig.account.store.getState().shift.latestShift.endedAt).toBeNull();
+  });
+
+  it('succeeds once the resolution is delivered', async () => {
+    await reconnectPhone(rig);
+
+    await rig.manager.signOut();
+
+    expect(rig.manager.getStatus().kind).toBe('signedOut');
+  });
+});
+
+it("refuses a sign-out when an SOS is raised while it waits for the shift's end", async () => {
+  const rig = await createOnShiftRig();
+  new SosRoutes(rig);
+  rig.server.setFault('hang', 'POST /shifts/{shift_id}/end');
+  const signOut = rig.manager.signOut().catch((error) => error);
+
+  rig.account.sos.raiseSos();
+  await advanceTime(3000);
+
+  expect(await signOut).toMatchObject({ errorCode: 'sos_unsent' });
 });
 
 describe('a switch of user', () => {

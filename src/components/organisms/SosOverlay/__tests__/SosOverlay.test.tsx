@@ -160,6 +160,23 @@ describe('SOS overlay', () => {
     expect(screen.queryByText('SOS active')).toBeNull();
   });
 
+  it("says after I'm safe with no network that admins do not know yet", async () => {
+    await raiseSos();
+    await performAction(() => rig.phone.device.setOnline(false));
+
+    await activateControl("Hold: I'm safe");
+
+    expect(screen.getByText(/Your admins won't know until you have a signal/)).toBeOnTheScreen();
+  });
+
+  it("asks for a sign-in after I'm safe in an expired session", async () => {
+    await raiseSosWithRevokedSession();
+
+    await activateControl("Hold: I'm safe");
+
+    expect(screen.getByText(/Sign in to tell your admins/)).toBeOnTheScreen();
+  });
+
   it('keeps ringing on the sign-in screen', async () => {
     await raiseSosWithRevokedSession();
 
