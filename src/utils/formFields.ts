@@ -4,10 +4,29 @@ import { fieldRules } from '@/data/generated/fieldRules';
 
 import { countCharacters } from './textFormats';
 
-/** Trimmed text within the server's `maxLength`. It is required when `emptyMessage` is given. */
-export function defineTextField(rule: { maxLength: number }, emptyMessage?: string): z.ZodString {
+interface TextRule {
+  maxLength: number;
+  pattern: string;
+}
+
+/** Replaces each run of line breaks and control characters, and its adjacent spaces, with a space. */
+function normalizeSingleLine(text: string): string {
+  return text.replace(/ *[\p{Cc}\u2028\u2029][\p{Cc}\s]*/gu, ' ');
+}
+
+function normalizeMultiline(text: string): string {
+  return text.replace(/\0/g, '');
+}
+
+/**
+ * Trimmed text within the server's `maxLength`, without the invisible characters that pasted text
+ * can hold and the server refuses. It is required when `emptyMessage` is given.
+ */
+export function defineTextField(rule: TextRule, emptyMessage?: string): z.ZodString {
+  const isMultiline = new RegExp(rule.pattern).test('\n');
   return z
     .string()
+    .overwrite(isMultiline ? normalizeMultiline : normalizeSingleLine)
     .trim()
     .min(emptyMessage ? 1 : 0, emptyMessage)
     .refine(

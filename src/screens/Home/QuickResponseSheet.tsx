@@ -29,10 +29,7 @@ const PRESET_ORDER: Preset[] = ['intruder', 'fire', 'medical', 'all_clear'];
 const MIN_GRID_WINDOW_WIDTH = 360;
 const NOTE_RULE = fieldRules.EmergencyResponseCreate.note;
 
-const schema = z.object({
-  // Pasted or dictated text can hold line breaks, which the server refuses in a one-line note.
-  note: defineTextField(NOTE_RULE).overwrite((text) => text.replace(/[\p{Cc}\s]+/gu, ' ')),
-});
+const schema = z.object({ note: defineTextField(NOTE_RULE) });
 
 interface TileProps {
   isInGrid: boolean;
