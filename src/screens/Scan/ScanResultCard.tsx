@@ -6,6 +6,7 @@ import type { GuardShift } from '@/store/shift';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import CheckIcon from 'lucide-react-native/icons/check';
 import ClockIcon from 'lucide-react-native/icons/clock';
+import CloudOffIcon from 'lucide-react-native/icons/cloud-off';
 import XIcon from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,9 +24,20 @@ export const OUTCOME_COLORS = {
   duplicate: 'warning',
   logged: 'success',
   unknown: 'dangerText',
+  unverified: 'warning',
 } as const;
-const OUTCOME_ICONS = { duplicate: ClockIcon, logged: CheckIcon, unknown: XIcon };
-const OUTCOME_LABELS = { duplicate: 'Repeated', logged: 'Logged', unknown: 'Not logged' };
+const OUTCOME_ICONS = {
+  duplicate: ClockIcon,
+  logged: CheckIcon,
+  unknown: XIcon,
+  unverified: CloudOffIcon,
+};
+const OUTCOME_LABELS = {
+  duplicate: 'Repeated',
+  logged: 'Logged',
+  unknown: 'Not logged',
+  unverified: 'Not logged',
+};
 
 function describeOutcome(
   outcome: ScanOutcome,
@@ -36,6 +48,12 @@ function describeOutcome(
     return {
       detail: 'Check the label. If it is the right one, tell your admin.',
       title: 'Not a checkpoint of this site',
+    };
+  }
+  if (outcome.kind === 'unverified') {
+    return {
+      detail: 'Not logged. This label may be new. Scan it again when you have a signal.',
+      title: "Can't be checked without a signal",
     };
   }
   const { name } = outcome.checkpoint;
@@ -94,7 +112,7 @@ export function ScanResultCard({ outcome, shift }: Props): ReactElement {
         )}
       </View>
       <View style={styles.actions}>
-        {outcome.kind !== 'unknown' && (
+        {'checkpoint' in outcome && (
           <Button
             label="Report issue"
             onPress={() =>

@@ -7,7 +7,12 @@ import { useAccount } from '@/hooks/account/contexts';
 /** A code that has been out of view for this long counts as shown again. */
 const CODE_ABSENCE_MS = 1500;
 
-const VIBRATIONS = { duplicate: 'warning', logged: 'success', unknown: 'error' } as const;
+const VIBRATIONS = {
+  duplicate: 'warning',
+  logged: 'success',
+  unknown: 'error',
+  unverified: 'error',
+} as const;
 
 interface CodeHandler {
   handleCode: (text: string) => Promise<void>;

@@ -22,7 +22,10 @@ const CHECKPOINT_REFETCH_TIMEOUT_MS = 4000;
 type QueuedScan = QueueBodies['scan'];
 
 export type ScanOutcome =
-  { checkpoint: Checkpoint; kind: 'duplicate' | 'logged'; scannedAt: string } | { kind: 'unknown' };
+  | { checkpoint: Checkpoint; kind: 'duplicate' | 'logged'; scannedAt: string }
+  | { kind: 'unknown' }
+  /** The code names the shift's site, is not in the cache, and the refetch failed. */
+  | { kind: 'unverified' };
 
 function toPositionFields(fix: null | PositionFix): Partial<QueuedScan> {
   return {
@@ -50,7 +53,15 @@ export class ScanService {
   async recordScan(qrPayload: string): Promise<ScanOutcome> {
     const { store } = this.core;
     const siteId = selectActiveShift(store.getState())?.siteId;
-    const checkpoint = siteId ? await this.findCheckpoint(siteId, qrPayload) : undefined;
+    if (!siteId) {
+      return { kind: 'unknown' };
+    }
+    // The checkpoint may be new, or its code replaced.
+    const needsRefetch = !this.findCheckpoint(siteId, qrPayload) && isCodeOfSite(qrPayload, siteId);
+    if (needsRefetch && !(await this.refetchCheckpoints(siteId))) {
+      return { kind: 'unverified' };
+    }
+    const checkpoint = this.findCheckpoint(siteId, qrPayload);
     const shift = selectActiveShift(store.getState());
     if (!shift || !checkpoint) {
       return { kind: 'unknown' };
@@ -65,18 +76,20 @@ export class ScanService {
     return { checkpoint, kind: 'logged', scannedAt };
   }
 
-  private async findCheckpoint(siteId: string, qrPayload: string): Promise<Checkpoint | undefined> {
+  private findCheckpoint(siteId: string, qrPayload: string): Checkpoint | undefined {
+    const { apiClient, queryClient } = this.core;
+    const { queryKey } = defineCheckpointsQuery(apiClient, siteId);
+    return findCheckpointByCode(queryClient.getQueryData(queryKey) ?? [], qrPayload);
+  }
+
+  /** Resolves to false when the request fails or times out. */
+  private async refetchCheckpoints(siteId: string): Promise<boolean> {
     const { apiClient, queryClient } = this.core;
     const query = defineCheckpointsQuery(apiClient, siteId);
-    const findInCache = (): Checkpoint | undefined =>
-      findCheckpointByCode(queryClient.getQueryData(query.queryKey) ?? [], qrPayload);
-
-    if (!findInCache() && isCodeOfSite(qrPayload, siteId)) {
-      // The checkpoint may be new, or its code replaced.
-      const refetch = queryClient.prefetchQuery({ ...query, retry: false, staleTime: 0 });
-      await awaitWithTimeout(refetch, CHECKPOINT_REFETCH_TIMEOUT_MS);
-    }
-    return findInCache();
+    const refetch = queryClient
+      .fetchQuery({ ...query, retry: false, staleTime: 0 })
+      .catch(() => undefined);
+    return (await awaitWithTimeout(refetch, CHECKPOINT_REFETCH_TIMEOUT_MS)) !== undefined;
   }
 
   private async enqueueScan(

@@ -31,6 +31,16 @@ describe('Scan screen', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Issue at Main gate');
   });
 
+  it('says offline that a new label of the site cannot be checked', async () => {
+    const rig = await createOnShiftRig();
+    rig.phone.device.setOnline(false);
+    await openScanner(rig);
+
+    await performAction(() => rig.phone.qrScanner.showCode(buildQrPayload(4)));
+
+    expect(screen.getByText("Can't be checked without a signal")).toBeOnTheScreen();
+  });
+
   it('turns the torch on', async () => {
     await openScanner(await createOnShiftRig());
 

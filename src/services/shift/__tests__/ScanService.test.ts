@@ -54,6 +54,32 @@ describe('ScanService', () => {
     expect(await rig.account.scans.recordScan(buildQrPayload(4))).toMatchObject({ kind: 'logged' });
   });
 
+  it('cannot verify an unknown code of its own site with no network', async () => {
+    const rig = await createOnShiftRig();
+    rig.phone.device.setOnline(false);
+
+    expect(await rig.account.scans.recordScan(buildQrPayload(4))).toEqual({ kind: 'unverified' });
+  });
+
+  it('cannot verify an unknown code of its own site when the refetch hangs', async () => {
+    const rig = await createOnShiftRig();
+    rig.server.setFault('hang', 'GET /sites/{site_id}/checkpoints');
+
+    const outcome = rig.account.scans.recordScan(buildQrPayload(4));
+    await advanceTime(4000);
+
+    expect(await outcome).toEqual({ kind: 'unverified' });
+  });
+
+  it("rejects another site's code with no network", async () => {
+    const rig = await createOnShiftRig();
+    rig.phone.device.setOnline(false);
+
+    expect(await rig.account.scans.recordScan('chk:other-site:checkpoint-1:ABC123')).toEqual({
+      kind: 'unknown',
+    });
+  });
+
   it('rejects the code of an inactive checkpoint', async () => {
     const rig = await createOnShiftRig();
     rig.checkpoints = [buildCheckpoint(4, 'Old gate', { active: false })];
