@@ -28,7 +28,7 @@ export function OnDutyCard(): ReactElement {
           onChange={(isOn) => adminAlerts.setOnDuty(isOn)}
           subtitle={
             isOnDuty
-              ? 'An SOS rings this phone, even with the app closed.'
+              ? 'An SOS rings even with the app closed. Reopen it after a phone restart or force stop.'
               : 'An SOS may not ring with the app closed. You still get its e-mail.'
           }
           title="On duty"

@@ -24,6 +24,12 @@ describe('OnDutyCard', () => {
     expect(rig.phone.notifications.ongoingNotification).toBeNull();
   });
 
+  it('says on Android to open the app after a restart', async () => {
+    await openProfile('android');
+
+    expect(screen.getByText(/Reopen it after a phone restart or force stop/)).toBeOnTheScreen();
+  });
+
   it('opens the setting for denied full-screen alerts', async () => {
     const rig = await openProfile('android', ['fullScreenAlerts']);
 
