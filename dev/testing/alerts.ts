@@ -44,6 +44,7 @@ export function buildResponse(fields: Partial<EmergencyResponse> = {}): Emergenc
     lng: 0.02,
     note: null,
     offline: false,
+    positionAt: START_TIME,
     preset: 'intruder',
     receivedAt: START_TIME,
     sentAt: START_TIME,

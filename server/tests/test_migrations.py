@@ -8,7 +8,7 @@ from night_patrol.core.database import Base, open_connection
 from night_patrol.migrations.runner import upgrade_database
 
 # In the columns of revision 0001, which the models may no longer match.
-INSERT_RELEASED_PINGS = text("""
+WITH_RELEASED_SHIFT = """
     WITH guard AS (
         INSERT INTO users (id, name, role, active, created_at)
         VALUES (gen_random_uuid(), 'Amara Okafor', 'guard', true, now()) RETURNING id
@@ -18,11 +18,21 @@ INSERT_RELEASED_PINGS = text("""
     ), shift AS (
         INSERT INTO shifts (id, guard_id, site_id, status, offline, started_at, received_at)
         SELECT gen_random_uuid(), guard.id, site.id, 'active', false, now(), now()
-        FROM guard, site RETURNING id, guard_id
+        FROM guard, site RETURNING id, guard_id, site_id
     )
+"""
+INSERT_RELEASED_PINGS = text(f"""
+    {WITH_RELEASED_SHIFT}
     INSERT INTO location_pings (id, guard_id, shift_id, offline, at, received_at, lat, lng)
     SELECT gen_random_uuid(), guard_id, id, false, now(), now(), lat, lng
     FROM shift, (VALUES (51.5, 0.02), (NULL, NULL)) AS position (lat, lng)
+""")
+INSERT_RELEASED_RESPONSE = text(f"""
+    {WITH_RELEASED_SHIFT}
+    INSERT INTO emergency_responses
+        (id, guard_id, shift_id, site_id, offline, sent_at, received_at, preset, lat, lng)
+    SELECT gen_random_uuid(), guard_id, id, site_id, false, now(), now(), 'fire', 51.5, 0.02
+    FROM shift
 """)
 
 
@@ -59,6 +69,16 @@ async def test_upgrade_from_0001_keeps_the_pings(released_database_url):
     query = text("SELECT lat, lng FROM location_pings ORDER BY lat")
     rows = await run_statement(released_database_url, query)
     assert rows.all() == [(51.5, 0.02), (None, None)]
+
+
+async def test_upgrade_from_0001_keeps_a_quick_response(released_database_url):
+    await run_statement(released_database_url, INSERT_RELEASED_RESPONSE)
+
+    await upgrade_database(released_database_url)
+
+    query = text("SELECT preset, lat, lng, position_at FROM emergency_responses")
+    rows = await run_statement(released_database_url, query)
+    assert rows.all() == [("fire", 51.5, 0.02, None)]
 
 
 async def test_upgrade_replaces_the_index_of_an_interrupted_run(released_database_url):

@@ -29,6 +29,7 @@ async def seed_emergency_responses(
                 note=note,
                 lat=scan.lat,
                 lng=scan.lng,
+                position_at=scan.scanned_at,
                 sent_at=sent_at,
                 received_at=sent_at,
                 ack_by=firm.users["daniel"].id,

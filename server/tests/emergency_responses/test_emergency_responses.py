@@ -1,4 +1,5 @@
 import asyncio
+from datetime import datetime, timedelta
 from uuid import uuid4
 
 import pytest
@@ -52,6 +53,17 @@ async def test_admin_sees_the_response_with_its_guard_and_position(post_response
         "ackByName": None,
     }
     assert expected.items() <= item.items()
+
+
+async def test_admin_sees_when_the_position_was_taken(post_response, client, admin, clock):
+    await post_response(positionAt=clock.format_time(hours=-20))
+
+    [item] = await fetch_responses(client, admin)
+    assert datetime.fromisoformat(item["positionAt"]) == clock.now - timedelta(hours=20)
+
+
+async def test_omitted_position_time_stays_unknown(post_response):
+    assert (await post_response()).json()["positionAt"] is None
 
 
 async def test_response_alerts_only_the_admins(post_response, push_gateway, admin, secretary):

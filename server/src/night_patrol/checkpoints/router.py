@@ -1,11 +1,12 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from night_patrol.auth.dependencies import CurrentAdmin, CurrentUser
 from night_patrol.checkpoints import service
 from night_patrol.checkpoints.schemas import CheckpointCreate, CheckpointResponse, CheckpointUpdate
 from night_patrol.core.context import RequestTransaction
+from night_patrol.core.guard_records import get_write_status
 
 router = APIRouter(tags=["checkpoints"])
 
@@ -21,12 +22,19 @@ async def list_checkpoints(
     ]
 
 
-@router.post("/sites/{site_id}/checkpoints", status_code=201)
+@router.post(
+    "/sites/{site_id}/checkpoints", status_code=201, responses={200: {"model": CheckpointResponse}}
+)
 async def create_checkpoint(
-    site_id: UUID, body: CheckpointCreate, admin: CurrentAdmin, transaction: RequestTransaction
+    site_id: UUID,
+    body: CheckpointCreate,
+    admin: CurrentAdmin,
+    transaction: RequestTransaction,
+    response: Response,
 ) -> CheckpointResponse:
     admin.require_site(site_id)
-    checkpoint = await service.create_checkpoint(transaction, site_id, body)
+    checkpoint, is_created = await service.create_or_update_checkpoint(transaction, site_id, body)
+    response.status_code = get_write_status(is_created)
     return service.build_checkpoint_response(checkpoint, admin.role)
 
 

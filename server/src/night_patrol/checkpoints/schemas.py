@@ -5,6 +5,7 @@ from pydantic import Field
 
 from night_patrol.checkpoints.models import MAX_CHECKPOINT_NAME_LENGTH, MAX_INSTRUCTIONS_LENGTH
 from night_patrol.core.schemas import (
+    AdminRecordCreate,
     ApiModel,
     Positioned,
     UpdateModel,
@@ -17,7 +18,7 @@ Instructions = Annotated[str, constrain_text(MAX_INSTRUCTIONS_LENGTH)]
 Order = Annotated[int, Field(ge=0, le=9999)]
 
 
-class CheckpointCreate(Positioned):
+class CheckpointCreate(AdminRecordCreate, Positioned):
     name: CheckpointName
     order: Order | None = None
     active: bool = True

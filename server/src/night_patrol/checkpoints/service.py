@@ -18,7 +18,7 @@ from night_patrol.checkpoints.qr_payloads import (
 )
 from night_patrol.checkpoints.schemas import CheckpointCreate, CheckpointResponse, CheckpointUpdate
 from night_patrol.core.context import Transaction
-from night_patrol.core.errors import ApiError, NotFoundError
+from night_patrol.core.errors import ApiError, IdConflictError, NotFoundError
 from night_patrol.sites.locks import lock_site
 from night_patrol.sites.service import push_site_change
 from night_patrol.users.models import Role
@@ -60,6 +60,25 @@ async def lock_checkpoint(session: AsyncSession, admin: Caller, checkpoint_id: U
         if not checkpoint.archived_at:
             return checkpoint
     raise NotFoundError("checkpoint", checkpoint_id)
+
+
+async def create_or_update_checkpoint(
+    transaction: Transaction, site_id: UUID, request: CheckpointCreate
+) -> tuple[Checkpoint, bool]:
+    """Return the checkpoint and whether this call created it."""
+    await lock_site(transaction.session, site_id)
+    checkpoint = await transaction.session.get(Checkpoint, request.id)
+    if not checkpoint:
+        return await create_checkpoint(transaction, site_id, request), True
+    if checkpoint.site_id != site_id:
+        raise IdConflictError(request.id)
+    if checkpoint.archived_at:
+        raise NotFoundError("checkpoint", request.id)
+    changes = request.model_dump(exclude={"id"})
+    if request.order is None:
+        changes["order"] = checkpoint.order
+    await update_checkpoint(transaction, checkpoint, CheckpointUpdate(**changes))
+    return checkpoint, False
 
 
 async def create_checkpoint(

@@ -2,7 +2,7 @@
 
 from datetime import UTC, date, datetime
 from typing import Annotated, Self
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import (
     AfterValidator,
@@ -83,6 +83,12 @@ class GuardRecordCreate(ApiModel):
 
     id: UUID
     offline: bool = False
+
+
+class AdminRecordCreate(ApiModel):
+    """An admin's write. The form can be edited between attempts, so a replay stores its fields."""
+
+    id: UUID = Field(default_factory=uuid4, description="The same for every attempt of one form")
 
 
 class Positioned(ApiModel):

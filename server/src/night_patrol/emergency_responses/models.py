@@ -34,6 +34,7 @@ class EmergencyResponse(GuardRecord):
     note: Mapped[str | None] = mapped_column(String(MAX_NOTE_LENGTH))
     lat: Mapped[float | None]
     lng: Mapped[float | None]
+    position_at: Mapped[datetime | None]
     sent_at: Mapped[datetime]
     ack_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
     ack_at: Mapped[datetime | None]

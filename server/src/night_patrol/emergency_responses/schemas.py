@@ -18,6 +18,7 @@ class EmergencyResponseCreate(GuardRecordCreate, Positioned):
     shift_id: UUID
     preset: ResponsePreset
     note: Annotated[str, constrain_line(MAX_NOTE_LENGTH, min_length=0)] | None = None
+    position_at: Timestamp | None = Field(default=None, description="When lat and lng were read")
     sent_at: Timestamp
 
 
@@ -26,6 +27,7 @@ class EmergencyResponseDetail(ShiftAlertDetail):
     note: str | None
     lat: float | None
     lng: float | None
+    position_at: datetime | None = Field(description="Null when the phone did not send it")
     sent_at: datetime
     received_at: datetime
     offline: bool

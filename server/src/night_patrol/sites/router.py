@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from night_patrol.auth.dependencies import CurrentAdmin, CurrentUser
 from night_patrol.core.context import RequestTransaction
+from night_patrol.core.guard_records import get_write_status
 from night_patrol.sites import service
 from night_patrol.sites.schemas import SiteCreate, SiteResponse, SiteUpdate
 
@@ -15,11 +16,12 @@ async def list_sites(caller: CurrentUser, transaction: RequestTransaction) -> li
     return await service.build_site_responses(transaction.session, caller.site_ids)
 
 
-@router.post("", status_code=201)
+@router.post("", status_code=201, responses={200: {"model": SiteResponse}})
 async def create_site(
-    body: SiteCreate, admin: CurrentAdmin, transaction: RequestTransaction
+    body: SiteCreate, admin: CurrentAdmin, transaction: RequestTransaction, response: Response
 ) -> SiteResponse:
-    site = await service.create_site(transaction, admin.id, body)
+    site, is_created = await service.create_or_update_site(transaction, admin.id, body)
+    response.status_code = get_write_status(is_created)
     return await service.build_site_response(transaction.session, site.id)
 
 
@@ -35,8 +37,8 @@ async def get_site(
 async def update_site(
     site_id: UUID, body: SiteUpdate, admin: CurrentAdmin, transaction: RequestTransaction
 ) -> SiteResponse:
-    body.apply_changes(await service.get_site(transaction.session, admin, site_id))
-    await service.push_site_change(transaction, site_id)
+    site = await service.get_site(transaction.session, admin, site_id)
+    await service.update_site(transaction, site, body)
     return await service.build_site_response(transaction.session, site_id)
 
 

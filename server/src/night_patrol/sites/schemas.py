@@ -6,7 +6,7 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field
 
-from night_patrol.core.schemas import ApiModel, UpdateModel, constrain_line
+from night_patrol.core.schemas import AdminRecordCreate, ApiModel, UpdateModel, constrain_line
 from night_patrol.sites.models import MAX_SITE_NAME_LENGTH
 
 
@@ -27,7 +27,7 @@ Timezone = Annotated[str, constrain_line(64), AfterValidator(validate_timezone)]
 RoundIntervalMinutes = Annotated[int, Field(ge=15, le=720)]
 
 
-class SiteCreate(ApiModel):
+class SiteCreate(AdminRecordCreate):
     name: SiteName
     timezone: Timezone
     round_interval_minutes: RoundIntervalMinutes | None = None

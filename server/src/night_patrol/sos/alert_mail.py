@@ -32,19 +32,28 @@ async def enqueue_alert_mail(
 
 def render_alert_mail(alert: SosResponse, now: datetime, *, is_reminder: bool) -> MailContent:
     """A lock screen shows the subject and the first line, so they hold who, where and when."""
-    started_at = alert.started_at.astimezone(ZoneInfo(alert.site_timezone or "UTC"))
-    prefix = "SOS not acknowledged" if is_reminder else "SOS"
+    timezone = ZoneInfo(alert.site_timezone or "UTC")
+    started_at = alert.started_at.astimezone(timezone)
     site_suffix = f" at {alert.site_name}" if alert.site_name else ""
+    summary = f"{alert.guard_name}{site_suffix}, {started_at:%H:%M}"
     delay = alert.received_at - alert.started_at
-    return render_mail(
-        "sos",
-        f"{prefix}: {alert.guard_name}{site_suffix}, {started_at:%H:%M}",
-        alert=alert,
-        is_reminder=is_reminder,
-        local_time=f"{started_at:%H:%M %Z, %a} {started_at.day} {started_at:%b %Y}",
-        delay=format_duration(delay) if delay > MAX_UNREPORTED_DELAY else None,
-        position=describe_position(alert, now),
-    )
+    values = {
+        "alert": alert,
+        "local_time": f"{started_at:%H:%M %Z, %a} {started_at.day} {started_at:%b %Y}",
+        "delay": format_duration(delay) if delay > MAX_UNREPORTED_DELAY else None,
+        "position": describe_position(alert, now),
+    }
+    if alert.resolved_at:
+        resolved_at = alert.resolved_at.astimezone(timezone)
+        return render_mail(
+            "sos_resolved",
+            f"SOS ended: {summary} to {resolved_at:%H:%M}",
+            start_time=f"{started_at:%H:%M}",
+            resolution_time=f"{resolved_at:%H:%M}",
+            **values,
+        )
+    prefix = "SOS not acknowledged" if is_reminder else "SOS"
+    return render_mail("sos", f"{prefix}: {summary}", is_reminder=is_reminder, **values)
 
 
 def describe_position(alert: SosResponse, now: datetime) -> dict[str, str] | None:

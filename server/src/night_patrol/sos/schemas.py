@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import ValidationError, ValidatorFunctionWrapHandler, WrapValidator
+from pydantic import Field, ValidationError, ValidatorFunctionWrapHandler, WrapValidator
 
 from night_patrol.core.schemas import ApiModel, GuardRecordCreate, Latitude, Longitude, Timestamp
 from night_patrol.mail.models import MailState
@@ -28,6 +28,9 @@ class SosCreate(GuardRecordCreate):
     lat: Annotated[Latitude | None, NullIfInvalid] = None
     lng: Annotated[Longitude | None, NullIfInvalid] = None
     position_at: Annotated[Timestamp | None, NullIfInvalid] = None
+    resolved_at: Annotated[Timestamp | None, NullIfInvalid] = Field(
+        default=None, description="Set if the guard resolved it while queued. A replay ignores it."
+    )
 
 
 class SosPosition(ApiModel):

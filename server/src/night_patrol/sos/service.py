@@ -48,9 +48,12 @@ async def create_alert(
     session.add(alert)
 
     admins = await list_responsible_admins(session, alert.site_id)
+    if request.resolved_at:
+        await mark_resolved(transaction, alert, request.resolved_at)
+    else:
+        await push_alarm(transaction, alert, admins)
+        await push_to_guard(transaction, alert)
     await enqueue_alert_mail(transaction, alert, admins)
-    await push_alarm(transaction, alert, admins)
-    await push_to_guard(transaction, alert)
     return alert, True
 
 

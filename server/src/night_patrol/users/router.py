@@ -1,10 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from night_patrol.auth.dependencies import CurrentAdmin, CurrentUser
 from night_patrol.core.context import RequestTransaction
+from night_patrol.core.guard_records import get_write_status
 from night_patrol.core.pagination import Page, RequestedPage
 from night_patrol.core.schemas import constrain_line
 from night_patrol.users import directory, invitations, service
@@ -53,11 +54,14 @@ async def list_users(
     return await directory.fetch_user_page(transaction.session, admin, user_filter, page)
 
 
-@router.post("/users", status_code=201)
+@router.post("/users", status_code=201, responses={200: {"model": InvitationResponse}})
 async def invite_user(
-    body: UserInvite, admin: CurrentAdmin, transaction: RequestTransaction
+    body: UserInvite, admin: CurrentAdmin, transaction: RequestTransaction, response: Response
 ) -> InvitationResponse:
-    return await invitations.invite_user(transaction, admin, body)
+    """A replay mails a new code and voids the first, because only a code's hash is stored."""
+    user, is_created = await invitations.create_or_update_invitee(transaction, admin, body)
+    response.status_code = get_write_status(is_created)
+    return await invitations.send_invitation(transaction, admin, user)
 
 
 @router.get("/users/{user_id}")

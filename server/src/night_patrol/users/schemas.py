@@ -7,7 +7,7 @@ from uuid import UUID
 from email_validator import validate_email
 from pydantic import AfterValidator, Field, StringConstraints
 
-from night_patrol.core.schemas import ApiModel, UpdateModel, constrain_line
+from night_patrol.core.schemas import AdminRecordCreate, ApiModel, UpdateModel, constrain_line
 from night_patrol.users.models import (
     MAX_EMAIL_LENGTH,
     MAX_PHONE_LENGTH,
@@ -79,7 +79,7 @@ class UserFilter:
     search: str
 
 
-class UserInvite(ApiModel):
+class UserInvite(AdminRecordCreate):
     email: ValidEmail
     name: UserName
     role: Role

@@ -20,6 +20,11 @@ from night_patrol.users.scope import (
 )
 
 
+class EmailInUseError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(409, "email_in_use", "email already belongs to an account")
+
+
 async def insert_user(
     session: AsyncSession, email: str, name: str, role: Role, **columns: object
 ) -> User:
@@ -30,7 +35,7 @@ async def insert_user(
         .returning(User)
     )
     if not user:
-        raise ApiError(409, "email_in_use", "email already belongs to an account")
+        raise EmailInUseError
     return user
 
 
