@@ -16,7 +16,8 @@ export function postSos(guard, fields = {}) {
 
 export function postResponse(guard, shift, preset, note?) {
   const body = { id: randomUUID(), note, preset, sentAt: new Date(), shiftId: shift.id };
-  return guard.callApi('POST', '/responses', { ...body, ...POSITION });
+  const positionAt = new Date(Date.now() - 7 * 60_000);
+  return guard.callApi('POST', '/responses', { ...body, ...POSITION, positionAt });
 }
 
 /** Leaves the sheet open, with "Intruder seen" selected. */

@@ -14,6 +14,7 @@ import {
 } from '@/data/checkpoints';
 import { useAccount } from '@/hooks/account/contexts';
 import { useApiMutation } from '@/hooks/account/useApiMutation';
+import { useNewRecordId } from '@/hooks/account/useNewRecordId';
 
 export function useCheckpointsQuery(siteId: string): UseQueryResult<Checkpoint[]> {
   return useQuery(defineCheckpointsQuery(useAccount().apiClient, siteId));
@@ -24,11 +25,12 @@ export function useSaveCheckpoint(
   siteId: string,
   checkpointId?: string,
 ): ApiMutation<Checkpoint, Schemas['CheckpointUpdate'] & { name: string }> {
+  const id = useNewRecordId();
   return useApiMutation(
     (client, body) =>
       checkpointId
         ? updateCheckpoint(client, checkpointId, body)
-        : createCheckpoint(client, siteId, body),
+        : createCheckpoint(client, siteId, { ...body, id }),
     ['site'],
   );
 }

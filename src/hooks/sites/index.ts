@@ -8,6 +8,7 @@ import { useQuery } from '@tanstack/react-query';
 import { createSite, defineSitesQuery, deleteSite, updateSite } from '@/data/sites';
 import { useAccount } from '@/hooks/account/contexts';
 import { useApiMutation } from '@/hooks/account/useApiMutation';
+import { useNewRecordId } from '@/hooks/account/useNewRecordId';
 
 export function useSitesQuery(): UseQueryResult<Site[]> {
   return useQuery(defineSitesQuery(useAccount().apiClient));
@@ -20,8 +21,10 @@ export function useSite(siteId: null | string | undefined): Site | undefined {
 
 /** Updates the site, or creates one when `siteId` is undefined. */
 export function useSaveSite(siteId?: string): ApiMutation<Site, Schemas['SiteCreate']> {
+  const id = useNewRecordId();
   return useApiMutation(
-    (client, body) => (siteId ? updateSite(client, siteId, body) : createSite(client, body)),
+    (client, body) =>
+      siteId ? updateSite(client, siteId, body) : createSite(client, { ...body, id }),
     ['site'],
   );
 }

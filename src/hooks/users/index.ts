@@ -15,6 +15,7 @@ import {
 } from '@/data/users';
 import { useAccount } from '@/hooks/account/contexts';
 import { useApiMutation } from '@/hooks/account/useApiMutation';
+import { useNewRecordId } from '@/hooks/account/useNewRecordId';
 
 export function useUsersQuery(filter: UserFilter = {}): UseInfiniteQueryResult<ManagedUser[]> {
   return useInfiniteQuery({
@@ -24,7 +25,8 @@ export function useUsersQuery(filter: UserFilter = {}): UseInfiniteQueryResult<M
 }
 
 export function useInviteUser(): ApiMutation<Invitation, Schemas['UserInvite']> {
-  return useApiMutation(inviteUser, ['account', 'site']);
+  const id = useNewRecordId();
+  return useApiMutation((client, body) => inviteUser(client, { ...body, id }), ['account', 'site']);
 }
 
 export function useUpdateUser(): ApiMutation<

@@ -11,7 +11,6 @@ import { InlineError } from '@/components/atoms/InlineError';
 import { Surface } from '@/components/atoms/Surface';
 import { NoticeBanner } from '@/components/molecules/NoticeBanner';
 import { AlertFooter } from '@/components/organisms/AlertFooter';
-import { GuardPositionMap } from '@/components/organisms/GuardPositionMap';
 import { ScrollBody } from '@/components/templates/ScrollBody';
 import { StackScreen } from '@/components/templates/StackScreen';
 import { useAcknowledgeShiftAlert } from '@/hooks/alerts';
@@ -19,6 +18,7 @@ import { describeError } from '@/utils/errorMessages';
 import { formatDateTime } from '@/utils/timeFormats';
 
 import { LastPosition } from './LastPosition';
+import { ResponsePosition } from './ResponsePosition';
 
 export function OpenShiftAlert({ alert }: { alert: ShiftAlert }): ReactElement {
   const acknowledging = useAcknowledgeShiftAlert(alert);
@@ -67,17 +67,7 @@ export function OpenShiftAlert({ alert }: { alert: ShiftAlert }): ReactElement {
             message="Made after the shift had been ended automatically."
           />
         )}
-        {isResponse ? (
-          <GuardPositionMap
-            caption="Last known position when it was made"
-            color="accent"
-            guardName={record.guardName}
-            lat={record.lat}
-            lng={record.lng}
-          />
-        ) : (
-          <LastPosition alert={record} />
-        )}
+        {isResponse ? <ResponsePosition response={record} /> : <LastPosition alert={record} />}
       </ScrollBody>
     </StackScreen>
   );

@@ -35,11 +35,13 @@ export class QuickResponseService {
     if (!shift) {
       return;
     }
+    const fix = location.lastFix;
     const body = {
       id: generateUuid(),
-      lat: location.lastFix?.lat ?? null,
-      lng: location.lastFix?.lng ?? null,
+      lat: fix?.lat ?? null,
+      lng: fix?.lng ?? null,
       note: note || null,
+      positionAt: fix && new Date(fix.timestamp).toISOString(),
       preset,
       sentAt: getShiftTime(shift, this.core),
       shiftId: shift.id,

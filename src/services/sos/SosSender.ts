@@ -58,10 +58,17 @@ export class SosSender {
     // The e-mail holds this position, and the guard may have moved while the SOS was queued.
     const isOpen = selectOpenSos(store.getState())?.id === id;
     const position = isOpen ? this.getPositionFields() : {};
-    const alert = await createSos(apiClient, { ...body, ...position, offline });
+    // Without it, the admins would be mailed a call for help that is already over.
+    const resolvedAt = this.findResolutionTime(id);
+    const alert = await createSos(apiClient, { ...body, ...position, offline, resolvedAt });
     queryClient.setQueryData(defineSosQuery(apiClient, id).queryKey, alert);
     store.dispatch(setSosSent({ id, sentAt: alert.receivedAt }));
     this.onAlertSent();
+  }
+
+  private findResolutionTime(alertId: string): string | undefined {
+    return this.resolutions.getItems().find(({ body }) => body.alertId === alertId)?.body
+      .resolvedAt;
   }
 
   private getPositionFields(): Pick<SosRequest, 'lat' | 'lng' | 'positionAt'> {

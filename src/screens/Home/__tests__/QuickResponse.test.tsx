@@ -7,7 +7,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../../dev/testing/renderApp';
-import { createOnShiftRig, createSignedInRig } from '../../../../dev/testing/TestRig';
+import { advanceTime, createOnShiftRig, createSignedInRig } from '../../../../dev/testing/TestRig';
 
 const NOTE_LABEL = 'Note (optional)';
 
@@ -47,6 +47,18 @@ describe('quick response', () => {
     expect(rig.server.getRecords('POST /responses')).toMatchObject([
       { lat, lng, note: 'Two people at the fence', preset: 'intruder' },
     ]);
+  });
+
+  it('sends the time of an old position', async () => {
+    const rig = await createOnShiftRig();
+    const positionAt = new Date(rig.account.location.lastFix.timestamp).toISOString();
+    rig.phone.location.hasSignal = false;
+    await advanceTime(10 * 60_000);
+    await prepareResponse(rig);
+
+    await pressSend();
+
+    expect(rig.server.getRecords('POST /responses')).toMatchObject([{ positionAt }]);
   });
 
   it('sends at once when the phone has never had a fix', async () => {

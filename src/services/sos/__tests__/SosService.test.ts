@@ -333,6 +333,28 @@ describe('resolving', () => {
     ]);
   });
 
+  it("puts a queued resolution's time in the alert's own request", async () => {
+    rig.phone.device.setOnline(false);
+    await raiseSos();
+    await advanceTime(60_000);
+    await resolveSos();
+
+    await reconnectPhone(rig);
+
+    expect(getAlerts()).toMatchObject([{ resolvedAt: '2027-01-08T22:01:00.000Z' }]);
+  });
+
+  it("does not give a second SOS the first one's resolution", async () => {
+    rig.phone.device.setOnline(false);
+    await raiseSos();
+    await resolveSos();
+    await raiseSos();
+
+    await reconnectPhone(rig);
+
+    expect(getAlerts().map((alert) => 'resolvedAt' in alert)).toEqual([true, false]);
+  });
+
   it('does not reopen while the resolution is unsent', async () => {
     await raiseSos();
     rig.server.setFault(500, 'POST /sos/{alert_id}/resolve');
