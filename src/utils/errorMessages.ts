@@ -23,7 +23,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   media_storage_unavailable: 'The server cannot store files at the moment.',
   not_found: 'It was removed, or you no longer have access to it.',
   outside_shift: 'It was made outside your shift.',
-  request_handled: 'Another admin has already answered this request.',
+  request_handled: 'This request has already been answered.',
   sos_active: 'They have an SOS that nobody has acknowledged. Answer it first.',
   sos_open:
     "An SOS is open on this phone. Sign in as the guard who raised it, or hold “I'm safe” first.",
