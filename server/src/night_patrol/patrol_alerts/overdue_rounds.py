@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import exists, func, literal, select, true, update
+from sqlalchemy import func, literal, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 
 from night_patrol.core.context import Transaction
@@ -44,7 +44,7 @@ async def raise_overdue_round_alerts(transaction: Transaction) -> None:
     rows = (
         select(*values.values())
         .join_from(Shift, numbers, true())
-        .where(has_unchecked_round, exists(due_round.select_unscanned_ids()))
+        .where(has_unchecked_round, due_round.match_incomplete())
     )
     alerts = await transaction.session.scalars(
         insert(PatrolAlert)
@@ -75,5 +75,5 @@ async def clear_completed_round_alerts(transaction: Transaction) -> None:
         PatrolAlert.kind == PatrolAlertKind.ROUND_OVERDUE,
         PatrolAlert.ack_at.is_(None),
         PatrolAlert.shift_id == Shift.id,
-        ~exists(Round(PatrolAlert.round_number).select_unscanned_ids()),
+        ~Round(PatrolAlert.round_number).match_incomplete(),
     )

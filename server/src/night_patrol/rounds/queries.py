@@ -9,12 +9,13 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    CompoundSelect,
     Integer,
     Interval,
     Select,
     SQLColumnExpression,
+    Subquery,
     cast,
+    exists,
     func,
     literal,
     or_,
@@ -56,19 +57,27 @@ class Round:
             .correlate_except(PatrolScan)
         )
 
-    def select_unscanned_ids(self) -> CompoundSelect[UUID]:
-        """The checkpoints that keep the round from being complete."""
-        required_ids = (
+    def select_unscanned_checkpoints(self) -> Subquery:
+        """The `id` and `is_required` of each checkpoint of the site with no scan in the round."""
+        checkpoint_ids = (
             select(Checkpoint.id)
-            .join(CheckpointActivePeriod)
+            .where(Checkpoint.site_id == Shift.site_id)
+            .correlate_except(Checkpoint)
+        )
+        unscanned = checkpoint_ids.except_(self.select_scanned_ids()).subquery()
+        is_required = (
+            exists()
             .where(
-                Checkpoint.site_id == Shift.site_id,
+                CheckpointActivePeriod.checkpoint_id == unscanned.c.id,
                 CheckpointActivePeriod.started_at <= self.starts_at,
                 or_(
                     CheckpointActivePeriod.ended_at.is_(None),
                     CheckpointActivePeriod.ended_at >= self.ends_at,
                 ),
             )
-            .correlate_except(Checkpoint, CheckpointActivePeriod)
+            .correlate_except(CheckpointActivePeriod)
         )
-        return required_ids.except_(self.select_scanned_ids())
+        return select(unscanned.c.id, is_required.label("is_required")).subquery()
+
+    def match_incomplete(self) -> ColumnElement[bool]:
+        return exists().where(self.select_unscanned_checkpoints().c.is_required)

@@ -37,8 +37,8 @@ CHECKPOINTS_QUERY = select_site_checkpoints(SITE_ID).with_only_columns(
     Checkpoint.id,
     Checkpoint.name,
     Checkpoint.active,
-    match_active_between(WINDOW_START, WINDOW_END).label("was_active"),
-    IS_SCANNED.label("is_scanned"),
+    match_active_between(WINDOW_START, WINDOW_END),
+    IS_SCANNED,
 )
 
 
@@ -51,12 +51,12 @@ async def fetch_checkpoint_states(
     is_finished = get_night_state(window, transaction.now) == NightState.FINISHED
     return [
         CheckpointState(
-            id=row.id,
-            name=row.name,
-            is_counted=(row.was_active or row.is_scanned) if is_finished else row.active,
-            is_scanned=row.is_scanned,
+            checkpoint_id,
+            name,
+            (was_active or is_scanned) if is_finished else is_active,
+            is_scanned,
         )
-        for row in rows
+        for checkpoint_id, name, is_active, was_active, is_scanned in rows
     ]
 
 

@@ -21,6 +21,7 @@ from night_patrol.incidents.schemas import IncidentListItem
 from night_patrol.pings.models import LocationPing
 from night_patrol.shifts.models import MAX_SHIFT_DURATION, SHIFT_END, Shift
 from night_patrol.sos.models import SosAlert
+from night_patrol.summary.completion import CheckpointState, fetch_checkpoint_states
 from night_patrol.summary.nights import TimeWindow
 from night_patrol.summary.query_parts import (
     IS_LISTED_SHIFT,
@@ -40,8 +41,9 @@ Acknowledger = aliased(User)
 
 @dataclass(frozen=True)
 class SiteRecords:
-    """Each list is oldest first."""
+    """Checkpoints are in patrol order. The other lists are oldest first."""
 
+    checkpoints: list[CheckpointState]
     shifts: list[SummaryShift]
     scans_by_checkpoint_id: dict[UUID, CheckpointScans]
     rounds: list[RoundRecord]
@@ -128,27 +130,32 @@ QUICK_RESPONSES_QUERY = (
 
 
 async def fetch_site_records(
-    transaction: Transaction, site_id: UUID, window: TimeWindow
+    transaction: Transaction, site_id: UUID, daytime: TimeWindow, night: TimeWindow
 ) -> SiteRecords:
-    """`shifts` holds every shift that started late enough to reach into `window`."""
-    session = transaction.session
+    """`shifts` holds every shift that started late enough to reach into `daytime`."""
+    # No query returns an entity, so the session's ORM layer would only add time.
+    connection = await transaction.session.connection()
+    window = TimeWindow(daytime.start, night.end)
     parameters = build_parameters(site_id, window)
 
     # Shifts are read first, so that one marked as synced has all its records in the later reads.
-    shift_rows = await session.execute(
+    shift_rows = await connection.execute(
         SHIFTS_QUERY, parameters | {"start": window.start - MAX_SHIFT_DURATION}
     )
     shifts = list(map(SummaryShift.model_validate, shift_rows))
-    ping_rows = await session.execute(
+    ping_rows = await connection.execute(
         PINGS_QUERY, parameters | {"shift_ids": [shift.id for shift in shifts]}
     )
-    incident_rows = await session.execute(INCIDENTS_QUERY, parameters)
-    sos_rows = await session.execute(SOS_ALERTS_QUERY, parameters)
-    response_rows = await session.execute(QUICK_RESPONSES_QUERY, parameters)
+    incident_rows = await connection.execute(INCIDENTS_QUERY, parameters)
+    sos_rows = await connection.execute(SOS_ALERTS_QUERY, parameters)
+    response_rows = await connection.execute(QUICK_RESPONSES_QUERY, parameters)
+    # Read before the rounds, in which a checkpoint that was added later would count as scanned.
+    checkpoints = await fetch_checkpoint_states(transaction, site_id, night)
 
     return SiteRecords(
+        checkpoints=checkpoints,
         shifts=shifts,
-        scans_by_checkpoint_id=await fetch_scans_by_checkpoint_id(session, site_id, window),
+        scans_by_checkpoint_id=await fetch_scans_by_checkpoint_id(connection, site_id, window),
         rounds=await fetch_rounds(transaction, shifts, window),
         pings_by_shift_id={shift_id: build_shift_pings(arrays) for shift_id, *arrays in ping_rows},
         incidents=[build_list_item(row, hides_off_shift=True) for row in incident_rows],

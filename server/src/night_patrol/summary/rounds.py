@@ -28,6 +28,12 @@ ROUND_NUMBERS = (
 ROUND = Round(ROUND_NUMBERS.c.number)
 # A round that spans 08:00 or 18:00 is listed once, in the period that holds this time.
 MIDPOINT = ROUND.starts_at + (ROUND.ends_at - ROUND.starts_at) * literal(0.5, Double)
+# Only the unscanned checkpoints are listed, because a round normally has few.
+UNSCANNED = ROUND.select_unscanned_checkpoints()
+UNSCANNED_IDS = select(
+    func.array_agg(UNSCANNED.c.id).filter(UNSCANNED.c.is_required).label("required_ids"),
+    func.array_agg(UNSCANNED.c.id).filter(~UNSCANNED.c.is_required).label("inactive_ids"),
+).lateral()
 ROUNDS_QUERY = (
     select(
         Shift.id.label("shift_id"),
@@ -38,11 +44,12 @@ ROUNDS_QUERY = (
         ROUND.ends_at.label("ends_at"),
         MIDPOINT.label("midpoint"),
         (ROUND_NUMBERS.c.number <= DUE_ROUND_COUNT).label("is_due"),
-        func.array(ROUND.select_scanned_ids().scalar_subquery()).label("scanned"),
-        func.array(ROUND.select_unscanned_ids().scalar_subquery()).label("unscanned"),
+        ROUND.select_scanned_ids().exists().label("has_scan"),
+        UNSCANNED_IDS,
     )
     .join_from(Shift, User)
     .join(ROUND_NUMBERS, true())
+    .join(UNSCANNED_IDS, true())
     .where(IS_LISTED_SHIFT, ROUND.starts_at < SHIFT_END, match_window(MIDPOINT))
     .order_by(Shift.started_at, Shift.id, ROUND_NUMBERS.c.number)
 )
@@ -58,7 +65,8 @@ UNSCANNED_RESULTS = {
 class RoundRecord:
     summary: SummaryRound
     midpoint: datetime
-    results_by_checkpoint_id: dict[UUID, RoundResult]
+    # Every checkpoint that the site had at the time of the query and that is absent was scanned.
+    unscanned_results: dict[UUID, RoundResult]
 
 
 async def fetch_rounds(
@@ -68,25 +76,28 @@ async def fetch_rounds(
     shift_ids = [shift.id for shift in shifts if shift.round_interval_minutes]
     if not shift_ids:
         return []
-    rows = await transaction.session.execute(
+    connection = await transaction.session.connection()
+    rows = await connection.execute(
         ROUNDS_QUERY,
         {"now": transaction.now, "shift_ids": shift_ids, "start": window.start, "end": window.end},
     )
     rounds = []
     for row in rows:
         status = get_round_status(
-            is_complete=not row.unscanned, is_due=row.is_due, is_over=row.ends_at <= transaction.now
+            is_complete=not row.required_ids,
+            is_due=row.is_due,
+            is_over=row.ends_at <= transaction.now,
         )
-        if not row.scanned and status in (RoundStatus.COMPLETE, RoundStatus.CUT_SHORT):
+        if not row.has_scan and status in (RoundStatus.COMPLETE, RoundStatus.CUT_SHORT):
             continue
-        results = dict.fromkeys(row.scanned, RoundResult.SCANNED)
-        if row.unscanned:
-            results |= dict.fromkeys(row.unscanned, UNSCANNED_RESULTS[status])
+        results = dict.fromkeys(row.inactive_ids or (), RoundResult.NOT_REQUIRED)
+        if row.required_ids:
+            results |= dict.fromkeys(row.required_ids, UNSCANNED_RESULTS[status])
         rounds.append(
             RoundRecord(
                 summary=SummaryRound.model_validate(row._asdict() | {"status": status}),
                 midpoint=row.midpoint,
-                results_by_checkpoint_id=results,
+                unscanned_results=results,
             )
         )
     return rounds
@@ -108,7 +119,4 @@ def compute_round_completion(rounds: Sequence[SummaryRound]) -> RoundCompletion:
 
 
 def list_round_results(rounds: Sequence[RoundRecord], checkpoint_id: UUID) -> list[RoundResult]:
-    return [
-        record.results_by_checkpoint_id.get(checkpoint_id, RoundResult.NOT_REQUIRED)
-        for record in rounds
-    ]
+    return [record.unscanned_results.get(checkpoint_id, RoundResult.SCANNED) for record in rounds]

@@ -7,7 +7,7 @@ from operator import attrgetter
 from uuid import UUID
 
 from sqlalchemy import case, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from night_patrol.scans.models import PatrolScan, ScanFlag
 from night_patrol.shifts.models import SHIFT_END, Shift
@@ -72,10 +72,10 @@ def parse_flags(text: str) -> tuple[ScanFlag, ...]:
 
 
 async def fetch_scans_by_checkpoint_id(
-    session: AsyncSession, site_id: UUID, window: TimeWindow
+    connection: AsyncConnection, site_id: UUID, window: TimeWindow
 ) -> dict[UUID, CheckpointScans]:
     """A scan made after its shift's end has no coordinates."""
-    rows = await session.execute(SCANS_QUERY, build_parameters(site_id, window))
+    rows = await connection.execute(SCANS_QUERY, build_parameters(site_id, window))
     return {
         row.checkpoint_id: CheckpointScans(
             scans=list(

@@ -7,7 +7,6 @@ from night_patrol.sites.models import Site
 from night_patrol.summary.completion import (
     CheckpointState,
     compute_completion,
-    fetch_checkpoint_states,
 )
 from night_patrol.summary.nights import (
     NightState,
@@ -37,10 +36,8 @@ async def build_summary(transaction: Transaction, site: Site, night: date) -> Su
     now = transaction.now
     night_window = compute_night_window(night, site.timezone)
     daytime_window = compute_daytime_window(night, site.timezone)
-    records = await fetch_site_records(
-        transaction, site.id, TimeWindow(daytime_window.start, night_window.end)
-    )
-    checkpoints = await fetch_checkpoint_states(transaction, site.id, night_window)
+    records = await fetch_site_records(transaction, site.id, daytime_window, night_window)
+    checkpoints = records.checkpoints
 
     night_summary = build_period_summary(records, checkpoints, night_window, now)
     uncounted_checkpoints = [checkpoint._replace(is_counted=False) for checkpoint in checkpoints]

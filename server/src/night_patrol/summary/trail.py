@@ -56,8 +56,11 @@ def build_polylines(pings: ShiftPings, window: TimeWindow) -> list[list[Coordina
     if not runs:
         return []
     significant_indexes = find_significant_indexes(positions, runs)
-    points = list(zip(pings.lats.tolist(), pings.lngs.tolist(), strict=True))
-    return [[points[index] for index in run if index in significant_indexes] for run in runs]
+    lats, lngs = pings.lats.tolist(), pings.lngs.tolist()
+    return [
+        [(lats[index], lngs[index]) for index in run if index in significant_indexes]
+        for run in runs
+    ]
 
 
 def find_unbroken_runs(is_step_known: NDArray[np.bool_]) -> list[range]:
