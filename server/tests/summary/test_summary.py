@@ -1,3 +1,4 @@
+import asyncio
 import json
 
 import pytest
@@ -231,6 +232,13 @@ async def test_trail_leaves_out_pings_from_outside_the_shift(factory, fetch_summ
     assert [point["lat"] for point in segment["points"]] == [51.5, 51.501]
 
 
+async def test_trail_breaks_at_a_stored_heartbeat(factory, fetch_summary, shift):
+    for minute, lat in enumerate((51.5, 51.5005, None, 51.501, 51.5015)):
+        await create_ping(factory, shift, f"2027-01-08T22:0{minute}", lat)
+
+    assert len((await fetch_summary())["trail"]) == 2
+
+
 async def test_trail_never_joins_two_guards(factory, fetch_summary, site, shift):
     second_shift = await factory.create_shift(await factory.create_user(Role.GUARD, site), site)
     await create_ping(factory, shift, "2027-01-08T22:01", 51.5)
@@ -271,6 +279,14 @@ async def test_query_count_does_not_grow_with_the_records(
         await create_one_of_each_record(factory, other_shift, other_checkpoint, "2027-01-08T23")
 
     assert await count_queries(context.engine, fetch_summary()) == initial_count == 9
+
+
+async def test_more_summaries_than_pool_connections_all_complete(context, fetch_summary, site):
+    request_count = context.engine.pool.size() * 2
+
+    summaries = await asyncio.gather(*(fetch_summary() for _ in range(request_count)))
+
+    assert [summary["siteId"] for summary in summaries] == [str(site.id)] * request_count
 
 
 @pytest.mark.parametrize("night", ["2027-02-30", "tonight", "9999-12-31"])

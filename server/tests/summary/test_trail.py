@@ -1,16 +1,17 @@
 from datetime import UTC, datetime, timedelta
 from itertools import pairwise
 
+import numpy as np
 import pytest
 
 from night_patrol.core.geometry import compute_distance_meters
 from night_patrol.summary.local_plane import METERS_PER_DEGREE
 from night_patrol.summary.nights import TimeWindow
+from night_patrol.summary.pings import ShiftPings
 from night_patrol.summary.trail import (
     MAX_SPAN_STEP_COUNT,
     TOLERANCE_METERS,
     build_polylines,
-    build_shift_pings,
 )
 
 START_TIME = datetime(2027, 1, 8, 22, tzinfo=UTC)
@@ -28,7 +29,7 @@ def build_ping(minutes, north_meters, accuracy_m=8):
 
 
 def build_trail(pings):
-    return build_polylines(build_shift_pings(list(zip(*pings, strict=True))), WINDOW)
+    return build_polylines(ShiftPings(*np.array(pings, dtype=float).T), WINDOW)
 
 
 def simplify_path(points):

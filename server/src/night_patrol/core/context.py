@@ -23,6 +23,8 @@ class Transaction:
     now: datetime
     settings: Settings
     push_gateway: PushGateway
+    # For reads that run in parallel, after `session` has released its connection.
+    engine: AsyncEngine
 
 
 @dataclass(frozen=True)
@@ -38,7 +40,7 @@ class AppContext:
     async def begin_transaction(self) -> AsyncIterator[Transaction]:
         """Commit on exit, or roll back on an exception. The first query takes the connection."""
         async with AsyncSession(self.engine, expire_on_commit=False) as session:
-            yield Transaction(session, self.clock(), self.settings, self.push_gateway)
+            yield Transaction(session, self.clock(), self.settings, self.push_gateway, self.engine)
             await session.commit()
 
 

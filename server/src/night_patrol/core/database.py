@@ -67,6 +67,13 @@ def create_engine(
 
 
 @asynccontextmanager
+async def connect_in_autocommit(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
+    """For statements that are each atomic, to which BEGIN and COMMIT would add two round trips."""
+    async with engine.connect() as connection:
+        yield await connection.execution_options(isolation_level="AUTOCOMMIT")
+
+
+@asynccontextmanager
 async def open_connection(database_url: str) -> AsyncIterator[AsyncConnection]:
     """A connection for a command that runs outside the application. The caller commits."""
     engine = create_engine(database_url, query_timeout_seconds=None)

@@ -5,6 +5,7 @@ from sqlalchemy import text
 from night_patrol.auth.caller import CALLER_QUERY
 from night_patrol.auth.tokens import AccessClaims, UnauthenticatedError
 from night_patrol.core.context import AppContext
+from night_patrol.core.database import connect_in_autocommit
 from night_patrol.core.errors import ApiError
 from night_patrol.pings.schemas import (
     InvalidPing,
@@ -63,9 +64,7 @@ async def store_pings(
         "received_at": context.clock(),
         **build_column_arrays(valid_pings),
     }
-    async with context.engine.connect() as connection:
-        # One statement is atomic by itself, so BEGIN and COMMIT would only add two round trips.
-        await connection.execution_options(isolation_level="AUTOCOMMIT")
+    async with connect_in_autocommit(context.engine) as connection:
         result = (await connection.execute(INSERT_PINGS, parameters)).first()
     if not result:
         raise UnauthenticatedError("the session was revoked")

@@ -6,8 +6,9 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import DateTime, Double, bindparam, func, literal, select, true
+from sqlalchemy.ext.asyncio import AsyncEngine
 
-from night_patrol.core.context import Transaction
+from night_patrol.core.database import connect_in_autocommit
 from night_patrol.rounds.queries import Round, count_due_rounds
 from night_patrol.shifts.models import SHIFT_END, Shift
 from night_patrol.summary.nights import TimeWindow
@@ -70,23 +71,23 @@ class RoundRecord:
 
 
 async def fetch_rounds(
-    transaction: Transaction, shifts: Sequence[SummaryShift], window: TimeWindow
+    engine: AsyncEngine, shifts: Sequence[SummaryShift], window: TimeWindow, now: datetime
 ) -> list[RoundRecord]:
     """Shift by shift. A round is omitted if it has no checkpoint, or was cut short with no scan."""
     shift_ids = [shift.id for shift in shifts if shift.round_interval_minutes]
     if not shift_ids:
         return []
-    connection = await transaction.session.connection()
-    rows = await connection.execute(
-        ROUNDS_QUERY,
-        {"now": transaction.now, "shift_ids": shift_ids, "start": window.start, "end": window.end},
-    )
+    async with connect_in_autocommit(engine) as connection:
+        rows = await connection.execute(
+            ROUNDS_QUERY,
+            {"now": now, "shift_ids": shift_ids, "start": window.start, "end": window.end},
+        )
     rounds = []
     for row in rows:
         status = get_round_status(
             is_complete=not row.required_ids,
             is_due=row.is_due,
-            is_over=row.ends_at <= transaction.now,
+            is_over=row.ends_at <= now,
         )
         if not row.has_scan and status in (RoundStatus.COMPLETE, RoundStatus.CUT_SHORT):
             continue
@@ -120,3 +121,12 @@ def compute_round_completion(rounds: Sequence[SummaryRound]) -> RoundCompletion:
 
 def list_round_results(rounds: Sequence[RoundRecord], checkpoint_id: UUID) -> list[RoundResult]:
     return [record.unscanned_results.get(checkpoint_id, RoundResult.SCANNED) for record in rounds]
+
+
+def collect_missed_ids(rounds: Sequence[RoundRecord]) -> set[UUID]:
+    return {
+        checkpoint_id
+        for record in rounds
+        for checkpoint_id, result in record.unscanned_results.items()
+        if result == RoundResult.MISSED
+    }

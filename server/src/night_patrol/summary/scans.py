@@ -1,14 +1,15 @@
 """A summary's scans, by checkpoint, and their points on the map."""
 
 from bisect import bisect_left
-from dataclasses import dataclass, field
 from functools import cache
 from operator import attrgetter
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import case, func, select
-from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlalchemy.ext.asyncio import AsyncEngine
 
+from night_patrol.core.database import connect_in_autocommit
 from night_patrol.scans.models import PatrolScan, ScanFlag
 from night_patrol.shifts.models import SHIFT_END, Shift
 from night_patrol.summary.local_plane import LocalPlane
@@ -23,6 +24,7 @@ from night_patrol.summary.schemas import ScanPoint, SummaryScan
 from night_patrol.users.models import User
 
 SCAN_POINT_MERGE_METERS = 25
+SCAN_TIME = attrgetter("scanned_at")
 
 IS_ON_SHIFT = PatrolScan.scanned_at <= SHIFT_END
 SORTED_SCANS = (
@@ -47,23 +49,20 @@ CHECKPOINT_ID, *SCAN_COLUMNS = SORTED_SCANS.c
 SCANS_QUERY = select(CHECKPOINT_ID, *aggregate_columns(SCAN_COLUMNS)).group_by(CHECKPOINT_ID)
 
 
-@dataclass(frozen=True)
-class CheckpointScans:
+class CheckpointScans(NamedTuple):
     """One checkpoint's scans, oldest first, and their coordinates, as parallel lists."""
 
-    scans: list[SummaryScan] = field(default_factory=list)
-    lats: list[float | None] = field(default_factory=list)
-    lngs: list[float | None] = field(default_factory=list)
+    scans: list[SummaryScan]
+    lats: list[float | None]
+    lngs: list[float | None]
 
     def slice_window(self, window: TimeWindow) -> "CheckpointScans":
-        start, end = (
-            bisect_left(self.scans, time, key=attrgetter("scanned_at"))
-            for time in (window.start, window.end)
-        )
+        start = bisect_left(self.scans, window.start, key=SCAN_TIME)
+        end = bisect_left(self.scans, window.end, key=SCAN_TIME)
         return CheckpointScans(self.scans[start:end], self.lats[start:end], self.lngs[start:end])
 
 
-NO_SCANS = CheckpointScans()
+NO_SCANS = CheckpointScans([], [], [])
 
 
 @cache
@@ -72,10 +71,11 @@ def parse_flags(text: str) -> tuple[ScanFlag, ...]:
 
 
 async def fetch_scans_by_checkpoint_id(
-    connection: AsyncConnection, site_id: UUID, window: TimeWindow
+    engine: AsyncEngine, site_id: UUID, window: TimeWindow
 ) -> dict[UUID, CheckpointScans]:
     """A scan made after its shift's end has no coordinates."""
-    rows = await connection.execute(SCANS_QUERY, build_parameters(site_id, window))
+    async with connect_in_autocommit(engine) as connection:
+        rows = await connection.execute(SCANS_QUERY, build_parameters(site_id, window))
     return {
         row.checkpoint_id: CheckpointScans(
             scans=list(

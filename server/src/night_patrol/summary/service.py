@@ -16,11 +16,15 @@ from night_patrol.summary.nights import (
     get_night_state,
 )
 from night_patrol.summary.records import SiteRecords, fetch_site_records
-from night_patrol.summary.rounds import RoundRecord, compute_round_completion, list_round_results
+from night_patrol.summary.rounds import (
+    RoundRecord,
+    collect_missed_ids,
+    compute_round_completion,
+    list_round_results,
+)
 from night_patrol.summary.scans import NO_SCANS, build_scan_points
 from night_patrol.summary.schemas import (
     PeriodSummary,
-    RoundResult,
     SummaryCheckpoint,
     SummaryResponse,
     SummaryScan,
@@ -71,29 +75,29 @@ def build_period_summary(
     ]
     is_finished = get_night_state(window, now) == NightState.FINISHED
     rounds = [record for record in records.rounds if record.midpoint in window]
+    missed_ids = collect_missed_ids(rounds)
     rows = [
         build_checkpoint_row(checkpoint, in_window.scans, rounds, is_finished)
         for checkpoint, in_window in checkpoint_scans
+        if checkpoint.is_counted or in_window.scans or checkpoint.id in missed_ids
     ]
 
+    events = records.events
     return PeriodSummary(
         starts_at=window.start,
         ends_at=window.end,
-        checkpoints=[
-            row
-            for row in rows
-            if row.is_counted or row.scans or RoundResult.MISSED in row.round_results
-        ],
+        checkpoints=rows,
         rounds=[record.summary for record in rounds],
-        incidents=[incident for incident in records.incidents if incident.occurred_at in window],
-        sos_alerts=[alert for alert in records.sos_alerts if alert.started_at in window],
+        incidents=[incident for incident in events.incidents if incident.occurred_at in window],
+        sos_alerts=[alert for alert in events.sos_alerts if alert.started_at in window],
         quick_responses=[
-            response for response in records.quick_responses if response.sent_at in window
+            response for response in events.quick_responses if response.sent_at in window
         ],
         shifts=[shift for shift in records.shifts if is_shift_in_window(shift, window, now)],
         scan_points=[
             point
             for checkpoint, in_window in checkpoint_scans
+            if in_window.scans
             for point in build_scan_points(checkpoint.name, in_window)
         ],
         trail=build_trail(records, window),

@@ -1,7 +1,6 @@
 """Turns a shift's pings into polylines. A line joins two pings only if the path is known."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 
 import numpy as np
 import shapely
@@ -10,6 +9,7 @@ from numpy.typing import NDArray
 from night_patrol.core.geometry import Coordinates
 from night_patrol.summary.local_plane import LocalPlane
 from night_patrol.summary.nights import TimeWindow
+from night_patrol.summary.pings import ShiftPings
 
 # A phone pings every 60 s and after every 50 m, so a much longer step means that fixes are missing.
 MAX_STEP_SECONDS = 150
@@ -19,21 +19,6 @@ MAX_ACCURACY_METERS = 50
 TOLERANCE_METERS = 8
 # Douglas-Peucker is quadratic in the worst case, so it runs on spans of at most this many steps.
 MAX_SPAN_STEP_COUNT = 256
-
-
-@dataclass(frozen=True)
-class ShiftPings:
-    """One shift's pings, oldest first, as parallel arrays. An unknown value is NaN."""
-
-    unix_times: NDArray[np.float64]
-    lats: NDArray[np.float64]
-    lngs: NDArray[np.float64]
-    accuracies_m: NDArray[np.float64]
-
-
-def build_shift_pings(columns: Sequence[Sequence[float | None]]) -> ShiftPings:
-    """`columns` are in the order of the fields of ShiftPings."""
-    return ShiftPings(*np.array(columns, dtype=np.float64))
 
 
 def build_polylines(pings: ShiftPings, window: TimeWindow) -> list[list[Coordinates]]:
