@@ -2,6 +2,7 @@ import type { AccountCore } from '@/services/account/AccountCore';
 import type { QueueBodies, QueueItem, QueueWriter } from '@/services/sync/types';
 import type { OpenSos } from '@/store/sos';
 
+import { getErrorCode } from '@/data/ApiError';
 import { createSos, defineSosQuery, resolveSos } from '@/data/sos';
 import { selectOpenSos, setSosSent } from '@/store/sos';
 
@@ -19,7 +20,7 @@ export class SosSender {
   ) {
     this.alerts = core.queues.sos.register('sos', { send: ([item]) => this.sendAlert(item) });
     this.resolutions = core.queues.sos.register('sosResolution', {
-      send: ([{ body }]) => resolveSos(core.apiClient, body.alertId, body.resolvedAt),
+      send: ([{ body }]) => this.sendResolution(body),
     });
   }
 
@@ -64,6 +65,20 @@ export class SosSender {
     queryClient.setQueryData(defineSosQuery(apiClient, id).queryKey, alert);
     store.dispatch(setSosSent({ id, sentAt: alert.receivedAt }));
     this.onAlertSent();
+  }
+
+  private async sendResolution({
+    alertId,
+    resolvedAt,
+  }: QueueBodies['sosResolution']): Promise<void> {
+    try {
+      await resolveSos(this.core.apiClient, alertId, resolvedAt);
+    } catch (error) {
+      // A database restore can lose the alert. Retrying forever would then block sign-out.
+      if (getErrorCode(error) !== 'not_found') {
+        throw error;
+      }
+    }
   }
 
   private findResolutionTime(alertId: string): string | undefined {

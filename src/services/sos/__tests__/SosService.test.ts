@@ -355,6 +355,15 @@ describe('resolving', () => {
     expect(getAlerts().map((alert) => 'resolvedAt' in alert)).toEqual([true, false]);
   });
 
+  it('drops the resolution of an alert that the server no longer has', async () => {
+    await raiseSos();
+    rig.server.setFault({ errorCode: 'not_found', status: 404 }, 'POST /sos/{alert_id}/resolve');
+
+    await resolveSos();
+
+    expect(rig.account.queues.sos.itemCount).toBe(0);
+  });
+
   it('does not reopen while the resolution is unsent', async () => {
     await raiseSos();
     rig.server.setFault(500, 'POST /sos/{alert_id}/resolve');
