@@ -62,6 +62,8 @@ async def build_incident_list_items(
     session: AsyncSession, caller: Caller, incidents: Sequence[Incident]
 ) -> list[IncidentListItem]:
     """One item for each of `incidents`, in the same order, from one query."""
+    if not incidents:
+        return []
     incident_ids = [incident.id for incident in incidents]
     rows = await session.execute(LIST_ITEM_QUERY.where(Incident.id.in_(incident_ids)))
     is_secretary = caller.role == Role.SECRETARY

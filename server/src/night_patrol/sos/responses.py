@@ -56,6 +56,8 @@ async def build_alert_responses(
     session: AsyncSession, role: Role, alerts: Sequence[SosAlert]
 ) -> list[SosResponse]:
     """The alerts as a user with `role` may see them."""
+    if not alerts:
+        return []
     rows = await session.execute(
         DETAILS_QUERY.where(SosAlert.id.in_([alert.id for alert in alerts]))
     )

@@ -21,6 +21,8 @@ async def create_sos_alert(
     body: SosCreate, guard: CurrentGuard, transaction: RequestTransaction, response: Response
 ) -> SosResponse:
     alert, is_created = await service.create_alert(transaction, guard, body)
+    # The admins' phones ring at the commit, which must not wait for the reply's queries.
+    await transaction.session.commit()
     response.status_code = get_write_status(is_created)
     return await build_alert_response(transaction.session, guard.role, alert)
 
