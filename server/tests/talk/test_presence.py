@@ -55,10 +55,10 @@ async def test_leaving_shows_on_another_worker(speaker, listener):
     await wait_until(lambda: listener.online_names == ["Mei Chen"])
 
 
-async def test_new_member_is_listed_after_maintenance(worker, speaker, factory, site):
+async def test_new_member_is_listed_after_a_poll(worker, speaker, factory, site):
     await factory.create_user(Role.GUARD, site)
 
-    await worker.app.state.talk_hub.maintain_connections()
+    worker.app.state.talk_hub.poll_members()
 
     await wait_until(lambda: len(speaker.members) == 2)
 

@@ -21,6 +21,8 @@ logger = structlog.get_logger()
 # The rest of the pool stays free for HTTP requests, however many sockets join at once.
 MAX_POOLED_CONNECTIONS = 3
 RENEWAL_INTERVAL_SECONDS = 5
+# Each poll reads the members of every channel that this worker serves.
+MEMBER_POLL_INTERVAL_SECONDS = 60
 # Reading the members of a thousand channels at once would hold the event loop and a connection.
 MAX_CHANNELS_PER_REFRESH = 100
 
@@ -43,6 +45,7 @@ class TalkHub:
             asyncio.create_task(self.publisher.publish_forever()),
             asyncio.create_task(self._refresh_presence_forever()),
             asyncio.create_task(self._maintain_connections_forever()),
+            asyncio.create_task(self._poll_members_forever()),
         ]
         yield
         for task in tasks:
@@ -81,7 +84,9 @@ class TalkHub:
             sockets[connection_id].request_close(CloseCode.RECONNECT)
         async with self.begin_transaction() as transaction:
             await service.remove_expired_connections(transaction)
-        # A new member or a new name sends no notification.
+
+    def poll_members(self) -> None:
+        """A new member who is offline, or a new name, sends no notification."""
         self._invalidate_presence(self._rooms)
 
     @contextmanager
@@ -153,6 +158,11 @@ class TalkHub:
                 await self._refresh_presence()
             except Exception:
                 logger.exception("talk_presence_failed")
+
+    async def _poll_members_forever(self) -> None:
+        while True:
+            await asyncio.sleep(MEMBER_POLL_INTERVAL_SECONDS)
+            self.poll_members()
 
     async def _maintain_connections_forever(self) -> None:
         while True:
