@@ -19,6 +19,7 @@ from night_patrol.core.errors import ErrorResponse, add_error_handlers
 from night_patrol.core.jobs import run_job_forever
 from night_patrol.core.logs import RequestLogMiddleware, configure_logging
 from night_patrol.core.notifications import NotificationListener
+from night_patrol.core.priority import PriorityGate, PriorityMiddleware
 from night_patrol.core.server_time import ServerTimeMiddleware
 from night_patrol.core.settings import Settings
 from night_patrol.deletion_requests import jobs as deletion_requests_jobs
@@ -122,10 +123,12 @@ def create_app(
         push_gateway=push_gateway,
         engine=create_engine(settings.database_url),
         listener=NotificationListener(settings.database_url),
+        priority_gate=PriorityGate(),
     )
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(ServerTimeMiddleware, clock=clock)
+    app.add_middleware(PriorityMiddleware, gate=app.state.context.priority_gate)
     app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)

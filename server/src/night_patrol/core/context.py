@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from night_patrol.core.clock import Clock
 from night_patrol.core.notifications import NotificationListener
+from night_patrol.core.priority import PriorityGate
 from night_patrol.core.settings import Settings
 from night_patrol.event_stream.push_gateway import PushGateway
 from night_patrol.mail.mailer import Mailer
@@ -35,6 +36,7 @@ class AppContext:
     push_gateway: PushGateway
     engine: AsyncEngine
     listener: NotificationListener
+    priority_gate: PriorityGate
 
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[Transaction]:

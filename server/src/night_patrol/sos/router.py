@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from night_patrol.auth.dependencies import CurrentAdmin, CurrentGuard, CurrentUser
-from night_patrol.core.context import RequestTransaction
+from night_patrol.core.context import Context, RequestTransaction
 from night_patrol.core.guard_records import get_write_status
 from night_patrol.core.pagination import Page, RequestedPage, fetch_page
 from night_patrol.sos import service
@@ -18,11 +18,16 @@ router = APIRouter(tags=["sos"])
 
 @router.post("/sos", status_code=201, responses={200: {"model": SosResponse}})
 async def create_sos_alert(
-    body: SosCreate, guard: CurrentGuard, transaction: RequestTransaction, response: Response
+    body: SosCreate,
+    guard: CurrentGuard,
+    context: Context,
+    transaction: RequestTransaction,
+    response: Response,
 ) -> SosResponse:
-    alert, is_created = await service.create_alert(transaction, guard, body)
-    # The admins' phones ring at the commit, which must not wait for the reply's queries.
-    await transaction.session.commit()
+    with context.priority_gate.delay_routine_requests():
+        alert, is_created = await service.create_alert(transaction, guard, body)
+        # The admins' phones ring at the commit, which must not wait for the reply's queries.
+        await transaction.session.commit()
     response.status_code = get_write_status(is_created)
     return await build_alert_response(transaction.session, guard.role, alert)
 
